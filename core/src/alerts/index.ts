@@ -1,0 +1,3 @@
+export * from './alert';
+export * from './api';
+export * from './damping';

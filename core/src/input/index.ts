@@ -1,0 +1,4 @@
+export * from './digits';
+export * from './number';
+export * from './phone';
+export * from './text';

@@ -1,0 +1,20 @@
+import { z } from 'zod';
+import { instantSchema, type Endpoints } from '../api';
+
+export const DEFAULT_AMBULANCE_NUMBER = '108';
+
+export const programmeApi = {
+  get: {
+    summary:
+      "The programme's ambulance number, and the server's time for correcting a phone's clock",
+    method: 'GET',
+    path: '/programme',
+    response: z.object({ ambulanceNumber: z.string(), now: instantSchema }),
+  },
+  health: {
+    summary: '200 only while the database and the job runner work',
+    method: 'GET',
+    path: '/health',
+    response: z.object({ status: z.literal('ok') }),
+  },
+} satisfies Endpoints;
