@@ -1,0 +1,110 @@
+import type { Language } from '@dilasa/core/people';
+import {
+  DAY,
+  dayOf,
+  daysBetween,
+  elapsed,
+  HOUR,
+  MINUTE,
+  PROGRAMME_TIME_ZONE,
+  type Moment,
+} from '@dilasa/core/time';
+import { TZDateMini } from '@date-fns/tz/date/mini';
+import { format } from 'date-fns/format';
+import { enIN } from 'date-fns/locale/en-IN';
+import { hi } from 'date-fns/locale/hi';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { i18n } from './i18n';
+import { shortName } from './names';
+
+const LOCALES = { en: enIN, hi };
+
+// Devices and prescriptions show Latin digits, so Hindi keeps them too.
+const indianNumber = new Intl.NumberFormat('en-IN', { maximumFractionDigits: 2 });
+
+const inProgrammeZone = (moment: Moment) => new TZDateMini(new Date(moment), PROGRAMME_TIME_ZONE);
+
+export function partOfDay(moment: Moment) {
+  const hour = inProgrammeZone(moment).getHours();
+  if (hour < 4 || hour >= 20) return 'night';
+  if (hour < 12) return 'morning';
+  return hour < 16 ? 'afternoon' : 'evening';
+}
+
+/** Dates and times are the programme's, wherever the phone is. A `Day` is a `Moment` too. */
+export function createFormat(language: Language) {
+  const t = i18n.getFixedT(language);
+  const write = (moment: Moment, pattern: string) =>
+    format(inProgrammeZone(moment), pattern, { locale: LOCALES[language] });
+
+  const time = (moment: Moment) => write(moment, t(`format.time.${partOfDay(moment)}`));
+  const date = (moment: Moment) => write(moment, t('format.date'));
+  const fullDate = (moment: Moment) => write(moment, t('format.fullDate'));
+
+  function day(moment: Moment, now: Moment) {
+    const [today, then] = [dayOf(now), dayOf(moment)];
+    const near = (['yesterday', 'today', 'tomorrow'] as const)[daysBetween(today, then) + 1];
+    if (near) return t(`format.${near}`);
+    return today.slice(0, 4) === then.slice(0, 4) ? date(moment) : fullDate(moment);
+  }
+
+  function duration(span: number) {
+    if (span >= DAY) return t('format.days', { count: Math.floor(span / DAY) });
+    if (span >= HOUR) return t('format.hours', { count: Math.floor(span / HOUR) });
+    return t('format.minutes', { count: Math.floor(span / MINUTE) });
+  }
+
+  function list(items: readonly string[]) {
+    if (items.length < 2) return items.join('');
+    return t('format.list', { others: items.slice(0, -1).join(', '), last: items.at(-1) });
+  }
+
+  return {
+    /** `1,00,000` */
+    number: (value: number) => indianNumber.format(value),
+    /** `8:42 am` */
+    time,
+    /** `7 Jan` */
+    date,
+    /** `7 Jan 2027` */
+    fullDate,
+    /** `Thu 7 Jan` */
+    weekdayDate: (moment: Moment) => write(moment, t('format.weekdayDate')),
+    /** `Thu` */
+    weekday: (moment: Moment) => write(moment, 'EEE'),
+    /** `January` */
+    month: (moment: Moment) => write(moment, 'MMMM'),
+    /** `Today`, `Yesterday`, `7 Jan` */
+    day,
+    /** `Today, 8:42 am` */
+    dayTime: (moment: Moment, now: Moment) => `${day(moment, now)}, ${time(moment)}`,
+    /** `15 min`, from milliseconds */
+    duration,
+    /** `now`, `2 h` */
+    age(moment: Moment, now: Moment) {
+      const span = elapsed(moment, now);
+      return span < MINUTE ? t('format.now') : duration(span);
+    },
+    /** `just now`, `2 h ago` */
+    ago(moment: Moment, now: Moment) {
+      const span = elapsed(moment, now);
+      return span < MINUTE ? t('format.justNow') : t('format.ago', { duration: duration(span) });
+    },
+    /** `a, b and c` */
+    list,
+    shortName,
+    /** `Dr. Iyer and Anita` */
+    names: (people: readonly { name: string }[]) => list(people.map(({ name }) => shortName(name))),
+  };
+}
+
+export type Format = ReturnType<typeof createFormat>;
+
+/** The language on screen, which follows the preference once its dictionary has loaded. */
+export const useLanguage = (): Language => (useTranslation().i18n.language === 'hi' ? 'hi' : 'en');
+
+export function useFormat(): Format {
+  const language = useLanguage();
+  return useMemo(() => createFormat(language), [language]);
+}

@@ -1,0 +1,3 @@
+import type { caregiver as english } from '../en/caregiver';
+
+export const caregiver: typeof english = {};

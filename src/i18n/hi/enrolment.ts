@@ -1,0 +1,3 @@
+import type { enrolment as english } from '../en/enrolment';
+
+export const enrolment: typeof english = {};

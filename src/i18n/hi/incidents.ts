@@ -1,0 +1,3 @@
+import type { incidents as english } from '../en/incidents';
+
+export const incidents: typeof english = {};

@@ -1,0 +1,16 @@
+export { alerts } from './alerts';
+export { caregiver } from './caregiver';
+export { common } from './common';
+export { enrolment } from './enrolment';
+export { errors } from './errors';
+export { format } from './format';
+export { incidents } from './incidents';
+export { navigation } from './navigation';
+export { notifications } from './notifications';
+export { patients } from './patients';
+export { readings } from './readings';
+export { settings } from './settings';
+export { signIn } from './sign-in';
+export { sos } from './sos';
+export { today } from './today';
+export { ui } from './ui';

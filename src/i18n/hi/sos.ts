@@ -1,0 +1,3 @@
+import type { sos as english } from '../en/sos';
+
+export const sos: typeof english = {};

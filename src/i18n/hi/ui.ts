@@ -1,0 +1,3 @@
+import type { ui as english } from '../en/ui';
+
+export const ui: typeof english = {};
