@@ -1,4 +1,3 @@
-import { createContext, use } from 'react';
 import type { DeviceBridge } from './device-bridge';
 import type { PushGateway } from './push-gateway';
 import type { KeyValueStorage, TokenStore } from './storage';
@@ -11,10 +10,13 @@ export interface Adapters {
   pushGateway?: PushGateway;
 }
 
-export const AdaptersContext = createContext<Adapters | null>(null);
+let installed: Adapters | undefined;
 
-export function useAdapters(): Adapters {
-  const adapters = use(AdaptersContext);
-  if (!adapters) throw new Error('useAdapters needs <Root> above it');
-  return adapters;
+export function installAdapters(adapters: Adapters) {
+  installed = adapters;
+}
+
+export function getAdapters(): Adapters {
+  if (!installed) throw new Error('The adapters are installed when <Root> mounts');
+  return installed;
 }

@@ -1,3 +1,5 @@
+import type { z } from 'zod';
+
 /** Plain storage on the device. AsyncStorage is one. */
 export interface KeyValueStorage {
   getItem(key: string): Promise<string | null>;
@@ -11,4 +13,14 @@ export interface TokenStore {
   get(): Promise<string | null>;
   set(token: string): Promise<void>;
   clear(): Promise<void>;
+}
+
+/** Stored JSON that fits a schema. Null when it is missing, damaged or of another shape. */
+export async function readStored<T>(storage: KeyValueStorage, key: string, schema: z.ZodType<T>) {
+  const text = await storage.getItem(key);
+  try {
+    return text === null ? null : schema.parse(JSON.parse(text));
+  } catch {
+    return null;
+  }
 }

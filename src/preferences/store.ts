@@ -2,25 +2,38 @@ import { languages, type Language } from '@dilasa/core/people';
 import { getLocales } from 'expo-localization';
 import { z } from 'zod';
 import { create } from 'zustand';
+import { persist } from 'zustand/middleware';
+import { onDevice } from '@/platform/on-device';
 
 export const themes = ['system', 'light', 'dark'] as const;
 export type Theme = (typeof themes)[number];
 
-export const preferencesSchema = z.object({ theme: z.enum(themes), language: z.enum(languages) });
+const preferencesSchema = z.object({
+  theme: z.enum(themes),
+  language: z.enum(languages),
+  /** The language was chosen here and is still to be saved to the profile. */
+  isLanguageUnsaved: z.boolean(),
+});
+type Preferences = z.infer<typeof preferencesSchema>;
 
-function phoneLanguage(): Language {
+function defaults(): Preferences {
   const spoken = getLocales().map(({ languageCode }) =>
     languages.find((language) => language === languageCode),
   );
-  return spoken.find(Boolean) ?? 'en';
+  const language = spoken.find(Boolean) ?? 'en';
+  // Phones come in English, so only another language tells of a choice.
+  return { theme: 'system', language, isLanguageUnsaved: language !== 'en' };
 }
 
 /** Choices that belong to this phone and outlast a sign-out. */
-export const usePreferences = create<z.infer<typeof preferencesSchema>>(() => ({
-  theme: 'system',
-  language: phoneLanguage(),
-}));
+export const usePreferences = create<Preferences>()(
+  persist(defaults, onDevice<Preferences>('preferences', preferencesSchema)),
+);
 
-export const setTheme = (theme: Theme) => usePreferences.setState({ theme });
+export function setTheme(theme: Theme) {
+  usePreferences.setState({ theme });
+}
 
-export const setLanguage = (language: Language) => usePreferences.setState({ language });
+export function setLanguage(language: Language) {
+  usePreferences.setState({ language, isLanguageUnsaved: true });
+}

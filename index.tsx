@@ -1,0 +1,12 @@
+import '@expo/metro-runtime';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { registerRootComponent } from 'expo';
+import { tokenStore } from '@/platform/token-store';
+import { Root } from '@/root/Root';
+
+// This release has no Bluetooth module and no push vendor, so no DeviceBridge and no PushGateway.
+function App() {
+  return <Root tokenStore={tokenStore} storage={AsyncStorage} />;
+}
+
+registerRootComponent(App);

@@ -1,0 +1,23 @@
+import { createContext, use, useMemo } from 'react';
+import { useStore } from 'zustand';
+import { isOfKind, type OutboxKind } from './item';
+import type { Outbox } from './outbox';
+
+export const OutboxContext = createContext<Outbox | null>(null);
+
+export function useOutbox(): Outbox {
+  const outbox = use(OutboxContext);
+  if (!outbox) throw new Error('useOutbox needs a signed-in user');
+  return outbox;
+}
+
+/** The unsent items of one kind, oldest first, refused ones included. */
+export function useUnsent<Payload>(kind: OutboxKind<Payload>) {
+  const items = useStore(useOutbox().queue, (state) => state.items);
+  return useMemo(() => items.filter((item) => isOfKind(item, kind)), [items, kind]);
+}
+
+export const useUnsentCount = () => useStore(useOutbox().queue, ({ items }) => items.length);
+
+/** The last try did not get through, so unsent items are waiting rather than on their way. */
+export const useIsStalled = () => useStore(useOutbox().progress, ({ failures }) => failures > 0);

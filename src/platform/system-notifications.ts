@@ -1,0 +1,40 @@
+import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
+import type { Notifier } from './notifier';
+
+const CHANNEL = 'alerts';
+
+/** Android asks for permission, and shows a notification at once, only with such a channel. */
+async function openChannel() {
+  if (Platform.OS !== 'android') return;
+  await Notifications.setNotificationChannelAsync(CHANNEL, {
+    name: 'Dilasa',
+    importance: Notifications.AndroidImportance.MAX,
+  });
+}
+
+export const systemNotifications: Notifier = {
+  getPermission: () => Notifications.getPermissionsAsync(),
+
+  async requestPermission() {
+    await openChannel();
+    return Notifications.requestPermissionsAsync();
+  },
+
+  async show({ id, title, body, href }) {
+    await openChannel();
+    await Notifications.scheduleNotificationAsync({
+      identifier: id,
+      content: { title, body, sound: true, data: { href } },
+      trigger: Platform.OS === 'android' ? { channelId: CHANNEL } : null,
+    });
+  },
+
+  onOpen(listener) {
+    const subscription = Notifications.addNotificationResponseReceivedListener((response) => {
+      const href = response.notification.request.content.data?.href;
+      if (typeof href === 'string') listener(href);
+    });
+    return () => subscription.remove();
+  },
+};

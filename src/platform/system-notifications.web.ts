@@ -1,0 +1,45 @@
+import { PermissionStatus, type PermissionResponse } from 'expo';
+import type { Notifier } from './notifier';
+
+const STATUSES = {
+  granted: PermissionStatus.GRANTED,
+  denied: PermissionStatus.DENIED,
+  default: PermissionStatus.UNDETERMINED,
+};
+
+const listeners = new Set<(href: string) => void>();
+
+function permission(): PermissionResponse {
+  // Safari on an iPhone has no notifications for a page in a tab.
+  const state = 'Notification' in window ? Notification.permission : 'denied';
+  return {
+    status: STATUSES[state],
+    granted: state === 'granted',
+    canAskAgain: state === 'default',
+    expires: 'never',
+  };
+}
+
+export const systemNotifications: Notifier = {
+  getPermission: async () => permission(),
+
+  async requestPermission() {
+    if (permission().canAskAgain) await Notification.requestPermission();
+    return permission();
+  },
+
+  async show({ id, title, body, href }) {
+    if (!permission().granted) return;
+    const notification = new Notification(title, { body, tag: id });
+    notification.onclick = () => {
+      window.focus();
+      notification.close();
+      listeners.forEach((listener) => listener(href));
+    };
+  },
+
+  onOpen(listener) {
+    listeners.add(listener);
+    return () => listeners.delete(listener);
+  },
+};

@@ -1,0 +1,10 @@
+import { ExpoRoot } from 'expo-router';
+import type { Adapters } from '@/platform/adapters';
+import { useStartup } from './use-startup';
+
+const routes = require.context('../../app', true, /\.tsx$/);
+
+/** The whole app. An entry point renders it with the adapters of its choice. */
+export function Root(adapters: Adapters) {
+  return useStartup(adapters) ? <ExpoRoot context={routes} /> : null;
+}

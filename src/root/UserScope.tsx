@@ -1,0 +1,38 @@
+import { isStaff, type User } from '@dilasa/core/people';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
+import { useState, type ReactNode } from 'react';
+import { deviceCache } from '@/api/device-cache';
+import { createQueryClient } from '@/api/query-client';
+import { OutboxContext } from '@/outbox/hooks';
+import { createOutbox } from '@/outbox/outbox';
+import { getAdapters } from '@/platform/adapters';
+import { UserContext } from '@/session/store';
+import { outboxKinds } from './outbox-kinds';
+
+function createScope({ id: userId, role }: User) {
+  // Staff see many patients, often on a shared computer, so nothing of theirs is stored.
+  const persistOptions = isStaff(role) ? undefined : deviceCache(userId);
+  const queryClient = createQueryClient({ keepsUnusedData: persistOptions !== undefined });
+  const outbox = createOutbox(getAdapters().storage, outboxKinds, { userId, queryClient });
+  return { queryClient, persistOptions, outbox };
+}
+
+/** The cache and the outbox of one user. Key it by their id, so that the next user starts afresh. */
+export function UserScope({ user, children }: { user: User; children: ReactNode }) {
+  const [{ queryClient, persistOptions, outbox }] = useState(() => createScope(user));
+
+  const content = (
+    <UserContext value={user}>
+      <OutboxContext value={outbox}>{children}</OutboxContext>
+    </UserContext>
+  );
+
+  return persistOptions ? (
+    <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
+      {content}
+    </PersistQueryClientProvider>
+  ) : (
+    <QueryClientProvider client={queryClient}>{content}</QueryClientProvider>
+  );
+}

@@ -1,0 +1,47 @@
+import { noop } from '@tanstack/react-query';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { refreshProgramme, useProgramme } from '@/api/programme';
+import { i18n, loadLanguage } from '@/i18n/i18n';
+import { installAdapters, type Adapters } from '@/platform/adapters';
+import { usePreferences } from '@/preferences/store';
+import { refreshProfile } from '@/session/actions';
+import { useSession } from '@/session/store';
+import { restoreSession } from '@/session/stored-session';
+
+async function showPreferredLanguage() {
+  const { language } = usePreferences.getState();
+  if (language === i18n.language) return;
+  try {
+    await loadLanguage(language);
+    if (language === usePreferences.getState().language) await i18n.changeLanguage(language);
+  } catch (error) {
+    console.warn('A dictionary could not be downloaded', error);
+  }
+}
+
+async function restore(adapters: Adapters) {
+  installAdapters(adapters);
+  await Promise.all([
+    usePreferences.persist.rehydrate(),
+    useProgramme.persist.rehydrate(),
+    restoreSession(),
+  ]);
+  refreshProgramme().catch(noop);
+
+  const { token, user } = useSession.getState();
+  const mayBeEnrolledByNow = token !== null && user === null;
+  await Promise.all([showPreferredLanguage(), mayBeEnrolledByNow && refreshProfile().catch(noop)]);
+}
+
+/** Reads back what the device remembers, then keeps it current. True once the app can be shown. */
+export function useStartup(adapters: Adapters): boolean {
+  const [isReady, setReady] = useState(false);
+  const start = useEffectEvent(() => restore(adapters));
+
+  useEffect(() => {
+    void start().then(() => setReady(true));
+  }, []);
+  useEffect(() => usePreferences.subscribe(showPreferredLanguage), []);
+
+  return isReady;
+}
