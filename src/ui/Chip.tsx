@@ -1,0 +1,33 @@
+import { Badge } from './Badge';
+import { Icon, type Glyph } from './Icon';
+import { Tappable } from './Tappable';
+import { Text } from './Text';
+
+interface ChipProps {
+  label: string;
+  selected: boolean;
+  onPress: () => void;
+  icon?: Glyph;
+  badge?: number;
+  /** `checkbox` where several chips can be on at once. */
+  role?: 'radio' | 'checkbox';
+  disabled?: boolean;
+}
+
+export function Chip({ label, selected, icon, badge, role = 'radio', ...control }: ChipProps) {
+  const tone = selected ? 'onInk' : 'ink';
+  return (
+    <Tappable
+      role={role}
+      aria-checked={selected}
+      className={`min-h-12 min-w-12 max-w-full flex-row items-center justify-center gap-2 rounded-full border px-[18px] py-1 ${selected ? 'border-ink bg-ink' : 'border-line bg-card'} ${control.disabled ? 'opacity-40' : ''}`}
+      {...control}
+    >
+      {icon && <Icon icon={icon} tone={tone} size={18} />}
+      <Text variant="label" tone={tone} className="shrink">
+        {label}
+      </Text>
+      <Badge count={badge} />
+    </Tappable>
+  );
+}

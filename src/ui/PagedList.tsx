@@ -1,0 +1,52 @@
+import { FlashList } from '@shopify/flash-list';
+import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+import type { Page } from '@dilasa/core/api';
+import { ErrorBanner } from './ErrorBanner';
+import { LoadingState } from './LoadingState';
+import { useBottomSpace } from './page-frame';
+import { QueryView } from './QueryView';
+import { layout } from './theme/tokens';
+
+interface PagedListProps<Item> {
+  query: UseInfiniteQueryResult<InfiniteData<Page<Item>>>;
+  renderItem: (item: Item) => ReactElement;
+  keyOf: (item: Item) => string;
+  /** Shown when there are no items: an `EmptyState`. */
+  empty: ReactNode;
+  /** Scrolls away with the list. */
+  header?: ReactNode;
+}
+
+/** A long list that fetches its next page near the end. It goes in a `<Screen scroll={false}>`. */
+export function PagedList<Item>({ query, renderItem, keyOf, empty, header }: PagedListProps<Item>) {
+  const paddingBottom = useBottomSpace();
+  const items = useMemo(() => query.data?.pages.flatMap((page) => page.items) ?? [], [query.data]);
+  const fetchMore = () => void query.fetchNextPage({ cancelRefetch: false });
+
+  return (
+    <View className="-mx-gutter -mt-1 flex-1">
+      <FlashList
+        data={items}
+        keyExtractor={keyOf}
+        renderItem={({ item }) => <View className="pb-1.5 pt-1">{renderItem(item)}</View>}
+        ListHeaderComponent={header ? <View className="gap-3 pb-2 pt-1">{header}</View> : null}
+        ListEmptyComponent={<QueryView query={query}>{() => empty}</QueryView>}
+        ListFooterComponent={
+          query.isFetchingNextPage ? (
+            <LoadingState />
+          ) : (
+            <ErrorBanner error={query.isFetchNextPageError && query.error} onRetry={fetchMore} />
+          )
+        }
+        onEndReached={query.hasNextPage ? fetchMore : undefined}
+        onEndReachedThreshold={1}
+        // The most urgent item arrives at the top, and must not be kept above the fold.
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ paddingHorizontal: layout.gutter, paddingBottom }}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,32 @@
+import { useEffect, useState, type PropsWithChildren } from 'react';
+import { Animated, Easing, Platform, type ViewStyle } from 'react-native';
+import { useReducedMotion } from './use-reduced-motion';
+
+interface RiseProps extends PropsWithChildren {
+  distance?: number;
+  /** Classes do not reach an animated view on the web. */
+  style?: ViewStyle;
+}
+
+/** Fades its content in with a short rise, unless the user has asked for less motion. */
+export function Rise({ distance = 10, style, children }: RiseProps) {
+  const [arrival] = useState(() => new Animated.Value(useReducedMotion.getState() ? 1 : 0));
+
+  useEffect(() => {
+    const entry = Animated.timing(arrival, {
+      toValue: 1,
+      duration: 200,
+      easing: Easing.out(Easing.cubic),
+      useNativeDriver: Platform.OS !== 'web',
+    });
+    entry.start();
+    return () => entry.stop();
+  }, [arrival]);
+
+  const translateY = arrival.interpolate({ inputRange: [0, 1], outputRange: [distance, 0] });
+  return (
+    <Animated.View style={[style, { opacity: arrival, transform: [{ translateY }] }]}>
+      {children}
+    </Animated.View>
+  );
+}

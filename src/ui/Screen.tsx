@@ -1,0 +1,66 @@
+import { use, type PropsWithChildren, type ReactNode, type Ref } from 'react';
+import { KeyboardAvoidingView, ScrollView, View, type ScrollViewProps } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { columnClass, useBottomSpace } from './page-frame';
+import { PageGlow } from './PageGlow';
+import { Rise } from './Rise';
+import { SchemeContext } from './theme/scheme';
+import { ThemeScope } from './theme/ThemeScope';
+import type { Scheme } from './theme/tokens';
+
+interface ScreenProps extends PropsWithChildren, Pick<ScrollViewProps, 'onScroll'> {
+  /** Stays in view above the content. */
+  header?: ReactNode;
+  /** Stays in view under the content, and above the keyboard. */
+  footer?: ReactNode;
+  /** False when a child scrolls by itself, as a `PagedList` does. */
+  scroll?: boolean;
+  /** Lets a staff page grow past the phone-width column. */
+  wide?: boolean;
+  scheme?: Scheme;
+  scrollRef?: Ref<ScrollView>;
+}
+
+const FILL = { flex: 1 };
+
+/** The page: safe areas, gutters, scrolling, the keyboard, and even space between its children. */
+export function Screen(props: ScreenProps) {
+  const { header, footer, scroll = true, wide = false, scrollRef, onScroll, children } = props;
+  const scheme = props.scheme ?? use(SchemeContext);
+  const clearOfBars = { paddingBottom: useBottomSpace() };
+  const column = `${columnClass(wide)} gap-3`;
+  const top = header ? 'pt-1' : 'pt-6';
+
+  return (
+    <ThemeScope scheme={scheme} className="flex-1 bg-page">
+      <PageGlow />
+      <KeyboardAvoidingView behavior="padding" style={FILL}>
+        <SafeAreaView edges={['top', 'left', 'right']} style={FILL}>
+          <Rise style={FILL}>
+            {header ? <View className={`${column} pb-2 pt-6`}>{header}</View> : null}
+            {scroll ? (
+              <ScrollView
+                ref={scrollRef}
+                onScroll={onScroll}
+                scrollEventThrottle={100}
+                keyboardShouldPersistTaps="handled"
+                contentContainerClassName="grow"
+              >
+                <View className={`${column} ${top} grow pb-2`} style={!footer && clearOfBars}>
+                  {children}
+                </View>
+              </ScrollView>
+            ) : (
+              <View className={`${column} ${top} flex-1`}>{children}</View>
+            )}
+            {footer ? (
+              <View className={`${column} pt-3`} style={clearOfBars}>
+                {footer}
+              </View>
+            ) : null}
+          </Rise>
+        </SafeAreaView>
+      </KeyboardAvoidingView>
+    </ThemeScope>
+  );
+}

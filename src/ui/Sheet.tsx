@@ -1,0 +1,85 @@
+import X from 'lucide-react-native/icons/x';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, Modal, ScrollView, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from './IconButton';
+import { Rise } from './Rise';
+import { Text } from './Text';
+import { usePreferredScheme } from './theme/scheme';
+import { ThemeScope } from './theme/ThemeScope';
+import { layout } from './theme/tokens';
+
+export interface SheetProps extends PropsWithChildren {
+  /** Leave it out for a sheet that is rendered only while open. */
+  visible?: boolean;
+  onClose: () => void;
+  title: string;
+  /** Stands over the title, such as a status pill. */
+  above?: ReactNode;
+  /** The buttons, which stay in view while the content scrolls. */
+  footer?: ReactNode;
+  /** For a form with something typed in it: a stray tap outside does not close it. */
+  holdOpen?: boolean;
+}
+
+const PANEL = { width: '100%', maxWidth: layout.column, flexShrink: 1 } as const;
+const CENTRED_FROM = 640;
+
+/** A bottom sheet on a phone, and a centred dialog on a wide window. */
+export function Sheet(props: SheetProps) {
+  const { visible = true, onClose, title, above, footer, holdOpen = false, children } = props;
+  const { t } = useTranslation('ui');
+  const scheme = usePreferredScheme();
+  const insets = useSafeAreaInsets();
+  const centred = useWindowDimensions().width >= CENTRED_FROM;
+  if (!visible) return null;
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <ThemeScope scheme={scheme} className="flex-1">
+        <KeyboardAvoidingView behavior="padding" className="flex-1">
+          <View
+            className={`flex-1 items-center ${centred ? 'justify-center pb-6' : 'justify-end'}`}
+            style={{ paddingTop: insets.top + 24 }}
+          >
+            <View
+              className="absolute inset-0 bg-black/50"
+              onStartShouldSetResponder={() => !holdOpen}
+              onResponderRelease={onClose}
+            />
+            <Rise distance={32} style={PANEL}>
+              <View
+                className={`shrink border-line bg-page ${centred ? 'rounded-sheet border' : 'rounded-t-sheet border-t'}`}
+                style={{ paddingBottom: (centred ? 0 : insets.bottom) + 16 }}
+              >
+                <View className="flex-row items-start gap-3 px-gutter pb-2 pt-gutter">
+                  <View className="min-h-12 flex-1 justify-center gap-2">
+                    {above}
+                    <Text variant="heading" role="heading" aria-level={2}>
+                      {title}
+                    </Text>
+                  </View>
+                  <IconButton icon={X} label={t('close')} onPress={onClose} />
+                </View>
+                <ScrollView
+                  keyboardShouldPersistTaps="handled"
+                  contentContainerClassName="gap-3 px-gutter py-1"
+                >
+                  {children}
+                </ScrollView>
+                {footer ? <View className="gap-3 px-gutter pb-1 pt-3">{footer}</View> : null}
+              </View>
+            </Rise>
+          </View>
+        </KeyboardAvoidingView>
+      </ThemeScope>
+    </Modal>
+  );
+}

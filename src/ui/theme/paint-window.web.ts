@@ -1,0 +1,9 @@
+import { cssVariables, palettes, type Scheme } from './tokens';
+
+/** Colours the document itself, so that scroll bars and modals, which mount outside the app, match. */
+export function paintWindow(scheme: Scheme) {
+  const { style } = document.documentElement;
+  for (const [name, value] of Object.entries(cssVariables(scheme))) style.setProperty(name, value);
+  style.backgroundColor = palettes[scheme].page;
+  style.colorScheme = scheme;
+}
