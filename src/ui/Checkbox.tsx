@@ -1,5 +1,5 @@
+import { FieldError } from './form/FieldError';
 import { Row, type RowProps } from './Row';
-import { Text } from './Text';
 import { Tick } from './Tick';
 
 export interface ToggleProps extends Pick<RowProps, 'detail' | 'icon' | 'tone' | 'disabled'> {
@@ -20,11 +20,7 @@ export function Checkbox(props: ToggleProps & { error?: string }) {
       trailing={<Tick done={value} />}
       {...{ detail, icon, tone, disabled }}
     >
-      {error ? (
-        <Text role="alert" variant="label" tone="critical">
-          {error}
-        </Text>
-      ) : null}
+      <FieldError error={error} />
     </Row>
   );
 }

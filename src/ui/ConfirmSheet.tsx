@@ -26,7 +26,7 @@ export function ConfirmSheet({
   children,
   ...sheet
 }: ConfirmSheetProps) {
-  const { t } = useTranslation('ui');
+  const { t } = useTranslation();
   const variant = destructive ? 'danger' : 'ink';
   return (
     <Sheet
@@ -34,7 +34,11 @@ export function ConfirmSheet({
       footer={
         <>
           <Button variant={variant} label={confirmLabel} busy={busy} onPress={onConfirm} />
-          <Button variant="outline" label={cancelLabel ?? t('cancel')} onPress={sheet.onClose} />
+          <Button
+            variant="outline"
+            label={cancelLabel ?? t('common.cancel')}
+            onPress={sheet.onClose}
+          />
         </>
       }
     >

@@ -16,7 +16,9 @@ interface EmptyStateProps {
 export function EmptyState({ icon, title, message, tone = 'accent', action }: EmptyStateProps) {
   return (
     <View className="w-full max-w-sm grow items-center justify-center gap-1.5 self-center py-8">
-      <View className={`mb-3 h-20 w-20 items-center justify-center rounded-full ${washClass[tone]}`}>
+      <View
+        className={`mb-3 h-20 w-20 items-center justify-center rounded-full ${washClass[tone]}`}
+      >
         <Icon icon={icon} tone={tone} size={34} />
       </View>
       <Text variant="subheading" className="text-center">

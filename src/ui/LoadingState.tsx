@@ -3,10 +3,10 @@ import { ActivityIndicator, View } from 'react-native';
 import { useColors } from './theme/scheme';
 
 export function LoadingState() {
-  const { t } = useTranslation('ui');
+  const { t } = useTranslation();
   return (
     <View className="grow items-center justify-center py-10">
-      <ActivityIndicator aria-label={t('loading')} size="large" color={useColors().accent} />
+      <ActivityIndicator aria-label={t('common.loading')} size="large" color={useColors().accent} />
     </View>
   );
 }

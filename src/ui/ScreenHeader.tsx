@@ -18,11 +18,15 @@ interface ScreenHeaderProps {
 export const goBack = () => (router.canGoBack() ? router.back() : router.replace('/'));
 
 export function ScreenHeader({ title, eyebrow, back = false, action }: ScreenHeaderProps) {
-  const { t } = useTranslation('ui');
+  const { t } = useTranslation();
   return (
     <View className={`flex-row gap-3 ${back || !eyebrow ? 'items-center' : 'items-start'}`}>
       {back && (
-        <IconButton icon={ChevronLeft} label={t('back')} onPress={back === true ? goBack : back} />
+        <IconButton
+          icon={ChevronLeft}
+          label={t('common.back')}
+          onPress={back === true ? goBack : back}
+        />
       )}
       <View className={`flex-1 ${back ? '' : 'gap-1'}`}>
         {eyebrow ? <Text variant="eyebrow">{eyebrow}</Text> : null}

@@ -9,7 +9,11 @@ export function Segmented<Value extends OptionValue>(props: ChoiceProps<Value>) 
   const { label, options, value, onChange } = props;
   return (
     <View className="overflow-hidden rounded-full border border-line bg-card">
-      <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerClassName="grow">
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        contentContainerClassName="grow"
+      >
         <View role="tablist" aria-label={label} className="grow flex-row px-1">
           {options.map((option) => {
             const selected = option.value === value;

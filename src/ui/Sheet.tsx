@@ -29,7 +29,7 @@ const CENTRED_FROM = 640;
 /** A bottom sheet on a phone, and a centred dialog on a wide window. */
 export function Sheet(props: SheetProps) {
   const { visible = true, onClose, title, above, footer, holdOpen = false, children } = props;
-  const { t } = useTranslation('ui');
+  const { t } = useTranslation();
   const scheme = usePreferredScheme();
   const insets = useSafeAreaInsets();
   const centred = useWindowDimensions().width >= CENTRED_FROM;
@@ -66,7 +66,7 @@ export function Sheet(props: SheetProps) {
                       {title}
                     </Text>
                   </View>
-                  <IconButton icon={X} label={t('close')} onPress={onClose} />
+                  <IconButton icon={X} label={t('common.close')} onPress={onClose} />
                 </View>
                 <ScrollView
                   keyboardShouldPersistTaps="handled"

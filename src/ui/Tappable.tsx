@@ -1,4 +1,5 @@
 import { Pressable, type PressableProps } from 'react-native';
+import { pressOnSpace } from './space-key';
 
 export interface TappableProps extends Omit<PressableProps, 'onPress'> {
   onPress: () => void;
@@ -14,6 +15,7 @@ export function Tappable({ role = 'button', className = '', onPress, ...rest }: 
       role={role}
       className={`active:opacity-70 ${FOCUS_RING} ${className}`}
       onPress={() => onPress()}
+      {...(!rest.disabled && pressOnSpace(role, onPress))}
       {...rest}
     />
   );

@@ -18,6 +18,7 @@ export { Icon, type Glyph } from './Icon';
 export { IconButton } from './IconButton';
 export { IconTile } from './IconTile';
 export { LoadingState } from './LoadingState';
+export { Logo } from './Logo';
 export { NumberedSteps } from './NumberedSteps';
 export type { Option } from './option';
 export { useBottomSpace } from './page-frame';

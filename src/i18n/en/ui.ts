@@ -1,1 +1,17 @@
-export const ui = {};
+export const ui = {
+  notLoaded: 'This did not load',
+  waiting: '{{label}}, {{count}} waiting',
+  clear: 'Clear',
+  choose: 'Choose',
+  noOptions: 'There is nothing to choose from yet.',
+  previousMonth: 'Previous month',
+  nextMonth: 'Next month',
+  year: 'Year',
+  changeYear: '{{year}} · Change year',
+  month: 'Month',
+  halfOfDay: 'Before or after noon',
+  beforeNoon: 'am',
+  afterNoon: 'pm',
+  hour: 'Hour',
+  minute: 'Minute',
+};

@@ -1,3 +1,19 @@
 import type { ui as english } from '../en/ui';
 
-export const ui: typeof english = {};
+export const ui: typeof english = {
+  notLoaded: 'यह लोड नहीं हो पाया',
+  waiting: '{{label}}, {{count}} बाकी',
+  clear: 'मिटाएँ',
+  choose: 'चुनें',
+  noOptions: 'चुनने के लिए अभी कुछ नहीं है।',
+  previousMonth: 'पिछला महीना',
+  nextMonth: 'अगला महीना',
+  year: 'साल',
+  changeYear: '{{year}} · साल बदलें',
+  month: 'महीना',
+  halfOfDay: 'दोपहर से पहले या बाद',
+  beforeNoon: 'दोपहर से पहले',
+  afterNoon: 'दोपहर के बाद',
+  hour: 'घंटा',
+  minute: 'मिनट',
+};

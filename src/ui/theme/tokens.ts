@@ -18,6 +18,8 @@ const light = {
   warningWash: '#FCEFD2',
   critical: '#B4231C',
   criticalWash: '#FCE6E2',
+  /** The heart in the logo, and nothing else. */
+  marigold: '#F0A030',
   sos: '#C62A20',
   emergency: '#A81F17',
   white: '#FFFFFF',

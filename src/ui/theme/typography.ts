@@ -57,8 +57,17 @@ const devanagari = sheetOf(({ face, size }) => ({
 }));
 
 /** The script of the text itself decides, so a Hindi name is set well on an English screen. */
-export const typeStyle = (variant: TextVariant, text: string) =>
-  (/[\u0900-\u097f]/.test(text) ? devanagari : latin)[variant];
+const scriptOf = (text: string) => (/[\u0900-\u097f]/.test(text) ? 'devanagari' : 'latin');
+
+const styles = { latin, devanagari };
+
+export const typeStyle = (variant: TextVariant, text: string) => styles[scriptOf(text)][variant];
 
 /** Body text may double with the phone's text size; what is large already grows less. */
 export const maxGrowth = (variant: TextVariant) => (scale[variant].size > 20 ? 1.4 : 2);
+
+/** An input takes no line height, with which iOS would draw its text off centre. */
+export function inputStyle(variant: TextVariant, text: string): TextStyle {
+  const { face, size } = scale[variant];
+  return { fontFamily: fontFamily(faces[face][scriptOf(text)]), fontSize: size };
+}

@@ -1,0 +1,14 @@
+export { BirthDateField } from './BirthDateField';
+export { Calendar } from './Calendar';
+export { DayField } from './DayField';
+export { Field } from './Field';
+export { FieldError } from './FieldError';
+export { FieldFrame } from './FieldFrame';
+export { NumberField } from './NumberField';
+export { PhoneField } from './PhoneField';
+export { PickerField } from './PickerField';
+export { SearchField } from './SearchField';
+export { TextField } from './TextField';
+export { TimeField } from './TimeField';
+export type { TimeOfDay } from './TimePicker';
+export { showFieldRefusals, useSchemaForm } from './use-schema-form';
