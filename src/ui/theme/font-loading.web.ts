@@ -1,3 +1,4 @@
+/// <reference lib="dom.iterable" />
 import { Asset } from 'expo-asset';
 import { fontFiles, type FontName } from './fonts';
 
