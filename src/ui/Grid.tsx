@@ -6,7 +6,7 @@ const widths = { 1: 'w-full', 2: 'w-1/2', 3: 'w-[33.33%]', 4: 'w-1/4' };
 /** From this text size, words no longer fit side by side on a phone. */
 const STACKED_FROM_FONT_SCALE = 1.5;
 
-interface GridProps extends PropsWithChildren {
+export interface GridProps extends PropsWithChildren {
   columns?: keyof typeof widths;
 }
 

@@ -1,1 +1,38 @@
-export const settings = {};
+export const settings = {
+  name: {
+    edit: 'Change your name',
+    label: 'Your name',
+    hint: 'This is how others see you in Dilasa.',
+    saved: 'Name saved',
+  },
+  language: 'Language',
+  languageDetail: 'SMS messages come in this language too.',
+  appearance: 'Appearance',
+  themes: { system: 'Auto', light: 'Light', dark: 'Dark' },
+  permissions: {
+    title: 'Permissions',
+    notifications: { name: 'Notifications', why: 'For alerts while you are in another app.' },
+    location: { name: 'Location', why: 'Shared only with an SOS, so that help can find you.' },
+    status: { granted: 'Allowed', denied: 'Blocked', undetermined: 'Not allowed yet' },
+    allow: 'Allow',
+    blockedInBrowser: 'Allow it in your browser, from the icon beside the address.',
+  },
+  banner: {
+    invite: 'Turn on notifications',
+    why: 'So that you miss no alert',
+    denied: 'Notifications are off',
+    risk: 'You may miss an alert.',
+    riskInBrowser: 'You may miss an alert. Allow them from the icon beside the web address.',
+    turnOn: 'Turn on',
+  },
+  signOut: {
+    action: 'Sign out',
+    title: 'Sign out of Dilasa?',
+    detail: 'Alerts and SOS will not work here until you sign in again with a new code.',
+    stay: 'Stay signed in',
+    unsent_one: '{{count}} entry has not been sent',
+    unsent_other: '{{count}} entries have not been sent',
+    unsentDetail: 'Your care team will get nothing that is unsent until you sign in here again.',
+  },
+  version: 'Version {{version}}',
+};

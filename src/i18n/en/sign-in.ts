@@ -1,1 +1,26 @@
-export const signIn = {};
+export const signIn = {
+  eyebrow: 'Sign in',
+  title: 'Your heart, in good hands.',
+  phone: 'Mobile number',
+  phoneHint: 'We will send a code to this number by SMS.',
+  sendCode: 'Send code',
+  expired: 'You have been signed out',
+  expiredDetail: 'Sign in again to carry on. Nothing that you saved is lost.',
+  code: {
+    title: 'Enter the code',
+    sentTo: 'Look for an SMS from Dilasa on',
+    changeNumber: 'Change number',
+    label: '6-digit code',
+    submit: 'Sign in',
+    resendIn: 'No SMS? You can ask again in {{seconds}} s.',
+    resend: 'Send a new code',
+    resent: 'A new code is on its way',
+  },
+  awaiting: {
+    eyebrow: 'Number confirmed',
+    giveNumber: 'Give your care manager the mobile number that you signed in with.',
+    comeBack: 'Once they have enrolled you, Dilasa opens here.',
+    check: 'Check again',
+    notYet: 'Not enrolled yet',
+  },
+};

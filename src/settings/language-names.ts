@@ -1,0 +1,4 @@
+import type { Language } from '@dilasa/core/people';
+
+/** Each language in its own script, so that it can be found from the other. */
+export const languageNames: Record<Language, string> = { en: 'English', hi: 'हिन्दी' };
