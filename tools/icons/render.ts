@@ -1,3 +1,4 @@
+import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import sharp from 'sharp';
 import { MARK_SIDE, markPaths } from '../../src/ui/logo-mark';
@@ -15,7 +16,7 @@ interface Picture {
   rounded?: boolean;
 }
 
-const pictures: Record<string, Picture> = {
+const pictures = {
   icon: { pixels: 1024, share: 0.72, hand: light.page, ground: light.accent },
   // Android crops this one to any shape, and promises to keep only a circle of 61%.
   'adaptive-icon': { pixels: 1024, share: 0.52, hand: light.page },
@@ -23,7 +24,7 @@ const pictures: Record<string, Picture> = {
   favicon: { pixels: 96, share: 0.82, hand: light.page, ground: light.accent, rounded: true },
   splash: { pixels: 512, share: 1, hand: light.accent },
   'splash-dark': { pixels: 512, share: 1, hand: dark.accent },
-};
+} satisfies Record<string, Picture>;
 
 function draw({ pixels, share, hand, heart = light.marigold, ground = 'none', rounded }: Picture) {
   const side = MARK_SIDE / share;
@@ -45,4 +46,5 @@ async function render(name: string, picture: Picture) {
   await image.png().toFile(join('assets', `${name}.png`));
 }
 
+writeFileSync(join('public', 'splash.svg'), draw(pictures.favicon).trim());
 void Promise.all(Object.entries(pictures).map(([name, picture]) => render(name, picture)));
