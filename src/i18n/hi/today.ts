@@ -1,3 +1,10 @@
 import type { today as english } from '../en/today';
 
-export const today: typeof english = {};
+const namaste = 'नमस्ते, {{name}} जी।';
+
+export const today: typeof english = {
+  tab: 'आज',
+  programmeDay: 'दिन {{day}}',
+  greeting: { morning: namaste, afternoon: namaste, evening: namaste, night: namaste },
+  careTeam: 'आपकी केयर टीम',
+};

@@ -1,0 +1,89 @@
+import { z } from 'zod';
+import { check, type FieldProblem } from '../api';
+import type { DeviceKind } from '../devices';
+import { parseNumber } from '../input';
+import { readingBatchSchema } from './batch';
+import { readingTypes, type Direction, type ReadingType, type Vital } from './vitals';
+
+/** The device whose form takes each vital. */
+export const DEVICE_FOR: Record<Vital, DeviceKind> = {
+  blood_pressure: 'bp',
+  heart_rate: 'ecg',
+  spo2: 'oximeter',
+  glucose: 'glucometer',
+  weight: 'scale',
+  steps: 'tracker',
+};
+
+/** The numbers that each device shows. */
+export const ENTRY_FIELDS: Record<DeviceKind, Record<'required' | 'optional', ReadingType[]>> = {
+  bp: { required: ['systolic', 'diastolic'], optional: ['heart_rate'] },
+  ecg: { required: ['heart_rate'], optional: [] },
+  oximeter: { required: ['spo2'], optional: ['heart_rate'] },
+  glucometer: { required: ['glucose'], optional: [] },
+  scale: { required: ['weight'], optional: [] },
+  tracker: { required: ['steps'], optional: ['heart_rate'] },
+};
+
+/** The numbers of one sitting, such as a blood pressure with its pulse. */
+export type EntryValues = Partial<Record<ReadingType, number>>;
+
+export const listValues = (values: EntryValues) =>
+  readingTypes.flatMap((type) => {
+    const value = values[type];
+    return value === undefined ? [] : [{ type, value }];
+  });
+
+/** What the server would refuse in these values, asked of the schema that it uses. */
+export function problemsOf(values: EntryValues): Partial<Record<ReadingType, FieldProblem>> {
+  const readings = listValues(values).map((value, index) => ({
+    ...value,
+    id: `00000000-0000-0000-0000-00000000000${index}`,
+    source: 'manual',
+    takenAt: '2000-01-01T00:00:00Z',
+  }));
+  const checked = check(readingBatchSchema, readings);
+  return Object.fromEntries(
+    readings.flatMap(({ type }, index) => {
+      const problem = checked.ok ? undefined : checked.fields[`${index}.value`];
+      return problem ? [[type, problem]] : [];
+    }),
+  );
+}
+
+/** The end of its scale that a device is beyond, if it really shows the value with this problem. */
+export function offScaleSide(problem: string | undefined): Direction | null {
+  if (problem === 'too_high') return 'high';
+  return problem === 'too_low' ? 'low' : null;
+}
+
+export const takesDecimals = (type: ReadingType) => type === 'weight';
+
+function readField(type: ReadingType, typed: string): number | FieldProblem {
+  if (/^\s*hi(gh)?\s*$/i.test(typed)) return 'too_high';
+  if (/^\s*low?\s*$/i.test(typed)) return 'too_low';
+  return parseNumber(typed, takesDecimals(type) ? 'decimal' : 'whole');
+}
+
+const typedEntrySchema = z.partialRecord(z.enum(readingTypes), z.string());
+export type TypedEntry = z.infer<typeof typedEntrySchema>;
+
+/** One device's form. An optional field that is left blank gives no value. */
+export const entrySchema = (kind: DeviceKind) =>
+  typedEntrySchema.transform((typed, context) => {
+    const { required, optional } = ENTRY_FIELDS[kind];
+    const refuse = (type: string, message: FieldProblem) =>
+      context.addIssue({ code: 'custom', path: [type], message });
+
+    const values: EntryValues = {};
+    for (const type of [...required, ...optional]) {
+      const read = readField(type, typed[type] ?? '');
+      if (typeof read === 'number') values[type] = read;
+      else if (read !== 'required' || required.includes(type)) refuse(type, read);
+    }
+    for (const [type, problem] of Object.entries(problemsOf(values))) {
+      // The missing half already has its own message.
+      if (problem !== 'incomplete_blood_pressure') refuse(type, problem);
+    }
+    return values;
+  });
