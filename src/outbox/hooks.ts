@@ -17,6 +17,10 @@ export function useUnsent<Payload>(kind: OutboxKind<Payload>) {
   return useMemo(() => items.filter((item) => isOfKind(item, kind)), [items, kind]);
 }
 
+/** Undefined once the server has it. */
+export const useUnsentItem = (id: string) =>
+  useStore(useOutbox().queue, ({ items }) => items.find((item) => item.id === id));
+
 export const useUnsentCount = () => useStore(useOutbox().queue, ({ items }) => items.length);
 
 /** The last try did not get through, so unsent items are waiting rather than on their way. */

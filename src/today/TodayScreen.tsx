@@ -1,20 +1,23 @@
 import { usePatient } from '@/patients/patient-query';
 import { FallDetectionNote } from '@/readings/devices/FallDetectionNote';
-import { VitalsGrid } from '@/readings/VitalsGrid';
+import { LatestReadings } from '@/readings/LatestReadings';
+import { UnsentReadings } from '@/readings/unsent/UnsentReadings';
 import { useUser } from '@/session/store';
-import { QueryView, Screen } from '@/ui';
+import { NotificationsBanner } from '@/settings/NotificationsBanner';
+import { Screen } from '@/ui';
 import { CareTeam } from './CareTeam';
 import { Greeting } from './Greeting';
 
 export function TodayScreen() {
   const { id } = useUser();
-  const query = usePatient(id);
-  const patient = query.data;
+  const { data: patient } = usePatient(id);
 
   return (
     <Screen>
       <Greeting enrolledAt={patient?.enrolledAt} />
-      <QueryView query={query}>{(known) => <VitalsGrid {...known} />}</QueryView>
+      <NotificationsBanner />
+      <UnsentReadings />
+      <LatestReadings />
       {patient && <CareTeam patient={patient} />}
       <FallDetectionNote patientId={id} />
     </Screen>

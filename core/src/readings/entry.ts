@@ -3,7 +3,8 @@ import { check, type FieldProblem } from '../api';
 import type { DeviceKind } from '../devices';
 import { parseNumber } from '../input';
 import { readingBatchSchema } from './batch';
-import { readingTypes, type Direction, type ReadingType, type Vital } from './vitals';
+import { typesOf } from './measurement';
+import { readingTypes, vitals, type Direction, type ReadingType, type Vital } from './vitals';
 
 /** The device whose form takes each vital. */
 export const DEVICE_FOR: Record<Vital, DeviceKind> = {
@@ -28,14 +29,20 @@ export const ENTRY_FIELDS: Record<DeviceKind, Record<'required' | 'optional', Re
 /** The numbers of one sitting, such as a blood pressure with its pulse. */
 export type EntryValues = Partial<Record<ReadingType, number>>;
 
+const PULSE_LAST: ReadingType[] = [
+  ...readingTypes.filter((type) => type !== 'heart_rate'),
+  'heart_rate',
+];
+
+/** The main number first, then the pulse that came with it. */
 export const listValues = (values: EntryValues) =>
-  readingTypes.flatMap((type) => {
+  PULSE_LAST.flatMap((type) => {
     const value = values[type];
     return value === undefined ? [] : [{ type, value }];
   });
 
 /** What the server would refuse in these values, asked of the schema that it uses. */
-export function problemsOf(values: EntryValues): Partial<Record<ReadingType, FieldProblem>> {
+function problemsOf(values: EntryValues): Partial<Record<ReadingType, FieldProblem>> {
   const readings = listValues(values).map((value, index) => ({
     ...value,
     id: `00000000-0000-0000-0000-00000000000${index}`,
@@ -49,6 +56,24 @@ export function problemsOf(values: EntryValues): Partial<Record<ReadingType, Fie
       return problem ? [[type, problem]] : [];
     }),
   );
+}
+
+/**
+ * What can be saved of a device's result. A blood pressure stands without a pulse that failed, and
+ * a tracker sends either of its numbers alone. Null when it should be measured again.
+ */
+export function usableValues(kind: DeviceKind, values: EntryValues): EntryValues | null {
+  const usable: EntryValues = {};
+  for (const vital of vitals) {
+    const part = Object.fromEntries(typesOf(vital).map((type) => [type, values[type]]));
+    if (Object.keys(problemsOf(part)).length > 0) continue;
+    for (const { type, value } of listValues(part)) usable[type] = value;
+  }
+  const isWhole =
+    kind === 'tracker'
+      ? Object.keys(usable).length > 0
+      : ENTRY_FIELDS[kind].required.every((type) => type in usable);
+  return isWhole ? usable : null;
 }
 
 /** The end of its scale that a device is beyond, if it really shows the value with this problem. */

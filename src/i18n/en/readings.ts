@@ -75,11 +75,9 @@ export const readings = {
   },
   result: {
     saved: '{{value}} is saved.',
-    in_range: 'In your range',
     warning: { high: 'Above your range', low: 'Below your range' },
     critical: { high: 'Very high', low: 'Very low' },
     target: 'Your target is {{target}}.',
-    getHelp: 'I feel unwell, get help',
   },
   delivery: {
     sending: 'Sending',
@@ -110,8 +108,7 @@ export const readings = {
       scale: 'Weighing scale',
       tracker: 'Activity tracker',
     },
-    pair: 'Pair',
-    pairDevice: 'Pair {{device}}',
+    pair: 'Pair device',
     pairAgain: 'Pair again',
     unpaired: 'Pair it, and readings save by themselves.',
     searching: 'Searching. Switch it on and keep it near.',

@@ -1,3 +1,4 @@
+export { advice } from './advice';
 export { alerts } from './alerts';
 export { caregiver } from './caregiver';
 export { common } from './common';

@@ -75,11 +75,9 @@ export const readings: typeof english = {
   },
   result: {
     saved: '{{value}} सेव हो गया।',
-    in_range: 'आपकी सीमा में',
     warning: { high: 'आपकी सीमा से ज़्यादा', low: 'आपकी सीमा से कम' },
     critical: { high: 'बहुत ज़्यादा', low: 'बहुत कम' },
     target: 'आपका लक्ष्य {{target}} है।',
-    getHelp: 'तबीयत ठीक नहीं, मदद चाहिए',
   },
   delivery: {
     sending: 'भेजी जा रही है',
@@ -110,8 +108,7 @@ export const readings: typeof english = {
       scale: 'वज़न मशीन',
       tracker: 'एक्टिविटी ट्रैकर',
     },
-    pair: 'जोड़ें',
-    pairDevice: '{{device}} जोड़ें',
+    pair: 'मशीन जोड़ें',
     pairAgain: 'फिर जोड़ें',
     unpaired: 'जोड़ने पर रीडिंग अपने-आप सेव होगी।',
     searching: 'खोज जारी है। मशीन चालू करके पास रखें।',

@@ -1,0 +1,5 @@
+import { RoleStack } from '@/root/RoleStack';
+
+export default function CaregiverLayout() {
+  return <RoleStack group="caregiver" />;
+}

@@ -1,0 +1,29 @@
+import type { Role } from '@dilasa/core/people';
+import { Stack } from 'expo-router';
+import type { PropsWithChildren } from 'react';
+import { useUser } from '@/session/store';
+import { RedirectToGroup } from './RedirectToGroup';
+
+const GROUPS = {
+  patient: 'patient',
+  caregiver: 'caregiver',
+  cardiologist: 'clinician',
+  coach: 'clinician',
+  care_manager: 'manager',
+} as const satisfies Record<Role, string>;
+
+interface RoleStackProps extends PropsWithChildren {
+  group: (typeof GROUPS)[Role];
+}
+
+/** The guarded routes of one group in app/. Children are what runs beside its screens. */
+export function RoleStack({ group, children }: RoleStackProps) {
+  const ownGroup = GROUPS[useUser().role];
+  if (group !== ownGroup) return <RedirectToGroup group={ownGroup} />;
+  return (
+    <>
+      <Stack screenOptions={{ headerShown: false }} />
+      {children}
+    </>
+  );
+}
