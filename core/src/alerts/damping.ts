@@ -23,17 +23,25 @@ function isDamped(signal: Signal, lastNotified: Signal): boolean {
   );
 }
 
+const worse = <S extends Signal>(a: S, b: S) =>
+  (severityGap(b, a) || percentWorse(b, a)) >= 0 ? b : a;
+
 /**
- * Of one request's alerts in one group, the one that people are notified of: the worst that is
- * news. A typed reading is always news; a device's is not while it repeats the last notified one.
+ * Which of one request's alerts in one group, oldest first, people are notified of: the worst
+ * typed one, and each from a device that does not merely repeat the last one notified.
  */
-export function alertToNotify<S extends Signal & { source: ReadingSource }>(
+export function alertsToNotify<S extends Signal & { source: ReadingSource }>(
   group: readonly S[],
   lastNotified: Signal | undefined,
-): S | undefined {
-  const [first, ...rest] = group.filter(
-    (signal) => signal.source === 'manual' || !lastNotified || !isDamped(signal, lastNotified),
-  );
-  const worse = (a: S, b: S) => ((severityGap(b, a) || percentWorse(b, a)) >= 0 ? b : a);
-  return first && rest.reduce(worse, first);
+): S[] {
+  const typed = group.filter(({ source }) => source === 'manual');
+  const worstTyped = typed.length > 0 ? typed.reduce(worse) : undefined;
+  const chosen: S[] = [];
+  for (const signal of group) {
+    const last = chosen.at(-1) ?? lastNotified;
+    const isNews =
+      signal.source === 'manual' ? signal === worstTyped : !last || !isDamped(signal, last);
+    if (isNews) chosen.push(signal);
+  }
+  return chosen;
 }

@@ -1,29 +1,41 @@
 import { ERRATIC_RATE, sideOf, type Direction, type Reading } from '../readings';
 import { elapsed, type Moment } from '../time';
 
-type HeartRate = Pick<Reading, 'value' | 'source' | 'takenAt'>;
+type HeartRate = Pick<Reading, 'value' | 'source' | 'takenAt' | 'receivedAt'>;
 
-/** The patient's last erratic-rate incident, once cancelled or closed. */
-export interface EndedSpell {
-  endedAt: string;
+/** A run of erratic heart rates, named by its newest reading. */
+export interface Spell {
   direction: Direction;
+  takenAt: string;
+}
+
+/** A spell whose incident was cancelled or closed. */
+interface EndedSpell extends Partial<Spell> {
+  takenAt: string;
+  endedAt: string;
 }
 
 export const erraticSide = (heartRate: number) => sideOf(ERRATIC_RATE.steady, heartRate);
 
-function countsAfter(spell: EndedSpell, { value, source, takenAt }: HeartRate): boolean {
-  const resting = source === 'device' && erraticSide(value) === spell.direction;
-  return elapsed(spell.endedAt, takenAt) > (resting ? ERRATIC_RATE.rest : 0);
+function countsAfter(spell: EndedSpell, rate: HeartRate): boolean {
+  if (rate.source === 'device' && erraticSide(rate.value) === spell.direction) {
+    return elapsed(spell.endedAt, rate.takenAt) > ERRATIC_RATE.rest;
+  }
+  return rate.receivedAt >= spell.endedAt && rate.takenAt > spell.takenAt;
 }
 
-/** The direction of the newest reading, if these distinct heart rates call for a countdown now. */
+/** The spell among these distinct heart rates that calls for a countdown now, if there is one. */
 export function erraticSpell(
   heartRates: readonly HeartRate[],
   now: Moment,
   lastSpell?: EndedSpell,
-): Direction | null {
+): Spell | null {
   const newestFirst = heartRates
-    .filter((rate) => erraticSide(rate.value) && (!lastSpell || countsAfter(lastSpell, rate)))
+    .filter((rate) => !lastSpell || countsAfter(lastSpell, rate))
+    .flatMap(({ value, takenAt }) => {
+      const direction = erraticSide(value);
+      return direction ? [{ direction, takenAt }] : [];
+    })
     .sort((a, b) => elapsed(a.takenAt, b.takenAt));
   const newest = newestFirst[0];
   const oldest = newestFirst[ERRATIC_RATE.readings - 1];
@@ -31,5 +43,5 @@ export function erraticSpell(
 
   const isClose = elapsed(oldest.takenAt, newest.takenAt) <= ERRATIC_RATE.window;
   const isFresh = elapsed(newest.takenAt, now) < ERRATIC_RATE.window;
-  return isClose && isFresh ? erraticSide(newest.value) : null;
+  return isClose && isFresh ? newest : null;
 }

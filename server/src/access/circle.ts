@@ -1,0 +1,63 @@
+import type { Role } from '@dilasa/core/people';
+import type { Topic } from '@dilasa/core/realtime';
+import { eq, sql } from 'drizzle-orm';
+import { prepared, type Db } from '../db/database';
+import { patients } from '../patients/tables';
+import { users } from '../people/tables';
+import type { Work } from '../work';
+
+/** The column that names the holder of each role around a patient. */
+export const SEATS = {
+  patient: patients.id,
+  caregiver: patients.caregiverId,
+  cardiologist: patients.cardiologistId,
+  coach: patients.coachId,
+  care_manager: patients.careManagerId,
+} satisfies Record<Role, unknown>;
+
+const circleQuery = (db: Db) =>
+  db
+    .select({
+      patientId: patients.id,
+      patientName: users.name,
+      patientPhone: users.phone,
+      riskLevel: patients.riskLevel,
+      status: patients.status,
+      seats: SEATS,
+    })
+    .from(patients)
+    .innerJoin(users, eq(users.id, patients.id))
+    .where(eq(patients.id, sql.placeholder('patientId')));
+
+const readCircle = prepared('read_circle', circleQuery);
+const lockCircle = prepared('lock_circle', (db) =>
+  circleQuery(db).for('no key update', { of: patients }),
+);
+
+/** A patient and the people around them: the only ones who may see their record. */
+export type Circle = Awaited<ReturnType<typeof circleQuery>>[number];
+
+/** In a transaction this also locks the patient, so that writes to one record take turns. */
+export async function findCircle(work: Work, patientId: string): Promise<Circle | undefined> {
+  const statement = work.inTransaction ? lockCircle : readCircle;
+  const [circle] = await statement(work.db).execute({ patientId });
+  return circle;
+}
+
+/** The circle of a patient who is known to exist. */
+export async function circleOf(work: Work, patientId: string): Promise<Circle> {
+  const circle = await findCircle(work, patientId);
+  if (!circle) throw new Error('No such patient');
+  return circle;
+}
+
+/** The ids of those who hold these roles, or of the whole circle. */
+export function membersOf({ seats }: Circle, roles?: readonly Role[]): string[] {
+  const ids = roles ? roles.map((role) => seats[role]) : Object.values(seats);
+  return ids.filter((id) => id !== null);
+}
+
+/** Makes the circle's open screens refetch a part of the record. */
+export function announceChange({ live }: Work, circle: Circle, topic: Topic): void {
+  live.emit(membersOf(circle), 'record:change', { patientId: circle.patientId, topic });
+}

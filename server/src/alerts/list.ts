@@ -1,0 +1,80 @@
+import { groupKeyOf, MAX_ALERTS_PER_REQUEST, type Alert } from '@dilasa/core/alerts';
+import type { Severity } from '@dilasa/core/readings';
+import { and, count, eq, getTableColumns, sql } from 'drizzle-orm';
+import type { AcrossCircles } from '../access/policy';
+import type { Db } from '../db/database';
+import { pageByRank, pageByTime } from '../db/paging';
+import { patients } from '../patients/tables';
+import { users } from '../people/tables';
+import { alerts, isUnresolved } from './tables';
+import { urgency, waitsFor } from './urgency';
+
+const PAGE_SIZE = 100;
+
+export async function listAlerts(
+  db: Db,
+  { scope }: AcrossCircles,
+  { status, cursor }: { status?: Alert['status']; cursor?: string },
+) {
+  const page = pageByTime(
+    { table: alerts, time: 'createdAt', first: 'newest', size: PAGE_SIZE },
+    cursor,
+  );
+  const rows = await db
+    .select(getTableColumns(alerts))
+    .from(alerts)
+    .innerJoin(patients, eq(patients.id, alerts.patientId))
+    .where(and(scope, status && eq(alerts.status, status), page.where))
+    .orderBy(...page.order)
+    .limit(page.limit);
+  return page.of(rows);
+}
+
+function unresolvedGroups(db: Db, { actor, scope }: AcrossCircles) {
+  const newestFirst = sql`array_agg(${alerts.id} order by ${alerts.takenAt} desc, ${alerts.createdAt} desc)`;
+  const whileWaiting = sql`filter (where ${waitsFor(actor)})`;
+  return db
+    .select({
+      alertIds: sql<string[]>`(${newestFirst})[1:${MAX_ALERTS_PER_REQUEST}]`.as('alert_ids'),
+      count: count().as('alert_count'),
+      waitingCount: sql`count(*) ${whileWaiting}`.mapWith(Number).as('waiting_count'),
+      waitingUrgency: sql`coalesce(max(${urgency}) ${whileWaiting}, 0)`.as('waiting_urgency'),
+      severity: sql<Severity>`(array_agg(${alerts.severity} order by ${urgency} desc))[1]`.as(
+        'worst',
+      ),
+      since: sql`min(${alerts.takenAt})`.mapWith(alerts.takenAt).as('since'),
+    })
+    .from(alerts)
+    .innerJoin(patients, eq(patients.id, alerts.patientId))
+    .where(and(scope, isUnresolved))
+    .groupBy(alerts.patientId, alerts.kind, alerts.vital, alerts.direction)
+    .as('groups');
+}
+
+export async function listAlertGroups(db: Db, access: AcrossCircles, cursor: string | undefined) {
+  const page = pageByRank(PAGE_SIZE, cursor);
+  const groups = unresolvedGroups(db, access);
+  const rows = await db
+    .select({
+      patientName: users.name,
+      latest: alerts,
+      alertIds: groups.alertIds,
+      count: groups.count,
+      waitingCount: groups.waitingCount,
+      severity: groups.severity,
+      since: groups.since,
+      waitingGroups: sql`count(*) filter (where ${groups.waitingCount} > 0) over ()`.mapWith(
+        Number,
+      ),
+    })
+    .from(groups)
+    .innerJoin(alerts, eq(alerts.id, sql`${groups.alertIds}[1]`))
+    .innerJoin(users, eq(users.id, alerts.patientId))
+    .orderBy(sql`${groups.waitingUrgency} desc, ${groups.since}`, alerts.id)
+    .offset(page.offset)
+    .limit(page.limit);
+  return {
+    ...page.of(rows.map((row) => ({ ...row, key: groupKeyOf(row.latest) }))),
+    waitingGroups: rows[0]?.waitingGroups ?? 0,
+  };
+}

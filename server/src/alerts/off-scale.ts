@@ -1,0 +1,27 @@
+import type { Alert, OffScaleReport } from '@dilasa/core/alerts';
+import { isInFuture, targetOf } from '@dilasa/core/readings';
+import { eq } from 'drizzle-orm';
+import type { Circle } from '../access/circle';
+import { only } from '../db/rows';
+import { invalid, Refused } from '../http/refusal';
+import { rangesInForce } from '../readings/ranges';
+import type { Work } from '../work';
+import { raiseOffRange } from './off-range';
+import { alerts } from './tables';
+
+/** The report's id becomes the alert's, so that a replay finds it. */
+export async function reportOffScale(
+  work: Work,
+  circle: Circle,
+  report: OffScaleReport,
+): Promise<Alert> {
+  const [earlier] = await work.db.select().from(alerts).where(eq(alerts.id, report.id));
+  if (earlier?.patientId === circle.patientId) return earlier;
+  if (earlier) throw new Refused('id_in_use');
+  if (isInFuture(report.takenAt, work.now)) throw invalid('takenAt', 'in_future');
+
+  const target = targetOf(report.vital, await rangesInForce(work.db, circle.patientId));
+  return raiseOffRange(work, circle, [
+    { ...report, target, severity: 'critical', source: 'manual', value: null, diastolic: null },
+  ]).then(only);
+}

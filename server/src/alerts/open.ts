@@ -1,0 +1,45 @@
+import { randomUUID } from 'node:crypto';
+import { alertSchema } from '@dilasa/core/alerts';
+import { staffRoles } from '@dilasa/core/people';
+import { membersOf, type Circle } from '../access/circle';
+import { rowInserter } from '../db/insert-rows';
+import type { Work } from '../work';
+import { alerts, type AlertRow } from './tables';
+
+const insertAlerts = rowInserter(alerts);
+
+/** A new alert, with all that its kind does not use left empty. */
+export const draftAlert = (
+  { now }: Work,
+  { patientId }: Circle,
+  facts: Pick<AlertRow, 'kind' | 'severity'> & Partial<AlertRow>,
+): AlertRow => ({
+  id: randomUUID(),
+  patientId,
+  status: 'open',
+  createdAt: now,
+  takenAt: now,
+  readingId: null,
+  incidentId: null,
+  vital: null,
+  direction: null,
+  value: null,
+  diastolic: null,
+  target: {},
+  notifiedIds: [],
+  ackBy: null,
+  ackByName: null,
+  ackAt: null,
+  reviewed: false,
+  remindAt: null,
+  resolvedAt: null,
+  resolution: null,
+  ...facts,
+});
+
+/** Stores alerts and shows them, live, to the care team and the caregiver. */
+export async function openAlerts({ db, live }: Work, circle: Circle, drafts: AlertRow[]) {
+  await insertAlerts(db, drafts);
+  const watchers = membersOf(circle, ['caregiver', ...staffRoles]);
+  for (const draft of drafts) live.emit(watchers, 'alert:new', alertSchema.parse(draft));
+}

@@ -1,0 +1,55 @@
+import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
+import type pg from 'pg';
+import type { Log } from '../log';
+import { openPool } from './pool';
+
+const POOL_SIZE = 12;
+
+export type Db = NodePgDatabase;
+
+export interface Database {
+  db: Db;
+  pool: pg.Pool;
+  transaction<T>(run: (db: Db) => Promise<T>): Promise<T>;
+}
+
+function oncePer<Key extends object, Value>(make: (key: Key) => Value): (key: Key) => Value {
+  const made = new WeakMap<Key, Value>();
+  return (key) => {
+    const value = made.get(key) ?? make(key);
+    made.set(key, value);
+    return value;
+  };
+}
+
+const dbOn = oncePer((client: pg.Pool | pg.PoolClient): Db =>
+  drizzle({ client, casing: 'snake_case' }),
+);
+
+/** A query on a hot path: built and planned once for each connection, not once for each call. */
+export const prepared = <Statement>(
+  name: string,
+  build: (db: Db) => { prepare(name: string): Statement },
+) => oncePer((db: Db) => build(db).prepare(name));
+
+export function openDatabase(url: string, log: Log): Database {
+  const pool = openPool(url, POOL_SIZE, log);
+
+  // Drizzle's own transactions make a new session each time, which would defeat `prepared`.
+  async function transaction<T>(run: (db: Db) => Promise<T>): Promise<T> {
+    const client = await pool.connect();
+    try {
+      await client.query('begin');
+      const result = await run(dbOn(client));
+      await client.query('commit');
+      return result;
+    } catch (error) {
+      await client.query('rollback');
+      throw error;
+    } finally {
+      client.release();
+    }
+  }
+
+  return { db: dbOn(pool), pool, transaction };
+}

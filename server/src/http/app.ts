@@ -1,0 +1,82 @@
+import { authApi } from '@dilasa/core/auth';
+import { MINUTE } from '@dilasa/core/time';
+import helmet from '@fastify/helmet';
+import rateLimit from '@fastify/rate-limit';
+import Fastify, {
+  LogController,
+  type FastifyBaseLogger,
+  type FastifyError,
+  type FastifyInstance,
+} from 'fastify';
+import { findSession } from '../auth/sessions';
+import type { Services } from '../services';
+import { withoutTransaction } from '../work';
+import { Refused } from './refusal';
+import type { Route } from './route';
+import { CONTENT_POLICY, serveWebApp } from './web-app';
+
+const MAX_BODY_BYTES = 512 * 1024;
+
+function asRefused(error: FastifyError): Refused {
+  if (error instanceof Refused) return error;
+  const status = error.statusCode ?? 500;
+  if (status === 413) return new Refused('too_large');
+  if (status === 429) return new Refused('rate_limited');
+  return new Refused(status < 500 ? 'invalid' : 'server_error');
+}
+
+/** Many clients label every call as JSON, also one that has no body. */
+function acceptEmptyJson(app: FastifyInstance): void {
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser<string>(
+    'application/json',
+    { parseAs: 'string' },
+    (request, body, done) => (body === '' ? done(null) : parseJson(request, body, done)),
+  );
+}
+
+function serveApi(app: FastifyInstance, services: Services, routes: readonly Route[]): void {
+  const signInLimit = { max: services.settings.signInCallsPerMinute, timeWindow: MINUTE };
+  for (const route of routes) {
+    const { endpoint } = route;
+    const isSignIn = endpoint === authApi.requestCode || endpoint === authApi.verifyCode;
+    app.route({
+      method: endpoint.method,
+      url: `/api${endpoint.path}`,
+      config: { rateLimit: isSignIn && signInLimit },
+      async handler(request, reply) {
+        const token = request.headers.authorization?.replace(/^Bearer +/i, '');
+        const session = await findSession(withoutTransaction(services), token);
+        const answer = await route.answer(services, request, session);
+        reply.header('cache-control', 'no-store');
+        // Parsing drops every column that the endpoint does not declare.
+        return endpoint.response.parse(answer);
+      },
+    });
+  }
+}
+
+export async function createApp(services: Services, routes: readonly Route[]) {
+  const { proxyHops, webRoot } = services.settings;
+  const loggerInstance: FastifyBaseLogger = services.log;
+  const app = Fastify({
+    loggerInstance,
+    // A URL can hold a name or a phone number that someone searched for.
+    logController: new LogController({ disableRequestLogging: true }),
+    bodyLimit: MAX_BODY_BYTES,
+    requestTimeout: MINUTE,
+    trustProxy: (_address, hop) => hop < proxyHops,
+  });
+  app.setErrorHandler((error: FastifyError, request, reply) => {
+    const { status, refusal } = asRefused(error);
+    if (status === 500)
+      app.log.error({ err: error, route: request.routeOptions.url }, 'A call failed');
+    return reply.status(status).send(refusal);
+  });
+  acceptEmptyJson(app);
+  await app.register(helmet, { contentSecurityPolicy: { directives: CONTENT_POLICY } });
+  await app.register(rateLimit, { global: false });
+  serveApi(app, services, routes);
+  await serveWebApp(app, webRoot);
+  return app;
+}

@@ -1,0 +1,29 @@
+import { remindOfCriticalAlerts } from '../alerts/reminders';
+import { forgetExpiredCodes } from '../auth/codes';
+import { forgetExpiredSessions } from '../auth/sessions';
+import { pageUnanswered } from '../incidents/paging';
+import { raiseOverdueCountdowns } from '../incidents/raise';
+import { pushStrandedSos, sendStrandedSosSms } from '../notifications/stranded-sos';
+import { withoutTransaction } from '../work';
+import type { Sweep } from './sweep';
+
+/** Every server runs these twice a second. */
+export const WATCHES: Sweep[] = [
+  raiseOverdueCountdowns,
+  pageUnanswered,
+  pushStrandedSos,
+  sendStrandedSosSms,
+  remindOfCriticalAlerts,
+];
+
+/** One server runs each of these, by a cron line in UTC. */
+export const SWEEPS: { name: string; cron: string; sweep: Sweep }[] = [
+  {
+    name: 'forget_expired_sign_ins',
+    cron: '17 * * * *',
+    async sweep(services) {
+      await forgetExpiredCodes(withoutTransaction(services));
+      await forgetExpiredSessions(withoutTransaction(services));
+    },
+  },
+];

@@ -1,0 +1,15 @@
+import { systemClock } from './clock';
+import { startServer } from './server';
+import { environmentSchema, readEnvironment, settingsFrom } from './settings';
+import { gatewaySender } from './sms/gateway';
+
+const environment = readEnvironment(environmentSchema);
+
+const server = await startServer({
+  settings: settingsFrom(environment),
+  smsSender: gatewaySender(environment.SMS_GATEWAY_URL, environment.SMS_GATEWAY_TOKEN),
+  clock: systemClock,
+});
+
+await new Promise((stop) => process.once('SIGTERM', stop).once('SIGINT', stop));
+await server.close();

@@ -1,0 +1,35 @@
+import type { PatientChange } from '@dilasa/core/patients';
+import { staffRoles, type Language, type StaffRole } from '@dilasa/core/people';
+import { requireActiveStaff } from '../people/staff';
+import { createUser, findUserByPhone } from '../people/users';
+import type { Work } from '../work';
+
+export const TEAM_FIELDS = {
+  cardiologist: 'cardiologistId',
+  coach: 'coachId',
+  care_manager: 'careManagerId',
+} as const satisfies Record<StaffRole, keyof PatientChange>;
+
+/** Refuses a team that names anyone but active staff of the right role. */
+export async function checkTeam({ db }: Work, team: PatientChange): Promise<void> {
+  for (const role of staffRoles) {
+    const id = team[TEAM_FIELDS[role]];
+    if (id) await requireActiveStaff(db, id, role, TEAM_FIELDS[role]);
+  }
+}
+
+/** Someone who already cares for a patient, such as the other parent, is linked as they are. */
+export async function caregiverIdFor(
+  work: Work,
+  caregiver: { name: string; phone: string },
+  language?: Language,
+): Promise<string> {
+  const known = await findUserByPhone(work.db, caregiver.phone);
+  if (known?.role === 'caregiver') return known.id;
+  const { id } = await createUser(
+    work,
+    { ...caregiver, language, role: 'caregiver' },
+    'caregiver.phone',
+  );
+  return id;
+}

@@ -1,0 +1,36 @@
+import type { Patient } from '@dilasa/core/patients';
+import { eq, getTableColumns } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
+import type { Db } from '../db/database';
+import { only } from '../db/rows';
+import { users } from '../people/tables';
+import { latestVitals } from '../readings/latest';
+import { rangesInForce } from '../readings/ranges';
+import { patients } from './tables';
+
+/** The columns of a profile, from `patients` joined with `users`. */
+export const profileColumns = {
+  ...getTableColumns(patients),
+  name: users.name,
+  phone: users.phone,
+};
+
+const caregiver = alias(users, 'caregiver');
+const cardiologist = alias(users, 'cardiologist');
+const coach = alias(users, 'coach');
+const careManager = alias(users, 'care_manager');
+
+export async function loadPatient(db: Db, id: string): Promise<Patient> {
+  const profile = await db
+    .select({ ...profileColumns, caregiver, cardiologist, coach, careManager })
+    .from(patients)
+    .innerJoin(users, eq(users.id, patients.id))
+    .leftJoin(caregiver, eq(caregiver.id, patients.caregiverId))
+    .innerJoin(cardiologist, eq(cardiologist.id, patients.cardiologistId))
+    .innerJoin(coach, eq(coach.id, patients.coachId))
+    .innerJoin(careManager, eq(careManager.id, patients.careManagerId))
+    .where(eq(patients.id, id))
+    .then(only);
+  const latestOf = await latestVitals(db, [id]);
+  return { ...profile, latest: latestOf(id), ranges: await rangesInForce(db, id) };
+}

@@ -1,0 +1,40 @@
+import {
+  intoMeasurements,
+  readingTypes,
+  toMeasurement,
+  type LatestVitals,
+} from '@dilasa/core/readings';
+import { and, desc, eq, inArray, sql } from 'drizzle-orm';
+import type { Db } from '../db/database';
+import { groupBy } from '../db/rows';
+import { patients } from '../patients/tables';
+import { isKeptReading, readings } from './tables';
+
+/** Loads these patients' latest vitals, by one index probe for each patient and type. */
+export async function latestVitals(db: Db, patientIds: string[]) {
+  const newest = db
+    .select()
+    .from(readings)
+    .where(
+      and(eq(readings.patientId, patients.id), eq(readings.type, sql`each_type`), isKeptReading),
+    )
+    // The tie-breaks keep the halves of a blood pressure together.
+    .orderBy(desc(readings.takenAt), desc(readings.receivedAt), readings.measurementId)
+    .limit(1)
+    .as('newest');
+  const { id, patientId, type, value, source, takenAt, finding } = newest;
+  const rows = await db
+    .select({ id, patientId, type, value, source, takenAt, finding })
+    .from(patients)
+    .crossJoin(sql`unnest(${sql.param(readingTypes)}::text[]) as each_type`)
+    .crossJoinLateral(newest)
+    .where(inArray(patients.id, patientIds));
+
+  const byPatient = groupBy(rows, (row) => row.patientId);
+  return (patient: string): LatestVitals =>
+    Object.fromEntries(
+      intoMeasurements(byPatient.get(patient) ?? [])
+        .map((halves) => toMeasurement(halves, halves[0].finding))
+        .map((measurement) => [measurement.vital, measurement]),
+    );
+}

@@ -1,0 +1,24 @@
+import { roles } from '@dilasa/core/people';
+import { readingsApi } from '@dilasa/core/readings';
+import { inCircle, ownerOf } from '../access/policy';
+import { route } from '../http/route';
+import { listReadings } from './list';
+import { removeReading } from './remove';
+import { saveReadings } from './save';
+import { readings } from './tables';
+
+export const readingRoutes = [
+  route(readingsApi.save, inCircle(['patient']), (work, { circle, body }) =>
+    saveReadings(work, circle, body.readings),
+  ),
+
+  route(readingsApi.list, inCircle(roles), (work, { circle, query }) =>
+    listReadings(work, circle.patientId, query),
+  ),
+
+  route(
+    readingsApi.remove,
+    inCircle(['patient'], ownerOf(readings)),
+    (work, { params, ...access }) => removeReading(work, access, params.id),
+  ),
+];

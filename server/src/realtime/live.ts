@@ -1,0 +1,13 @@
+import type { ServerEvents } from '@dilasa/core/realtime';
+
+/** People's open sockets, on every server. */
+export interface Live {
+  emit<Name extends keyof ServerEvents>(
+    userIds: readonly string[],
+    name: Name,
+    ...payload: Parameters<ServerEvents[Name]>
+  ): void;
+
+  /** Closes the sockets of a user, or of one session. */
+  disconnect(userOrSessionId: string): void;
+}

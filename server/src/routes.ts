@@ -1,0 +1,21 @@
+import { alertRoutes } from './alerts/routes';
+import { authRoutes } from './auth/routes';
+import { deviceRoutes } from './devices/routes';
+import type { Route } from './http/route';
+import { incidentRoutes } from './incidents/routes';
+import type { JobRunner } from './jobs/runner';
+import { patientRoutes } from './patients/routes';
+import { peopleRoutes } from './people/routes';
+import { programmeRoutes } from './programme/routes';
+import { readingRoutes } from './readings/routes';
+
+export const apiRoutes = (jobs: JobRunner): Route[] => [
+  ...programmeRoutes(jobs),
+  ...authRoutes,
+  ...peopleRoutes,
+  ...patientRoutes,
+  ...deviceRoutes,
+  ...readingRoutes,
+  ...alertRoutes,
+  ...incidentRoutes,
+];

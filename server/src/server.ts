@@ -1,0 +1,66 @@
+import { SECOND } from '@dilasa/core/time';
+import type { FastifyInstance } from 'fastify';
+import { Server as SocketServer } from 'socket.io';
+import type { Clock } from './clock';
+import { openDatabase } from './db/database';
+import { migrate } from './db/migrate';
+import { createApp } from './http/app';
+import { startJobRunner } from './jobs/runner';
+import { startWatching } from './jobs/watch';
+import { createLog } from './log';
+import { admitSockets } from './realtime/admit';
+import { fanOut } from './realtime/fan-out';
+import { apiRoutes } from './routes';
+import type { Services } from './services';
+import type { Settings } from './settings';
+import type { SmsSender } from './sms/sms-sender';
+
+export interface ServerOptions {
+  settings: Settings;
+  smsSender: SmsSender;
+  clock: Clock;
+  /** Lets an entry point add to the app before it listens. */
+  extend?: (app: FastifyInstance, services: Services) => unknown;
+}
+
+/** Migrates, then serves the API, the sockets and the web app on one port. */
+export async function startServer({ settings, smsSender, clock, extend }: ServerOptions) {
+  const log = createLog(settings.logLevel);
+  const database = openDatabase(settings.databaseUrl, log);
+  await migrate(database);
+
+  const io = new SocketServer({
+    transports: ['websocket'],
+    serveClient: false,
+    maxHttpBufferSize: 64 * 1024,
+    // Staff must learn soon that their screen is no longer live.
+    pingInterval: 10 * SECOND,
+    pingTimeout: 10 * SECOND,
+  });
+  const sockets = fanOut(io, settings.databaseUrl, log);
+  const services: Services = { settings, clock, log, database, smsSender, live: sockets.live };
+  admitSockets(io, services);
+
+  const jobs = await startJobRunner(services);
+  const app = await createApp(services, apiRoutes(jobs));
+  io.attach(app.server);
+  // Open sockets would keep the HTTP server from closing. Their clients reconnect elsewhere.
+  app.addHook('preClose', (done) => {
+    io.engine.close();
+    done();
+  });
+  await extend?.(app, services);
+  const url = await app.listen({ host: settings.host, port: settings.port });
+  const stopWatching = startWatching(services);
+
+  /** Finishes the calls and jobs in hand, then lets go of the database. */
+  async function close() {
+    await Promise.all([app.close(), stopWatching(), jobs.stop()]);
+    await sockets.close();
+    await database.pool.end();
+  }
+
+  return { url, services, close };
+}
+
+export type RunningServer = Awaited<ReturnType<typeof startServer>>;

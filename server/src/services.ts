@@ -1,0 +1,16 @@
+import type { Clock } from './clock';
+import type { Database } from './db/database';
+import type { Log } from './log';
+import type { Live } from './realtime/live';
+import type { Settings } from './settings';
+import type { SmsSender } from './sms/sms-sender';
+
+/** What one running server is made of. */
+export interface Services {
+  settings: Settings;
+  clock: Clock;
+  log: Log;
+  database: Database;
+  smsSender: SmsSender;
+  live: Live;
+}

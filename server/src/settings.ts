@@ -1,0 +1,57 @@
+import { DEFAULT_AMBULANCE_NUMBER } from '@dilasa/core/programme';
+import { z } from 'zod';
+import { WEB_APP_FOLDER } from './paths';
+
+export interface Settings {
+  databaseUrl: string;
+  authSecret: string;
+  host: string;
+  port: number;
+  ambulanceNumber: string;
+  /** How many proxies stand in front of the server, for finding a caller's address. */
+  proxyHops: number;
+  /** Per address. Loose, because a whole hospital shares one. */
+  signInCallsPerMinute: number;
+  logLevel: string;
+  /** The exported web app, or null to serve none. */
+  webRoot: string | null;
+}
+
+export const environmentSchema = z.object({
+  DATABASE_URL: z.string(),
+  AUTH_SECRET: z.string().min(16, 'needs at least 16 characters'),
+  SMS_GATEWAY_URL: z.url({ protocol: /^https?$/ }),
+  SMS_GATEWAY_TOKEN: z.string().optional(),
+  HOST: z.string().default('127.0.0.1'),
+  PORT: z.coerce.number().int().min(0).max(65535).default(3000),
+  AMBULANCE_NUMBER: z
+    .string()
+    .regex(/^\+?\d{3,15}$/, 'must be digits that a phone can dial')
+    .default(DEFAULT_AMBULANCE_NUMBER),
+  PROXY_HOPS: z.coerce.number().int().min(0).default(0),
+  SIGN_IN_CALLS_PER_MINUTE: z.coerce.number().int().min(1).default(1200),
+  LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info']).default('info'),
+});
+
+/** Reads the environment, or ends the process with a line for each variable that is wrong. */
+export function readEnvironment<S extends z.ZodType>(schema: S): z.output<S> {
+  const variables = Object.fromEntries(Object.entries(process.env).filter(([, value]) => value));
+  const result = schema.safeParse(variables, {
+    error: ({ input }) => (input === undefined ? 'not set' : undefined),
+  });
+  if (result.success) return result.data;
+  for (const { path, message } of result.error.issues) console.error(`${path.join()}: ${message}`);
+  process.exit(1);
+}
+
+export const settingsFrom = (environment: z.output<typeof environmentSchema>): Settings => ({
+  databaseUrl: environment.DATABASE_URL,
+  authSecret: environment.AUTH_SECRET,
+  host: environment.HOST,
+  port: environment.PORT,
+  ambulanceNumber: environment.AMBULANCE_NUMBER,
+  proxyHops: environment.PROXY_HOPS,
+  signInCallsPerMinute: environment.SIGN_IN_CALLS_PER_MINUTE,
+  logLevel: environment.LOG_LEVEL,
+  webRoot: WEB_APP_FOLDER,
+});

@@ -1,0 +1,21 @@
+import type { Sms } from '@dilasa/server/sms/sms-sender';
+
+/** An `SmsSender` that keeps what it sends. Replace `gateway` to make sending fail or hang. */
+export function smsInbox() {
+  const sent: Sms[] = [];
+  const inbox = {
+    sent,
+    gateway: undefined as ((sms: Sms) => Promise<unknown>) | undefined,
+    async send(sms: Sms) {
+      await inbox.gateway?.(sms);
+      sent.push(sms);
+    },
+    to: (phone: string) => sent.filter(({ to }) => to === phone),
+    lastCode: (phone: string) =>
+      inbox
+        .to(phone)
+        .findLast(({ template }) => template === 'sign_in_code')
+        ?.text.match(/\d{6}/)?.[0],
+  };
+  return inbox;
+}

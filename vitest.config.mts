@@ -1,0 +1,13 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  test: {
+    include: ['core/src/**/*.test.ts', 'server/src/**/*.test.ts', 'test/server/**/*.test.ts'],
+    setupFiles: ['test/support/seed-properties.ts'],
+    // Far from the programme's zone, so that a rule which leans on the machine's zone fails.
+    env: { TZ: 'America/Toronto' },
+    testTimeout: 60_000,
+    hookTimeout: 60_000,
+    expect: { poll: { timeout: 20_000, interval: 25 } },
+  },
+});
