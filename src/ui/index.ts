@@ -24,6 +24,8 @@ export { Logo } from './Logo';
 export { NumberedSteps } from './NumberedSteps';
 export type { Option } from './option';
 export { useBottomSpace } from './page-frame';
+export { Picture } from './Picture';
+export { Points } from './Points';
 export { ProgressBar } from './ProgressBar';
 export { ProgressRing } from './ProgressRing';
 export { QueryView } from './QueryView';

@@ -3,7 +3,7 @@ import type { Incident } from '../incidents';
 import type { Notification } from '../notifications';
 
 /** A part of a patient's record that open screens refetch when it changes. */
-export type Topic = 'patient' | 'readings' | 'alerts';
+export type Topic = 'patient' | 'readings' | 'alerts' | 'training';
 
 /** What the server emits over Socket.IO. */
 export interface ServerEvents {

@@ -67,6 +67,7 @@ export const moduleFactsSchema = z
       .array(questionFactsSchema)
       .length(3)
       .refine((questions) => isDistinct(questions.map(({ id }) => id)), 'Two share an id'),
+    offersCprPractice: z.boolean().optional(),
     /** The alerts that link to this lesson, and the step that each opens. */
     alerts: z.array(alertLinkSchema),
     sources: z

@@ -1,7 +1,7 @@
 import type { Alert } from '../alerts';
 import { closingSections } from './content';
 import type { Lesson, Standing, TrainingModule } from './module';
-import { lastActiveAt } from './progress';
+import { lastActiveAt, mergeProgress } from './progress';
 
 /** The ids of a lesson's sections, in reading order. */
 export const sectionsOf = (lesson: Pick<Lesson, 'steps'>): string[] => [
@@ -14,6 +14,24 @@ export function shareReadAt(lesson: Pick<Lesson, 'steps'>, section: string | und
   const sections = sectionsOf(lesson);
   return (sections.findIndex((id) => id === section) + 1) / (sections.length + 1);
 }
+
+/** The section to reopen a lesson at. None if it is complete, or was left at its video. */
+export function placeToResume({ progress: { place, videoSeconds }, completedAt }: TrainingModule) {
+  const wasReading = place && !completedAt && place.at >= (videoSeconds?.at ?? '');
+  return wasReading ? place.value : undefined;
+}
+
+export type ModuleProgress = Pick<TrainingModule, 'id' | 'progress' | 'completedAt'>;
+
+const advance = (module: TrainingModule, made: ModuleProgress): TrainingModule => ({
+  ...module,
+  progress: mergeProgress(module.progress, made.progress),
+  completedAt: module.completedAt ?? made.completedAt,
+});
+
+/** Adds progress known from elsewhere. Nothing newer is undone, and no completion. */
+export const withProgress = (modules: TrainingModule[], made: ModuleProgress[]) =>
+  modules.map((module) => made.filter(({ id }) => id === module.id).reduce(advance, module));
 
 /** The option chosen for each question, leaving out any that an edit has removed. */
 export function chosenOptions({ questions, progress }: TrainingModule) {

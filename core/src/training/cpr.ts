@@ -5,8 +5,16 @@ export const CPR_RATE = { min: 100, beat: 110, max: 120 } as const;
 
 export const BEAT_INTERVAL = MINUTE / CPR_RATE.beat;
 
+const SWAP = { every: 2 * MINUTE, remindFor: 15 * SECOND };
+
+/** Rescuers tire, and so take turns. */
+export function isTimeToSwap(beats: number) {
+  const elapsed = (beats * MINUTE) / CPR_RATE.beat;
+  return elapsed >= SWAP.every && elapsed % SWAP.every < SWAP.remindFor;
+}
+
 /** A longer gap between taps is a rest, not a slow pace. */
-export const TAP_REST = 2 * SECOND;
+const TAP_REST = 2 * SECOND;
 
 const TAPS_MEASURED = { fewest: 4, most: 9 };
 

@@ -9,7 +9,7 @@ import {
 } from './content';
 import { progressSchema } from './progress';
 
-const { id, group, icon, minutes, alerts, sources } = moduleFactsSchema.shape;
+const { id, group, icon, minutes, offersCprPractice, alerts, sources } = moduleFactsSchema.shape;
 
 const stepSchema = stepTextSchema.extend({ id: contentIdSchema, pictureUrl: z.string() });
 export type Step = z.infer<typeof stepSchema>;
@@ -23,16 +23,17 @@ const questionSchema = z.object({
 export type Question = z.infer<typeof questionSchema>;
 
 /** A module's content in one language. Its media addresses are paths on the server. */
-const lessonSchema = proseSchema.extend({
+export const lessonSchema = z.object({
+  ...proseSchema.shape,
   id,
   group,
   icon,
   minutes,
+  offersCprPractice,
   alerts,
   sources,
   videoUrl: z.string(),
   posterUrl: z.string(),
-  coverUrl: z.string(),
   steps: z.array(stepSchema),
   questions: z.array(questionSchema),
 });

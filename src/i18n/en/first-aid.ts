@@ -1,16 +1,15 @@
 export const firstAid = {
   title: 'What to do now',
   eyebrow: 'First aid',
+  takeCare: 'Take care',
   worse: 'Not responding, and not breathing normally?',
   cpr: {
     title: 'Not responding',
     detail: 'Start CPR with the beat',
-    eyebrow: 'CPR',
-    heading: 'Push with the beat',
+    heading: 'Start CPR',
     when: 'No response and no normal breathing? Call {{ambulance}} on speaker, then start.',
     push: 'Push',
     paused: 'Paused',
-    rate: '{{count}} a minute',
     steps: [
       'Lay them face up on the floor.',
       'Hands on the centre of the chest, arms straight.',

@@ -4,16 +4,21 @@ export const training = {
   title: 'Caring for {{name}}',
   titleForAll: 'Caring at home',
   groups: { emergency: 'In an emergency', everyday: 'Every day', recovery: 'Getting stronger' },
-  keepSharp: 'Be ready',
+  beReady: 'Be ready',
   firstAidDetail: 'Short cards that work with no network',
-  empty: { title: 'No lessons yet', detail: 'Your care manager can tell you when they are ready.' },
 
-  minutes: '{{count}} min',
   start: 'Start, {{count}} min',
   continue: 'Continue, {{count}} min left',
   doneOn: 'Done {{date}}',
   statuses: { not_started: 'Not started', under_way: 'Under way', complete: 'Complete' },
   doneOf: '{{done}} of {{total}} lessons done',
+
+  notSaved: 'This phone could not save your progress.',
+  unsent: {
+    title: 'Progress saved on this phone',
+    waiting: 'It will be sent when there is a connection.',
+    refused: 'It could not be sent, so the care team does not see it yet.',
+  },
 
   home: { title: 'Your training', all: 'All lessons' },
   alertLink: 'Learn: {{title}}',
@@ -40,21 +45,20 @@ export const training = {
   },
 
   video: {
-    label: 'Video: {{title}}',
     play: 'Watch the video',
     resume: 'Resume from {{time}}',
-    failed: 'The video could not load. Everything in it is also written below.',
+    failed: 'The video could not load',
+    readInstead: 'Everything in it is also written below.',
   },
 
   check: {
     title: 'What would you do?',
     question: 'Question {{number}} of {{total}}',
-    right: 'That is right',
-    wrong: 'Not this one',
-    best: 'The best answer',
+    right: 'That is right.',
+    wrong: 'Not this one. Try another.',
     score: '{{right}} of {{total}} right',
-    allRight: 'You knew what to do each time.',
-    someWrong: 'This is the place to get it wrong. Read the best answers once more.',
+    allRight: 'You know what to do in all three.',
+    someWrong: 'This is the place to get it wrong. Read why, then choose again.',
   },
 
   sources: {
@@ -80,10 +84,6 @@ export const training = {
 
   staff: {
     title: 'Caregiver training',
-    noCaregiver: 'No caregiver is linked.',
-    lastActive: 'Last active {{ago}}',
-    showLessons: 'Show lessons',
-    hideLessons: 'Hide lessons',
     answers: '{{right}} of {{answered}} answers right',
   },
 };

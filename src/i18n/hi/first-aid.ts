@@ -3,16 +3,15 @@ import type { firstAid as english } from '../en/first-aid';
 export const firstAid: typeof english = {
   title: 'अभी क्या करें',
   eyebrow: 'फ़र्स्ट एड',
+  takeCare: 'ध्यान रखें',
   worse: 'न जवाब, न ठीक से साँस?',
   cpr: {
     title: 'कोई जवाब नहीं',
     detail: 'ताल के साथ CPR शुरू करें',
-    eyebrow: 'CPR',
-    heading: 'ताल के साथ दबाएँ',
+    heading: 'CPR शुरू करें',
     when: 'न जवाब, न ठीक से साँस? स्पीकर पर {{ambulance}} मिलाएँ और शुरू करें।',
     push: 'दबाएँ',
     paused: 'ताल बंद',
-    rate: 'मिनट में {{count}} बार',
     steps: [
       'फ़र्श पर पीठ के बल लिटाएँ।',
       'हाथ छाती के बीच में, बाँहें सीधी।',

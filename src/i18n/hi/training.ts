@@ -6,16 +6,21 @@ export const training: typeof english = {
   title: '{{name}} की देखभाल',
   titleForAll: 'घर पर देखभाल',
   groups: { emergency: 'इमरजेंसी में', everyday: 'हर दिन', recovery: 'सेहत की ओर' },
-  keepSharp: 'तैयार रहें',
+  beReady: 'तैयार रहें',
   firstAidDetail: 'छोटे कार्ड, जो बिना नेटवर्क भी खुलते हैं',
-  empty: { title: 'अभी कोई पाठ नहीं', detail: 'पाठ कब आएँगे, यह अपने केयर मैनेजर से पूछें।' },
 
-  minutes: '{{count}} मिनट',
   start: 'शुरू करें, {{count}} मिनट',
   continue: 'जारी रखें, {{count}} मिनट बाक़ी',
   doneOn: '{{date}} को पूरा हुआ',
   statuses: { not_started: 'शुरू नहीं हुआ', under_way: 'चल रहा है', complete: 'पूरा' },
   doneOf: '{{total}} में से {{done}} पाठ पूरे',
+
+  notSaved: 'आपकी प्रगति इस फ़ोन में सेव नहीं हो पाई।',
+  unsent: {
+    title: 'प्रगति इस फ़ोन में सेव है',
+    waiting: 'नेटवर्क आते ही भेज दी जाएगी।',
+    refused: 'यह भेजी नहीं जा सकी, इसलिए केयर टीम को अभी नहीं दिखेगी।',
+  },
 
   home: { title: 'आपकी ट्रेनिंग', all: 'सारे पाठ' },
   alertLink: 'सीखें: {{title}}',
@@ -42,21 +47,20 @@ export const training: typeof english = {
   },
 
   video: {
-    label: 'वीडियो: {{title}}',
     play: 'वीडियो देखें',
     resume: '{{time}} से आगे देखें',
-    failed: 'वीडियो नहीं खुल पाया। उसकी हर बात नीचे लिखी हुई है।',
+    failed: 'वीडियो नहीं खुल पाया',
+    readInstead: 'उसकी हर बात नीचे लिखी हुई है।',
   },
 
   check: {
     title: 'ऐसे में क्या करें?',
     question: 'सवाल {{number}} / {{total}}',
-    right: 'बिल्कुल सही',
-    wrong: 'यह नहीं',
-    best: 'सही जवाब',
+    right: 'बिल्कुल सही।',
+    wrong: 'यह सही नहीं। दूसरा चुनें।',
     score: '{{total}} में से {{right}} सही',
-    allRight: 'आपको हर बार पता था कि क्या करना है।',
-    someWrong: 'ग़लती यहाँ हो जाए, यही अच्छा है। सही जवाब एक बार और पढ़ लें।',
+    allRight: 'तीनों हालात में आपको पता है कि क्या करना है।',
+    someWrong: 'ग़लती यहाँ हो जाए, यही अच्छा है। वजह पढ़ें और फिर से चुनें।',
   },
 
   sources: {
@@ -82,10 +86,6 @@ export const training: typeof english = {
 
   staff: {
     title: 'देखभाल की ट्रेनिंग',
-    noCaregiver: 'देखभाल के लिए अभी किसी को नहीं जोड़ा गया है।',
-    lastActive: 'पिछली बार {{ago}}',
-    showLessons: 'पाठ दिखाएँ',
-    hideLessons: 'पाठ छिपाएँ',
     answers: '{{answered}} में से {{right}} जवाब सही',
   },
 };

@@ -8,6 +8,7 @@ questions:
   - { id: gasping, options: [watch, water, start], right: start }
   - { id: bed, options: [floor, stay, sit], right: floor }
   - { id: crack, options: [stop, continue, lighter], right: continue }
+offersCprPractice: true
 alerts: []
 sources:
   - title: NHLBI, Sudden Cardiac Arrest (archived text)
