@@ -5,16 +5,21 @@ const SERVER_URL = process.env.DATABASE_URL ?? 'postgres://postgres:postgres@127
 
 const urlOf = (name: string) => Object.assign(new URL(SERVER_URL), { pathname: `/${name}` }).href;
 
-async function administer(statement: string) {
-  const client = new pg.Client(urlOf('postgres'));
+async function runOn(database: string, statement: string) {
+  const client = new pg.Client(urlOf(database));
   await client.connect().catch((cause) => {
     throw new Error('PostgreSQL cannot be reached. Start it, or set DATABASE_URL.', { cause });
   });
-  await client.query(statement).finally(() => client.end());
+  const { rows } = await client.query(statement).finally(() => client.end());
+  return rows;
 }
 
 export async function createScratchDatabase() {
   const name = `dilasa_test_${randomBytes(6).toString('hex')}`;
-  await administer(`create database ${name} encoding 'UTF8' template template0`);
-  return { url: urlOf(name), drop: () => administer(`drop database ${name} with (force)`) };
+  await runOn('postgres', `create database ${name} encoding 'UTF8' template template0`);
+  return {
+    url: urlOf(name),
+    run: (statement: string) => runOn(name, statement),
+    drop: () => runOn('postgres', `drop database ${name} with (force)`),
+  };
 }
