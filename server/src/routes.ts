@@ -3,14 +3,13 @@ import { authRoutes } from './auth/routes';
 import { deviceRoutes } from './devices/routes';
 import type { Route } from './http/route';
 import { incidentRoutes } from './incidents/routes';
-import type { JobRunner } from './jobs/runner';
 import { patientRoutes } from './patients/routes';
 import { peopleRoutes } from './people/routes';
 import { programmeRoutes } from './programme/routes';
 import { readingRoutes } from './readings/routes';
 
-export const apiRoutes = (jobs: JobRunner): Route[] => [
-  ...programmeRoutes(jobs),
+export const apiRoutes: Route[] = [
+  ...programmeRoutes,
   ...authRoutes,
   ...peopleRoutes,
   ...patientRoutes,

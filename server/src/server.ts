@@ -5,6 +5,7 @@ import type { Clock } from './clock';
 import { openDatabase } from './db/database';
 import { migrate } from './db/migrate';
 import { createApp } from './http/app';
+import { createPulse } from './jobs/pulse';
 import { startJobRunner } from './jobs/runner';
 import { startWatching } from './jobs/watch';
 import { createLog } from './log';
@@ -38,11 +39,19 @@ export async function startServer({ settings, smsSender, clock, extend }: Server
     pingTimeout: 10 * SECOND,
   });
   const sockets = fanOut(io, settings.databaseUrl, log);
-  const services: Services = { settings, clock, log, database, smsSender, live: sockets.live };
+  const services: Services = {
+    settings,
+    clock,
+    log,
+    database,
+    smsSender,
+    live: sockets.live,
+    jobPulse: createPulse(),
+  };
   admitSockets(io, services);
 
-  const jobs = await startJobRunner(services);
-  const app = await createApp(services, apiRoutes(jobs));
+  const stopJobs = await startJobRunner(services);
+  const app = await createApp(services, apiRoutes);
   io.attach(app.server);
   // Open sockets would keep the HTTP server from closing. Their clients reconnect elsewhere.
   app.addHook('preClose', (done) => {
@@ -55,7 +64,7 @@ export async function startServer({ settings, smsSender, clock, extend }: Server
 
   /** Finishes the calls and jobs in hand, then lets go of the database. */
   async function close() {
-    await Promise.all([app.close(), stopWatching(), jobs.stop()]);
+    await Promise.all([app.close(), stopWatching(), stopJobs()]);
     await sockets.close();
     await database.pool.end();
   }

@@ -1,5 +1,6 @@
 import type { Clock } from './clock';
 import type { Database } from './db/database';
+import type { Pulse } from './jobs/pulse';
 import type { Log } from './log';
 import type { Live } from './realtime/live';
 import type { Settings } from './settings';
@@ -13,4 +14,5 @@ export interface Services {
   database: Database;
   smsSender: SmsSender;
   live: Live;
+  jobPulse: Pulse;
 }

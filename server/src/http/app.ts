@@ -2,28 +2,15 @@ import { authApi } from '@dilasa/core/auth';
 import { MINUTE } from '@dilasa/core/time';
 import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
-import Fastify, {
-  LogController,
-  type FastifyBaseLogger,
-  type FastifyError,
-  type FastifyInstance,
-} from 'fastify';
+import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { findSession } from '../auth/sessions';
 import type { Services } from '../services';
 import { withoutTransaction } from '../work';
-import { Refused } from './refusal';
+import { answerError } from './errors';
 import type { Route } from './route';
 import { CONTENT_POLICY, serveWebApp } from './web-app';
 
 const MAX_BODY_BYTES = 512 * 1024;
-
-function asRefused(error: FastifyError): Refused {
-  if (error instanceof Refused) return error;
-  const status = error.statusCode ?? 500;
-  if (status === 413) return new Refused('too_large');
-  if (status === 429) return new Refused('rate_limited');
-  return new Refused(status < 500 ? 'invalid' : 'server_error');
-}
 
 /** Many clients label every call as JSON, also one that has no body. */
 function acceptEmptyJson(app: FastifyInstance): void {
@@ -63,16 +50,12 @@ export async function createApp(services: Services, routes: readonly Route[]) {
     loggerInstance,
     // A URL can hold a name or a phone number that someone searched for.
     logController: new LogController({ disableRequestLogging: true }),
+    frameworkErrors: answerError,
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: MINUTE,
     trustProxy: (_address, hop) => hop < proxyHops,
   });
-  app.setErrorHandler((error: FastifyError, request, reply) => {
-    const { status, refusal } = asRefused(error);
-    if (status === 500)
-      app.log.error({ err: error, route: request.routeOptions.url }, 'A call failed');
-    return reply.status(status).send(refusal);
-  });
+  app.setErrorHandler(answerError);
   acceptEmptyJson(app);
   await app.register(helmet, { contentSecurityPolicy: { directives: CONTENT_POLICY } });
   await app.register(rateLimit, { global: false });

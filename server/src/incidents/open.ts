@@ -50,8 +50,10 @@ async function startOrJoin(work: Work, circle: Circle, { id, trigger }: Sos): Pr
   if (!live) return startCountdown(work, circle, { id, trigger, spell: null });
 
   await addToTimeline(work, live.id, { kind: 'repeated', sosId: id });
-  if (live.status === 'countdown') await raise(work, circle, live.id);
-  else await restartPaging(work, circle, live);
+  // Phone and server can each notice the same heart rates, which is no second call for help.
+  const isSameSpell = trigger === 'erratic_hr' && live.trigger === trigger;
+  if (live.status !== 'countdown') await restartPaging(work, circle, live);
+  else if (!isSameSpell) await raise(work, circle, live.id);
   return live;
 }
 

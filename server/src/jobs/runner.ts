@@ -9,15 +9,15 @@ import { SWEEPS } from './schedule';
 
 const POOL_SIZE = 6;
 const POLL_INTERVAL = SECOND;
-const STALLED_AFTER = 30 * SECOND;
 
 const task = <Name extends keyof JobPayloads>(
   name: Name,
   perform: (payload: JobPayloads[Name]) => Promise<void>,
 ): Record<string, Task> => ({ [name]: (payload) => perform(payload as JobPayloads[Name]) });
 
-export async function startJobRunner(services: Services) {
-  const { log, settings } = services;
+/** Answers with the way to stop. */
+export async function startJobRunner(services: Services): Promise<() => Promise<void>> {
+  const { jobPulse, log, settings } = services;
   const pgPool = openPool(settings.databaseUrl, POOL_SIZE, log);
   const shared: RunnerOptions = {
     pgPool,
@@ -46,17 +46,10 @@ export async function startJobRunner(services: Services) {
     parsedCronItems: [],
   });
 
-  let lastPolledAt = performance.now();
-  const notePoll = () => (lastPolledAt = performance.now());
-  general.events.on('worker:getJob:empty', notePoll).on('job:start', notePoll);
+  general.events.on('worker:getJob:empty', jobPulse.beat).on('job:start', jobPulse.beat);
 
-  return {
-    isWorking: () => performance.now() - lastPolledAt < STALLED_AFTER,
-    async stop() {
-      await Promise.all([general.stop(), sms.stop()]);
-      await pgPool.end();
-    },
+  return async () => {
+    await Promise.all([general.stop(), sms.stop()]);
+    await pgPool.end();
   };
 }
-
-export type JobRunner = Awaited<ReturnType<typeof startJobRunner>>;

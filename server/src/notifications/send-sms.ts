@@ -58,10 +58,14 @@ export async function sendNotificationSms(services: Services, id: string): Promi
   await record({ smsDueAt: null, smsSentAt: clock.now() });
 }
 
-/** The job fails for as long as the SMS is owed, so that the queue brings it back. */
+/** Fails for as long as the SMS is owed, so that the queue brings it back. An SOS has its watch. */
 export async function runSmsJob(services: Services, id: string): Promise<void> {
   await sendNotificationSms(services, id);
-  const isOwed = and(eq(notifications.id, id), isNotNull(notifications.smsDueAt));
+  const isOwed = and(
+    eq(notifications.id, id),
+    isNotNull(notifications.smsDueAt),
+    isNull(notifications.incidentId),
+  );
   if (await services.database.db.$count(notifications, isOwed)) {
     throw new Error('The SMS is not due yet, or another server is sending it');
   }

@@ -15,7 +15,7 @@ function expectedStatus({ allowed, unassigned }, { standing, role }) {
 }
 
 test('every route has a row in the access table', () => {
-  const served = apiRoutes().map(({ endpoint }) => nameOf(endpoint));
+  const served = apiRoutes.map(({ endpoint }) => nameOf(endpoint));
   expect(new Set(accessTable.map(({ name }) => name))).toEqual(new Set(served));
 });
 
