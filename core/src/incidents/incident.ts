@@ -73,6 +73,7 @@ export const incidentSchema = z.object({
   responder: contactSchema.nullable(),
   /** True until a care manager responds, and again after another SOS until one confirms. */
   awaitsResponse: z.boolean(),
+  lastPagedAt: instantSchema.nullable(),
   outcome: z.string().nullable(),
   /** Oldest first. A ticked protocol step is an entry of its own kind. */
   timeline: z.array(
