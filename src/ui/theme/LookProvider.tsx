@@ -3,7 +3,7 @@ import { DefaultTheme, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useLayoutEffect, useMemo, type PropsWithChildren } from 'react';
 import { ToastHost } from '../ToastHost';
-import { useFontsReady } from './font-loading';
+import { useFontsReady } from './fonts';
 import { paintWindow } from './paint-window';
 import { usePreferredScheme } from './scheme';
 import { ThemeScope } from './ThemeScope';

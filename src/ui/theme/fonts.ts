@@ -4,8 +4,10 @@ import { Manrope_700Bold } from '@expo-google-fonts/manrope/700Bold';
 import { Manrope_800ExtraBold } from '@expo-google-fonts/manrope/800ExtraBold';
 import { NotoSansDevanagari_400Regular } from '@expo-google-fonts/noto-sans-devanagari/400Regular';
 import { NotoSansDevanagari_700Bold } from '@expo-google-fonts/noto-sans-devanagari/700Bold';
+import { useFonts } from 'expo-font';
+import type { Face, FontName, Script } from './faces';
 
-export const fontFiles = {
+const files: Record<FontName, number> = {
   IBMPlexMono_500Medium,
   Manrope_500Medium,
   Manrope_700Bold,
@@ -14,4 +16,10 @@ export const fontFiles = {
   NotoSansDevanagari_700Bold,
 };
 
-export type FontName = keyof typeof fontFiles;
+export const fontFamily = (face: Face, script: Script): string => face[script];
+
+/** True once text can be drawn. A font that fails leaves the phone's own, never a blank app. */
+export function useFontsReady() {
+  const [loaded, error] = useFonts(files);
+  return loaded || error !== null;
+}

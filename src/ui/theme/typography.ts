@@ -1,13 +1,6 @@
 import { StyleSheet, type TextStyle } from 'react-native';
-import { fontFamily } from './font-loading';
-import type { FontName } from './fonts';
-
-const faces = {
-  regular: { latin: 'Manrope_500Medium', devanagari: 'NotoSansDevanagari_400Regular' },
-  bold: { latin: 'Manrope_700Bold', devanagari: 'NotoSansDevanagari_700Bold' },
-  heavy: { latin: 'Manrope_800ExtraBold', devanagari: 'NotoSansDevanagari_700Bold' },
-  mono: { latin: 'IBMPlexMono_500Medium', devanagari: 'NotoSansDevanagari_700Bold' },
-} satisfies Record<string, { latin: FontName; devanagari: FontName }>;
+import { faces } from './faces';
+import { fontFamily } from './fonts';
 
 interface Step {
   face: keyof typeof faces;
@@ -41,7 +34,7 @@ const sheetOf = (style: (step: Step) => TextStyle) =>
   );
 
 const latin = sheetOf(({ face, size, leading, tracking = 0 }) => ({
-  fontFamily: fontFamily(faces[face].latin),
+  fontFamily: fontFamily(faces[face], 'latin'),
   fontSize: size,
   lineHeight: leading,
   letterSpacing: tracking,
@@ -50,7 +43,7 @@ const latin = sheetOf(({ face, size, leading, tracking = 0 }) => ({
 
 // Letter spacing would break the headline that joins a word, and vowel signs need taller lines.
 const devanagari = sheetOf(({ face, size }) => ({
-  fontFamily: fontFamily(faces[face].devanagari),
+  fontFamily: fontFamily(faces[face], 'devanagari'),
   fontSize: size,
   lineHeight: Math.ceil(size * 1.45),
   letterSpacing: 0,
@@ -69,5 +62,5 @@ export const maxGrowth = (variant: TextVariant) => (scale[variant].size > 20 ? 1
 /** An input takes no line height, with which iOS would draw its text off centre. */
 export function inputStyle(variant: TextVariant, text: string): TextStyle {
   const { face, size } = scale[variant];
-  return { fontFamily: fontFamily(faces[face][scriptOf(text)]), fontSize: size };
+  return { fontFamily: fontFamily(faces[face], scriptOf(text)), fontSize: size };
 }

@@ -1,0 +1,35 @@
+/// <reference lib="dom.iterable" />
+import IBMPlexMono_500Medium from '@fontsource/ibm-plex-mono/files/ibm-plex-mono-latin-500-normal.woff2';
+import Manrope_500Medium from '@fontsource/manrope/files/manrope-latin-500-normal.woff2';
+import Manrope_700Bold from '@fontsource/manrope/files/manrope-latin-700-normal.woff2';
+import Manrope_800ExtraBold from '@fontsource/manrope/files/manrope-latin-800-normal.woff2';
+import NotoSansDevanagari_400Regular from '@fontsource/noto-sans-devanagari/files/noto-sans-devanagari-devanagari-400-normal.woff2';
+import NotoSansDevanagari_700Bold from '@fontsource/noto-sans-devanagari/files/noto-sans-devanagari-devanagari-700-normal.woff2';
+import { Asset } from 'expo-asset';
+import { faces, type Face, type FontName, type Script } from './faces';
+
+/** The phone's fonts, each cut down to one script, for a smaller download. */
+const files: Record<FontName, string> = {
+  IBMPlexMono_500Medium,
+  Manrope_500Medium,
+  Manrope_700Bold,
+  Manrope_800ExtraBold,
+  NotoSansDevanagari_400Regular,
+  NotoSansDevanagari_700Bold,
+};
+
+// Declared but not loaded: the browser fetches a font when text first needs it, so an English
+// visit never waits for Devanagari.
+for (const [name, file] of Object.entries(files)) {
+  const source = `url("${Asset.fromModule(file).uri}")`;
+  document.fonts.add(new FontFace(name, source, { display: 'swap' }));
+}
+
+export function fontFamily(face: Face, script: Script) {
+  if (script === 'latin') return `${face.latin}, system-ui, sans-serif`;
+  // Digits and Latin words within Hindi are always Manrope.
+  const { latin } = face === faces.mono ? faces.bold : face;
+  return `${latin}, ${face.devanagari}, system-ui, sans-serif`;
+}
+
+export const useFontsReady = () => true;
