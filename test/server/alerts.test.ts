@@ -50,6 +50,9 @@ test("a device's 91, 90, 75 is one group, notified for the first and the third",
 test('typed readings always notify, once for each group in a request', async ({ server, team }) => {
   await saveReadings(team.patient, reading('glucose', 250), reading('glucose', 200));
   await saveReadings(team.patient, reading('glucose', 190));
+  expect(await groupsOf(team.coach)).toMatchObject([
+    { latest: { value: 190 }, worst: { value: 250 } },
+  ]);
   expect(await server.notified(team.cardiologist)).toMatchObject([{ value: 250 }, { value: 190 }]);
 });
 

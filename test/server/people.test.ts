@@ -19,6 +19,18 @@ test('a caregiver can look after both parents, and sees nobody else', async ({ s
   expect(await namesSeenBy(team.caregiver)).toEqual(['Ramesh Sharma', 'Sunita Sharma']);
 });
 
+test('a care manager learns whose number they are about to link, and can mend that name', async ({
+  team,
+}) => {
+  const { careManager, patient, caregiver } = team;
+  const nameAt = async ({ phone }) =>
+    (await careManager.call(patientsApi.findCaregiver, { body: { phone } })).name;
+  await change(careManager, patient, {
+    caregiver: { name: 'Priya Verma', phone: caregiver.phone },
+  });
+  expect([await nameAt(caregiver), await nameAt(patient)]).toEqual(['Priya Verma', null]);
+});
+
 test.for([
   ['phone', 'phone_in_use', (team) => ({ phone: team.caregiver.phone })],
   [

@@ -54,6 +54,8 @@ export const alertGroupSchema = z.object({
   alertIds: z.array(idSchema),
   since: instantSchema,
   latest: alertSchema,
+  /** The most severe, and of those the furthest out of range. */
+  worst: alertSchema,
 });
 export type AlertGroup = z.infer<typeof alertGroupSchema>;
 

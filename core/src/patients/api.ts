@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { idParams, pageOf, pageQuery, type Endpoints } from '../api';
-import { line } from '../input';
+import { line, phoneInput } from '../input';
 import { enrolmentSchema, patientChangeSchema } from './enrolment';
 import { patientSchema, patientSummarySchema } from './patient';
 
@@ -18,6 +18,13 @@ export const patientsApi = {
     path: '/patients/:id',
     params: idParams,
     response: patientSchema,
+  },
+  findCaregiver: {
+    summary: 'The name of the caregiver who already has this phone, to confirm before linking them',
+    method: 'POST',
+    path: '/caregivers/find',
+    body: z.object({ phone: phoneInput }),
+    response: z.object({ name: z.string().nullable() }),
   },
   enrol: {
     summary: 'Enrol a patient; the caller becomes their care manager',

@@ -1,6 +1,6 @@
 import { groupKeyOf, MAX_ALERTS_PER_REQUEST, type Alert } from '@dilasa/core/alerts';
-import type { Severity } from '@dilasa/core/readings';
 import { and, count, eq, getTableColumns, sql } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
 import type { AcrossCircles } from '../access/policy';
 import type { Db } from '../db/database';
 import { pageByRank, pageByTime } from '../db/paging';
@@ -30,6 +30,13 @@ export async function listAlerts(
   return page.of(rows);
 }
 
+const worst = alias(alerts, 'worst');
+
+// An off-scale alert has no value, and so sorts before any that has.
+const worstFirst = sql`${urgency} desc,
+  case when ${alerts.direction} = 'low' then -${alerts.value} else ${alerts.value} end desc,
+  ${alerts.takenAt} desc`;
+
 function unresolvedGroups(db: Db, { actor, scope }: AcrossCircles) {
   const newestFirst = sql`array_agg(${alerts.id} order by ${alerts.takenAt} desc, ${alerts.createdAt} desc)`;
   const whileWaiting = sql`filter (where ${waitsFor(actor)})`;
@@ -39,9 +46,7 @@ function unresolvedGroups(db: Db, { actor, scope }: AcrossCircles) {
       count: count().as('alert_count'),
       waitingCount: sql`count(*) ${whileWaiting}`.mapWith(Number).as('waiting_count'),
       waitingUrgency: sql`coalesce(max(${urgency}) ${whileWaiting}, 0)`.as('waiting_urgency'),
-      severity: sql<Severity>`(array_agg(${alerts.severity} order by ${urgency} desc))[1]`.as(
-        'worst',
-      ),
+      worstId: sql`(array_agg(${alerts.id} order by ${worstFirst}))[1]`.as('worst_id'),
       since: sql`min(${alerts.takenAt})`.mapWith(alerts.takenAt).as('since'),
     })
     .from(alerts)
@@ -61,7 +66,7 @@ export async function listAlertGroups(db: Db, access: AcrossCircles, cursor: str
       alertIds: groups.alertIds,
       count: groups.count,
       waitingCount: groups.waitingCount,
-      severity: groups.severity,
+      worst,
       since: groups.since,
       waitingGroups: sql`count(*) filter (where ${groups.waitingCount} > 0) over ()`.mapWith(
         Number,
@@ -69,12 +74,15 @@ export async function listAlertGroups(db: Db, access: AcrossCircles, cursor: str
     })
     .from(groups)
     .innerJoin(alerts, eq(alerts.id, sql`${groups.alertIds}[1]`))
+    .innerJoin(worst, eq(worst.id, groups.worstId))
     .innerJoin(users, eq(users.id, alerts.patientId))
     .orderBy(sql`${groups.waitingUrgency} desc, ${groups.since}`, alerts.id)
     .offset(page.offset)
     .limit(page.limit);
   return {
-    ...page.of(rows.map((row) => ({ ...row, key: groupKeyOf(row.latest) }))),
+    ...page.of(
+      rows.map((row) => ({ ...row, key: groupKeyOf(row.latest), severity: row.worst.severity })),
+    ),
     waitingGroups: rows[0]?.waitingGroups ?? 0,
   };
 }

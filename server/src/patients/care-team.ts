@@ -1,5 +1,6 @@
 import type { PatientChange } from '@dilasa/core/patients';
 import { staffRoles, type Language, type StaffRole } from '@dilasa/core/people';
+import type { Db } from '../db/database';
 import { requireActiveStaff } from '../people/staff';
 import { createUser, findUserByPhone } from '../people/users';
 import type { Work } from '../work';
@@ -18,14 +19,19 @@ export async function checkTeam({ db }: Work, team: PatientChange): Promise<void
   }
 }
 
+export async function findCaregiver(db: Db, phone: string) {
+  const user = await findUserByPhone(db, phone);
+  return user?.role === 'caregiver' ? user : null;
+}
+
 /** Someone who already cares for a patient, such as the other parent, is linked as they are. */
 export async function caregiverIdFor(
   work: Work,
   caregiver: { name: string; phone: string },
   language?: Language,
 ): Promise<string> {
-  const known = await findUserByPhone(work.db, caregiver.phone);
-  if (known?.role === 'caregiver') return known.id;
+  const known = await findCaregiver(work.db, caregiver.phone);
+  if (known) return known.id;
   const { id } = await createUser(
     work,
     { ...caregiver, language, role: 'caregiver' },

@@ -34,6 +34,9 @@ export async function changePatient(
   await changeUser(work.db, id, { name, phone });
   if (phone && phone !== former.phone) await signOutEverywhere(work, former);
   const caregiverId = caregiver && (await caregiverIdFor(work, caregiver));
+  if (caregiver && caregiverId && caregiverId === former.caregiverId) {
+    await changeUser(work.db, caregiverId, { name: caregiver.name });
+  }
   await work.db
     .update(patients)
     .set({ ...profile, caregiverId, id })

@@ -2,6 +2,7 @@ import { patientsApi } from '@dilasa/core/patients';
 import { roles } from '@dilasa/core/people';
 import { acrossCircles, hasRole, inCircle, patientInPath, requireRole } from '../access/policy';
 import { route } from '../http/route';
+import { findCaregiver } from './care-team';
 import { changePatient } from './change';
 import { enrolPatient } from './enrol';
 import { listPatients } from './list';
@@ -15,6 +16,10 @@ export const patientRoutes = [
   route(patientsApi.get, inCircle(roles, patientInPath), ({ db }, { circle }) =>
     loadPatient(db, circle.patientId),
   ),
+
+  route(patientsApi.findCaregiver, hasRole(['care_manager']), async ({ db }, { body }) => ({
+    name: (await findCaregiver(db, body.phone))?.name ?? null,
+  })),
 
   route(patientsApi.enrol, hasRole(['care_manager']), (work, { actor, body }) =>
     enrolPatient(work, actor, body),

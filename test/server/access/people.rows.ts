@@ -32,6 +32,11 @@ export const rows: AccessRow[] = [
     unassigned: 'by role',
     request: () => ({ body: { name: 'Asha' } }),
   },
+  {
+    endpoint: patientsApi.findCaregiver,
+    ...forCareManagers,
+    request: ({ caregiver }) => ({ body: { phone: caregiver.phone } }),
+  },
   { endpoint: staffApi.list, ...forCareManagers },
   {
     endpoint: staffApi.add,
