@@ -4,6 +4,7 @@ export * from './clinical-limits';
 export * from './entry';
 export * from './judge';
 export * from './measurement';
+export * from './overview';
 export * from './range';
 export * from './reading';
 export * from './standing';

@@ -1,1 +1,40 @@
-export const alerts = {};
+export const alerts = {
+  title: 'Alerts',
+  queues: 'Queues',
+  waiting: '{{count}} waiting for you',
+  nothingWaiting: 'Nothing waiting',
+  none: {
+    title: 'No open alerts',
+    detail: 'A reading out of range or an SOS shows here the moment it arrives.',
+  },
+  sos: 'SOS',
+  critical: 'Critical',
+  seen: 'Seen',
+  count_one: '{{count}} alert',
+  count_other: '{{count}} alerts',
+  kinds: {
+    off_range: 'Reading out of range',
+    missed_adherence: 'Care plan missed',
+    sos: 'SOS raised',
+  },
+  offScale: { high: '{{vital}} too high to measure', low: '{{vital}} too low to measure' },
+  summary: {
+    high_one: '{{vital}} above range',
+    high_other: '{{vital}} above range {{count}} times since {{since}}',
+    low_one: '{{vital}} below range',
+    low_other: '{{vital}} below range {{count}} times since {{since}}',
+  },
+  latest_one: '{{subject}}, {{when}}.',
+  latest_other: 'Latest: {{subject}}, {{when}}.',
+  raised: 'Open since {{when}}.',
+  target: 'Target {{target}}.',
+  seenBy: 'Seen by {{name}}, {{when}}.',
+  acknowledge_one: 'Acknowledge',
+  acknowledge_other: 'Acknowledge all',
+  openIncident: 'Open incident',
+  resolve: 'Resolve',
+  resolveTitle_one: 'Resolve this alert?',
+  resolveTitle_other: 'Resolve these {{count}} alerts?',
+  resolveDetail:
+    'This tells the care team and the family that it is dealt with. A newer reading out of range makes a new alert.',
+};

@@ -14,4 +14,10 @@ export const ui = {
   afterNoon: 'pm',
   hour: 'Hour',
   minute: 'Minute',
+  discard: {
+    title: 'Discard what you typed?',
+    detail: 'It has not been saved.',
+    confirm: 'Discard',
+    stay: 'Keep editing',
+  },
 };

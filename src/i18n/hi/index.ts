@@ -14,6 +14,7 @@ export { readings } from './readings';
 export { settings } from './settings';
 export { signIn } from './sign-in';
 export { sos } from './sos';
+export { staff } from './staff';
 export { today } from './today';
 export { training } from './training';
 export { ui } from './ui';

@@ -1,3 +1,85 @@
 import type { patients as english } from '../en/patients';
 
-export const patients: typeof english = {};
+export const patients: typeof english = {
+  title: 'मरीज़',
+  search: 'नाम या फ़ोन नंबर',
+  count_one: '{{count}} मरीज़',
+  count_other: '{{count}} मरीज़',
+  needYou_one: '{{total}} में से {{count}} को आपकी ज़रूरत',
+  needYou_other: '{{total}} में से {{count}} को आपकी ज़रूरत',
+  none: {
+    title: 'अभी कोई मरीज़ नहीं',
+    forManager: 'पहला मरीज़ जोड़ें। डॉक्टर और कोच भी उसी फ़ॉर्म में जुड़ जाएँगे।',
+    forClinician: 'किसी मरीज़ की केयर टीम में आपका नाम जुड़ते ही उनकी जानकारी यहाँ दिखेगी।',
+  },
+  noMatch: {
+    title: 'आपके मरीज़ों में ऐसा कोई नहीं',
+    detail: 'नाम का कोई हिस्सा या नंबर के आखिरी अंक लिखकर देखें।',
+  },
+  pick: { title: 'कोई मरीज़ चुनें', detail: 'उनके अलर्ट, रीडिंग और जानकारी यहाँ खुलेगी।' },
+  gone: {
+    title: 'यह मरीज़ आपकी देखरेख में नहीं',
+    detail: 'यह पेज सिर्फ़ उनकी केयर टीम के लिए है। ज़रूरत हो तो उनके केयर मैनेजर से कहें।',
+  },
+  row: {
+    noReading: 'अभी कोई रीडिंग नहीं',
+    lastReading: 'पिछली रीडिंग {{ago}}',
+    acknowledged: '{{reading}}, देख लिया गया',
+    silent: 'खबर नहीं',
+    silentFor: '{{count}} दिन से रीडिंग नहीं',
+  },
+  years_one: '{{count}} साल',
+  years_other: '{{count}} साल',
+  day: 'दिन {{day}}',
+  risk: { low: 'कम जोखिम', moderate: 'मध्यम जोखिम', high: 'ज़्यादा जोखिम' },
+  sections: { vitals: 'रीडिंग', profile: 'जानकारी', people: 'परिवार और टीम' },
+  fields: {
+    name: 'पूरा नाम',
+    phone: 'मोबाइल नंबर',
+    dob: 'जन्म की तारीख',
+    address: 'घर का पता',
+    condition: 'बीमारी',
+    allergies: 'एलर्जी',
+    riskLevel: 'जोखिम',
+    caregiver: 'परिवार में देखभाल करने वाले',
+    cardiologistId: 'दिल के डॉक्टर',
+    coachId: 'कोच',
+    careManagerId: 'केयर मैनेजर',
+    consent: 'सहमति',
+  },
+  details: 'ब्योरा',
+  enrolledOn: 'जुड़ने की तारीख',
+  notRecorded: 'दर्ज नहीं',
+  team: 'केयर टीम',
+  noCaregiver: {
+    title: 'देखभाल के लिए कोई नहीं जुड़ा',
+    detail: 'परिवार में किसी को अलर्ट या SOS नहीं मिलेगा।',
+  },
+  edit: 'बदलें',
+  programme: 'प्रोग्राम',
+  inactive:
+    'प्रोग्राम फिर शुरू होने तक नियमित परामर्श, दवा की रीफ़िल और प्लान की जाँच बंद रहेगी। अलर्ट और SOS चालू रहेंगे।',
+  reactivated: 'नियमित परामर्श, दवा की रीफ़िल और प्लान की जाँच फिर शुरू होगी।',
+  status: {
+    active: {
+      action: 'फिर शुरू करें',
+      when: 'मरीज़ के प्रोग्राम में लौटने पर',
+      question: '{{name}} का प्रोग्राम फिर शुरू करें?',
+      done: 'प्रोग्राम फिर शुरू हो गया',
+    },
+    paused: {
+      name: 'रुका है',
+      action: 'कुछ समय रोकें',
+      when: 'अस्पताल में भर्ती रहने तक',
+      question: '{{name}} का प्रोग्राम कुछ समय रोकें?',
+      done: 'प्रोग्राम रोक दिया गया',
+    },
+    discharged: {
+      name: 'डिस्चार्ज',
+      action: 'डिस्चार्ज करें',
+      when: 'मरीज़ के प्रोग्राम छोड़ने पर',
+      question: '{{name}} को प्रोग्राम से डिस्चार्ज करें?',
+      done: 'मरीज़ को डिस्चार्ज कर दिया गया',
+    },
+  },
+};

@@ -16,4 +16,10 @@ export const ui: typeof english = {
   afterNoon: 'दोपहर के बाद',
   hour: 'घंटा',
   minute: 'मिनट',
+  discard: {
+    title: 'भरी हुई जानकारी छोड़ दें?',
+    detail: 'यह अभी सेव नहीं हुई है।',
+    confirm: 'छोड़ दें',
+    stay: 'भरना जारी रखें',
+  },
 };

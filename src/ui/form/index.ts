@@ -1,6 +1,8 @@
 export { BirthDateField } from './BirthDateField';
 export { Calendar } from './Calendar';
+export { ChipField } from './ChipField';
 export { DayField } from './DayField';
+export { DiscardGuard } from './DiscardGuard';
 export { Field } from './Field';
 export { FieldError } from './FieldError';
 export { FieldFrame } from './FieldFrame';

@@ -1,0 +1,1 @@
+export { CaregiverAlertsScreen as default } from '@/caregiver/CaregiverAlertsScreen';

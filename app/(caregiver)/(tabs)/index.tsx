@@ -1,0 +1,1 @@
+export { CaregiverHomeScreen as default } from '@/caregiver/CaregiverHomeScreen';

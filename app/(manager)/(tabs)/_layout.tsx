@@ -1,0 +1,15 @@
+import Inbox from 'lucide-react-native/icons/inbox';
+import UsersRound from 'lucide-react-native/icons/users-round';
+import { useTranslation } from 'react-i18next';
+import { useWaitingAlertCount } from '@/alerts/queries';
+import { RoleTabs } from '@/navigation/RoleTabs';
+import { useUser } from '@/session/store';
+
+export default function ManagerTabs() {
+  const { t } = useTranslation();
+  const tabs = [
+    { name: 'queues', label: t('alerts.queues'), icon: Inbox, badge: useWaitingAlertCount() },
+    { name: 'patients', label: t('patients.title'), icon: UsersRound },
+  ];
+  return <RoleTabs tabs={tabs} sidebarUser={useUser().name} />;
+}

@@ -1,0 +1,9 @@
+import { ListDetailStack } from '@/navigation/ListDetailStack';
+import { PatientPlaceholder } from '@/patients/PatientPlaceholder';
+import { QueuesScreen } from '@/queues/QueuesScreen';
+
+export const unstable_settings = { anchor: 'index' };
+
+export default function QueuesLayout() {
+  return <ListDetailStack list={<QueuesScreen />} placeholder={<PatientPlaceholder />} />;
+}

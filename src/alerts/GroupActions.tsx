@@ -1,0 +1,55 @@
+import { reviewsAlerts, type AlertGroup } from '@dilasa/core/alerts';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useErrorText } from '@/i18n/problems';
+import { useUser } from '@/session/store';
+import { Button, showToast } from '@/ui';
+import { useSettleGroup } from './queries';
+import { ResolveSheet } from './ResolveSheet';
+
+const FIT = { size: 'small', className: 'max-w-full grow' } as const;
+
+/** What the signed-in staff member may do about a group. */
+export function GroupActions({ group }: { group: AlertGroup }) {
+  const { t } = useTranslation();
+  const errorText = useErrorText();
+  const mayResolve = reviewsAlerts(useUser().role);
+  const acknowledge = useSettleGroup('acknowledge');
+  // Held as it was when asked about, so that an alert arriving behind the sheet stays open.
+  const [toResolve, setToResolve] = useState<AlertGroup>();
+  const { incidentId } = group.latest;
+  const onError = (error: unknown) => showToast(errorText(error), 'failed');
+
+  return (
+    <View className="max-w-full grow flex-row flex-wrap gap-2">
+      {incidentId && (
+        <Button
+          {...FIT}
+          variant="danger"
+          label={t('alerts.openIncident')}
+          onPress={() => router.push(`/incidents/${incidentId}`)}
+        />
+      )}
+      {group.waitingCount > 0 && (
+        <Button
+          {...FIT}
+          variant={incidentId ? 'outline' : 'ink'}
+          label={t('alerts.acknowledge', { count: group.waitingCount })}
+          busy={acknowledge.isPending}
+          onPress={() => acknowledge.mutate(group, { onError })}
+        />
+      )}
+      {mayResolve && !incidentId && (
+        <Button
+          {...FIT}
+          variant="outline"
+          label={t('alerts.resolve')}
+          onPress={() => setToResolve(group)}
+        />
+      )}
+      {toResolve && <ResolveSheet group={toResolve} onClose={() => setToResolve(undefined)} />}
+    </View>
+  );
+}

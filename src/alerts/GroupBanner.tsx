@@ -1,0 +1,38 @@
+import type { AlertGroup } from '@dilasa/core/alerts';
+import { View } from 'react-native';
+import { Icon, Text } from '@/ui';
+import { washClass } from '@/ui/theme/tones';
+import { GroupActions } from './GroupActions';
+import { ALERT_LOOKS, isQuiet, urgencyOfGroup } from './look';
+import { useAlertWording } from './wording';
+
+/** A group on its patient's page. */
+export function GroupBanner({ group }: { group: AlertGroup }) {
+  const wording = useAlertWording();
+  const { tone, icon } = ALERT_LOOKS[urgencyOfGroup(group)];
+  const ground = isQuiet(group) ? 'border-line bg-card' : `border-transparent ${washClass[tone]}`;
+  const summary = wording.summary(group);
+  const seen = wording.seen(group.latest);
+
+  return (
+    <View
+      role="group"
+      aria-label={summary}
+      className={`flex-row flex-wrap items-center gap-3 rounded-card border p-4 ${ground}`}
+    >
+      <View className="shrink grow-[99] basis-72 flex-row gap-3">
+        <Icon icon={icon} tone={tone} />
+        <View className="flex-1 gap-0.5">
+          <Text variant="strong" tone={tone}>
+            {summary}
+          </Text>
+          <Text variant="detail" tone="ink">
+            {wording.facts(group)}
+          </Text>
+          {seen && <Text variant="detail">{seen}</Text>}
+        </View>
+      </View>
+      <GroupActions group={group} />
+    </View>
+  );
+}

@@ -1,0 +1,50 @@
+import type { AlertGroup } from '@dilasa/core/alerts';
+import Eye from 'lucide-react-native/icons/eye';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Avatar, Card, Row, StatusPill, Text } from '@/ui';
+import { AlertPill } from './AlertPill';
+import { GroupActions } from './GroupActions';
+import { isQuiet, urgencyOfGroup } from './look';
+import { useAlertWording } from './wording';
+
+interface GroupCardProps {
+  group: AlertGroup;
+  selected: boolean;
+  onOpenPatient: () => void;
+}
+
+/** A group in the list of every patient's alerts. */
+export function GroupCard({ group, selected, onOpenPatient }: GroupCardProps) {
+  const { t } = useTranslation();
+  const wording = useAlertWording();
+  const { patientName, latest, count, waitingCount } = group;
+  const summary = wording.summary(group);
+  const notes = [count > 1 && summary, wording.seen(latest)].filter(Boolean).join('\n');
+
+  return (
+    <Card flush selected={selected} accessibilityLabel={`${patientName}: ${summary}`}>
+      <Row
+        leading={<Avatar name={patientName} />}
+        title={patientName}
+        detail={wording.withAge(latest)}
+        trailing={
+          isQuiet(group) ? (
+            <StatusPill tone="muted" icon={Eye} label={t('alerts.seen')} />
+          ) : (
+            <AlertPill urgency={urgencyOfGroup(group)} count={waitingCount} />
+          )
+        }
+        onPress={onOpenPatient}
+      />
+      <View className="gap-2.5 px-4 pb-3.5">
+        {notes ? (
+          <Text variant="detail" tone="ink">
+            {notes}
+          </Text>
+        ) : null}
+        <GroupActions group={group} />
+      </View>
+    </Card>
+  );
+}

@@ -1,0 +1,34 @@
+import { alertsApi, type AlertGroup } from '@dilasa/core/alerts';
+import { useInfiniteQuery, useMutation, useQueryClient } from '@tanstack/react-query';
+import { call } from '@/api/call';
+import { byCursor } from '@/api/paging';
+import { recordKey, refreshRecord } from '@/api/record';
+
+/** The unresolved alerts of one patient, or of all yours, most urgent first. */
+export const useAlertGroups = (patientId?: string) =>
+  useInfiniteQuery({
+    queryKey: recordKey('alert-groups', ['alerts', 'patient'], patientId),
+    queryFn: ({ pageParam: cursor }) => call(alertsApi.groups, { query: { patientId, cursor } }),
+    ...byCursor,
+  });
+
+/** How many groups wait for an acknowledgement. */
+export const useWaitingAlertCount = () => useAlertGroups().data?.pages[0]?.waitingGroups;
+
+export const useResolvedAlerts = () =>
+  useInfiniteQuery({
+    queryKey: recordKey('resolved-alerts', ['alerts', 'patient']),
+    queryFn: ({ pageParam: cursor }) =>
+      call(alertsApi.list, { query: { status: 'resolved', cursor } }),
+    ...byCursor,
+  });
+
+/** Acts on the alerts that a group held when it was shown, so that a newer one stays open. */
+export function useSettleGroup(action: 'acknowledge' | 'resolve') {
+  const client = useQueryClient();
+  return useMutation({
+    mutationFn: ({ alertIds }: AlertGroup) => call(alertsApi[action], { body: { ids: alertIds } }),
+    onSettled: (_changed, _error, { latest }) =>
+      refreshRecord(client, { patientId: latest.patientId, topic: 'alerts' }),
+  });
+}

@@ -1,0 +1,49 @@
+import type { PatientSummary } from '@dilasa/core/patients';
+import { useTranslation } from 'react-i18next';
+import { useAlertGroups } from '@/alerts/queries';
+import { useNow } from '@/api/clock';
+import { itemsOf } from '@/api/paging';
+import { CareTeam } from '@/patients/CareTeam';
+import { ContactRow } from '@/patients/ContactRow';
+import { usePatient } from '@/patients/patient-query';
+import { NotificationsBanner } from '@/settings/NotificationsBanner';
+import { ErrorBanner, RowGroup, Section } from '@/ui';
+import { headlineOf } from './headline';
+import { HomeHeader } from './HomeHeader';
+import { OpenAlertCard } from './OpenAlertCard';
+import { PatientReadings } from './PatientReadings';
+import { PatientSwitch } from './PatientSwitch';
+
+interface PatientOverviewProps {
+  current: PatientSummary;
+  patients: readonly PatientSummary[];
+}
+
+export function PatientOverview({ current, patients }: PatientOverviewProps) {
+  const { t } = useTranslation();
+  const now = useNow();
+  const { data: record } = usePatient(current.id);
+  const alerts = useAlertGroups();
+  const groups = itemsOf(alerts.data).filter(({ latest }) => latest.patientId === current.id);
+
+  return (
+    <>
+      <HomeHeader title={headlineOf(t, current, groups, now)} />
+      {patients.length > 1 && <PatientSwitch patients={patients} currentId={current.id} />}
+      <ErrorBanner error={!alerts.data && alerts.error} onRetry={() => void alerts.refetch()} />
+      {groups.map((group) => (
+        <OpenAlertCard key={group.key} group={group} />
+      ))}
+      <NotificationsBanner />
+      <PatientReadings patient={current} ranges={record?.ranges} />
+      <Section title={t('caregiver.caredFor')}>
+        <RowGroup>
+          {patients.map((patient) => (
+            <ContactRow key={patient.id} contact={{ ...patient, role: 'patient' }} />
+          ))}
+        </RowGroup>
+      </Section>
+      {record && <CareTeam patient={record} />}
+    </>
+  );
+}

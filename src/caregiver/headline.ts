@@ -1,0 +1,37 @@
+import type { AlertGroup } from '@dilasa/core/alerts';
+import type { PatientSummary } from '@dilasa/core/patients';
+import { overviewOf } from '@dilasa/core/readings';
+import type { Moment } from '@dilasa/core/time';
+import type { TFunction } from 'i18next';
+import { shortName } from '@/i18n/names';
+
+/** How the patient is, in one sentence that reassures only when fresh readings bear it out. */
+export function headlineOf(
+  t: TFunction,
+  patient: PatientSummary,
+  groups: readonly AlertGroup[],
+  now: Moment,
+): string {
+  const { topAlert, status } = patient;
+  const name = shortName(patient.name);
+  const overview = overviewOf(patient.latest, now);
+  const outside = overview.state === 'out_of_range' ? overview : undefined;
+
+  if (topAlert?.kind === 'sos') return t('caregiver.headline.sos', { name });
+  if (topAlert?.severity === 'critical' || outside?.finding.severity === 'critical') {
+    return t('caregiver.headline.critical', { name });
+  }
+  if (topAlert || overview.state === 'out_of_range') {
+    const unseen = groups.filter(({ waitingCount }) => waitingCount > 0);
+    const toWatch = new Set([
+      ...unseen.map(({ latest }) => latest.vital),
+      ...(outside?.vitals ?? []),
+    ]);
+    return t('caregiver.headline.toWatch', { name, count: Math.max(toWatch.size, 1) });
+  }
+  if (status !== 'active') return t(`caregiver.headline.${status}`, { name });
+  if (overview.state === 'silent') {
+    return t('caregiver.headline.silent', { name, count: overview.days });
+  }
+  return t(`caregiver.headline.${overview.state}`, { name });
+}

@@ -1,0 +1,15 @@
+import { router, usePathname } from 'expo-router';
+
+/** Opens a list's items at `tab/item`, in a `ListDetailStack`. */
+export function useDetail(tab: string) {
+  const path = usePathname();
+  const isOpen = (item: string) => path === `${tab}/${item}`;
+
+  function open(item: string) {
+    // Beside its list, one detail takes the place of another, so that Back is always the list.
+    if (path === tab) router.navigate(`${tab}/${item}`);
+    else if (!isOpen(item)) router.replace(`${tab}/${item}`);
+  }
+
+  return { isOpen, open };
+}

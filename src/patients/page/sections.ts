@@ -1,0 +1,10 @@
+import { PeopleSection } from './PeopleSection';
+import { ProfileSection } from './ProfileSection';
+import { VitalsSection } from './VitalsSection';
+
+/** The tabs of a patient's page. Each takes `patient`, and opens from a link as `?section=name`. */
+export const SECTIONS = [
+  { name: 'vitals', label: 'patients.sections.vitals', Content: VitalsSection },
+  { name: 'profile', label: 'patients.sections.profile', Content: ProfileSection },
+  { name: 'people', label: 'patients.sections.people', Content: PeopleSection },
+] as const;

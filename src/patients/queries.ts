@@ -1,0 +1,42 @@
+import {
+  patientsApi,
+  type Enrolment,
+  type Patient,
+  type PatientChange,
+} from '@dilasa/core/patients';
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  useMutation,
+  useQueryClient,
+} from '@tanstack/react-query';
+import { call } from '@/api/call';
+import { byCursor } from '@/api/paging';
+import { recordKey, refreshRecord } from '@/api/record';
+import { patientOptions } from './patient-query';
+
+/** Your patients, most urgent first. The last result stays while a new search loads. */
+export const usePatients = (search = '') =>
+  useInfiniteQuery({
+    queryKey: [...recordKey('patients', ['patient', 'readings', 'alerts']), search],
+    queryFn: ({ pageParam: cursor }) => call(patientsApi.list, { query: { search, cursor } }),
+    ...byCursor,
+    placeholderData: keepPreviousData,
+  });
+
+function useSavePatient<Input>(save: (input: Input) => Promise<Patient>) {
+  const client = useQueryClient();
+  return useMutation({
+    mutationFn: save,
+    onSuccess(patient) {
+      client.setQueryData(patientOptions(patient.id).queryKey, patient);
+      refreshRecord(client, { patientId: patient.id, topic: 'patient' });
+    },
+  });
+}
+
+export const useEnrol = () =>
+  useSavePatient((body: Enrolment) => call(patientsApi.enrol, { body }));
+
+export const useChangePatient = (id: string) =>
+  useSavePatient((body: PatientChange) => call(patientsApi.change, { params: { id }, body }));
