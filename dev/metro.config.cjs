@@ -1,0 +1,13 @@
+const { getDefaultConfig } = require('expo/metro-config');
+const { withNativeWind } = require('nativewind/metro');
+const path = require('node:path');
+
+const config = getDefaultConfig(__dirname);
+config.watchFolders = [path.dirname(__dirname)];
+config.resolver.assetExts.push('woff2');
+
+module.exports = withNativeWind(config, {
+  input: '../global.css',
+  inlineRem: 16,
+  disableTypeScriptGeneration: true,
+});

@@ -1,0 +1,33 @@
+import { useSession } from '@/session/store';
+import { deviceSimulator, useBluetooth } from '../stand-ins/device-bridge';
+import { MeasureForm } from './MeasureForm';
+
+export function Devices() {
+  const isPatient = useSession(({ user }) => user?.role === 'patient');
+  const isDenied = useBluetooth(({ permission }) => permission === 'denied');
+
+  return (
+    <>
+      {!isPatient && <p>Devices talk to a patient’s phone. Sign in as one to use them.</p>}
+      <fieldset disabled={!isPatient || isDenied}>
+        <h2>Emergency</h2>
+        <div className="dev-row">
+          <button onClick={deviceSimulator.fall}>Fall</button>
+          <button onClick={deviceSimulator.erraticRate}>Erratic rate</button>
+        </div>
+        <h2>Reading</h2>
+        <MeasureForm />
+      </fieldset>
+      <label className="dev-check">
+        <input
+          type="checkbox"
+          checked={isDenied}
+          onChange={({ target }) =>
+            deviceSimulator.setBluetooth(target.checked ? 'denied' : 'granted')
+          }
+        />
+        Bluetooth denied
+      </label>
+    </>
+  );
+}

@@ -1,0 +1,3 @@
+import type { DeviceKind } from '@dilasa/core/devices';
+
+export const serialOf = (kind: DeviceKind) => `SIM-${kind.toUpperCase()}-0001`;

@@ -1,0 +1,34 @@
+import { users } from '@dilasa/server/people/tables';
+import type { Services } from '@dilasa/server/services';
+import { transact } from '@dilasa/server/work';
+import { sql } from 'drizzle-orm';
+import { seedDevices } from './devices';
+import { seedIncidents } from './incidents';
+import { seedPeople } from './people';
+import { seedReadings } from './readings';
+import type { Seed } from './seed';
+
+/** In order. Each runs once per database, so a new one reaches an existing database too. */
+const seeds: Record<string, Seed> = {
+  people: seedPeople,
+  devices: seedDevices,
+  readings: seedReadings,
+  incidents: seedIncidents,
+};
+
+/** One transaction, so that the server's timers never meet a past emergency half told. */
+export const seedOnce = (services: Services) =>
+  transact(services, async (work) => {
+    const { db } = work;
+    await db.execute(sql`create table if not exists dev_seeds (name text primary key)`);
+    const { rows: done } = await db.execute(sql`select name from dev_seeds`);
+    if (done.length === 0 && (await db.$count(users)) > 0) {
+      console.warn('This database has people of its own, so no sample people were added.');
+      return;
+    }
+    for (const [name, seed] of Object.entries(seeds)) {
+      if (done.some((row) => row.name === name)) continue;
+      await seed(work);
+      await db.execute(sql`insert into dev_seeds values (${name})`);
+    }
+  });
