@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Badge, Icon, Tappable, Text } from '@/ui';
 import { PageFade } from './PageFade';
@@ -7,6 +7,9 @@ import { useTabControl, type TabListProps } from './tab';
 
 /** What the bar covers above the home bar. */
 export const TAB_BAR_HEIGHT = 92;
+
+/** A narrower window has no room for five labels, so only the open tab shows its own. */
+const FIVE_LABELS_FROM = 360;
 
 const styles = StyleSheet.create({
   // Only a compiled style gives `box-none` its meaning on the web.
@@ -18,6 +21,9 @@ const styles = StyleSheet.create({
 export function TabBar({ action, ...list }: TabListProps & { action?: ReactNode }) {
   const { bottom } = useSafeAreaInsets();
   const control = useTabControl(list);
+  const { width } = useWindowDimensions();
+  const crowded = list.tabs.length >= 5;
+  const allLabelled = !crowded || width >= FIVE_LABELS_FROM;
 
   return (
     <View
@@ -39,12 +45,14 @@ export function TabBar({ action, ...list }: TabListProps & { action?: ReactNode 
               <Tappable
                 key={tab.name}
                 {...control(tab)}
-                className={`h-14 shrink grow items-center justify-center rounded-full px-0.5 ${selected ? 'bg-accent-wash' : 'bg-card'}`}
+                className={`h-14 shrink grow items-center justify-center rounded-full ${selected && crowded ? 'px-2.5' : 'px-0.5'} ${selected ? 'bg-accent-wash' : 'bg-card'}`}
               >
                 <Icon icon={tab.icon} tone={tone} />
-                <Text variant="tag" tone={tone} numberOfLines={1} allowFontScaling={false}>
-                  {tab.label}
-                </Text>
+                {(selected || allLabelled) && (
+                  <Text variant="tag" tone={tone} numberOfLines={1} allowFontScaling={false}>
+                    {tab.label}
+                  </Text>
+                )}
                 <View className="absolute left-1/2 top-0 ml-1">
                   <Badge count={tab.badge} />
                 </View>

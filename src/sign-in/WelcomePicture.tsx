@@ -45,7 +45,8 @@ export function WelcomePicture() {
               <Circle cx={175} cy={130} r={120} fill={colors.accentWash} />
               <G clipPath="url(#welcome-disc)">
                 <Path d="M236 112c8 18 10 34 8 52" stroke={paint.blackHair} strokeWidth={16} />
-                <Path d="M219 182v90" stroke={paint.kameez} strokeWidth={70} />
+                <Path d="M215 186v90" stroke={paint.kameez} strokeWidth={78} />
+                <Path d="M204 164l-52-12" stroke={paint.kameez} strokeWidth={22} />
                 <Path d="M215 132l2 20" stroke={paint.daughterSkin} strokeWidth={17} />
                 <Path d="M238 160c-6 30-22 52-46 68" stroke={colors.marigold} strokeWidth={15} />
                 <Circle cx={214} cy={109} r={29} fill={paint.blackHair} />
@@ -69,12 +70,20 @@ export function WelcomePicture() {
                 />
                 <Circle cx={132} cy={103} r={7} stroke={paint.features} strokeWidth={2} />
                 <Circle cx={152} cy={103} r={7} stroke={paint.features} strokeWidth={2} />
-                <Path d="M139 102h6M137 121q5 3 10 0" stroke={paint.features} strokeWidth={2} />
+                <Path
+                  d="M139 102h6M132 103v1M152 103v1M137 121q5 3 10 0"
+                  stroke={paint.features}
+                  strokeWidth={2}
+                />
                 <Path d="M134 117q8-5 16 0" stroke={colors.white} strokeWidth={4} />
 
-                <Path d="M108 149l7 7" stroke={paint.daughterSkin} strokeWidth={17} />
-                <Path d="M106 180l-2 32 32-10" stroke={paint.sleeve} strokeWidth={22} />
-                <Path d="M142 199l16-9" stroke={paint.elderSkin} strokeWidth={18} />
+                <Path
+                  d="M105 155l7 8M109 150l9 11M114 146l8 11M119 143l6 8"
+                  stroke={paint.daughterSkin}
+                  strokeWidth={6}
+                />
+                <Path d="M109 183v32l25-12" stroke={paint.sleeve} strokeWidth={22} />
+                <Path d="M143 198l17-9" stroke={paint.elderSkin} strokeWidth={18} />
               </G>
               <Path
                 d={markPaths.heart}

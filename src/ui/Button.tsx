@@ -14,9 +14,9 @@ const variants = {
 } as const;
 
 const sizes = {
-  small: { box: 'min-h-12 px-4', text: 'label', icon: 18 },
-  regular: { box: 'min-h-14 px-5', text: 'strong', icon: 22 },
-  large: { box: 'min-h-[72px] px-5', text: 'subheading', icon: 24 },
+  small: { box: 'min-h-12 border px-4', text: 'label', icon: 18 },
+  regular: { box: 'min-h-14 border px-5', text: 'strong', icon: 22 },
+  large: { box: 'min-h-[72px] border-2 px-5', text: 'subheading', icon: 24 },
 } as const;
 
 export interface ButtonProps {
@@ -53,7 +53,7 @@ export function Button({
       aria-busy={busy}
       disabled={disabled || busy}
       onPress={onPress}
-      className={`flex-row items-center justify-center gap-2.5 rounded-full border py-2 ${box} ${measures.box} ${disabled ? 'opacity-40' : ''} ${className}`}
+      className={`flex-row items-center justify-center gap-2.5 rounded-full py-2 ${box} ${measures.box} ${disabled ? 'opacity-40' : ''} ${className}`}
     >
       {busy && <ActivityIndicator aria-hidden color={colors[tone]} />}
       {!busy && icon && <Icon icon={icon} tone={tone} size={measures.icon} />}

@@ -10,7 +10,7 @@ export function PageGlow() {
   if (glow === page) return null;
   return (
     <View aria-hidden className="pointer-events-none absolute left-0 right-0 top-0 h-72">
-      <Svg width="100%" height="100%" viewBox="0 0 2 1" preserveAspectRatio="none">
+      <Svg width="100%" height="100%" viewBox="0.3 0 1.4 1" preserveAspectRatio="none">
         <Defs>
           <RadialGradient id={id} cx={1} cy={0} r={1} gradientUnits="userSpaceOnUse">
             <Stop offset={0} stopColor={glow} />

@@ -1,3 +1,4 @@
+import { StatusBar } from 'expo-status-bar';
 import { use, type PropsWithChildren, type ReactNode, type Ref } from 'react';
 import { KeyboardAvoidingView, ScrollView, View, type ScrollViewProps } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
@@ -33,6 +34,7 @@ export function Screen(props: ScreenProps) {
 
   return (
     <ThemeScope scheme={scheme} className="flex-1 bg-page">
+      {props.scheme && <StatusBar style={scheme === 'light' ? 'dark' : 'light'} />}
       <PageGlow />
       <KeyboardAvoidingView behavior="padding" style={FILL}>
         <SafeAreaView edges={['top', 'left', 'right']} style={FILL}>

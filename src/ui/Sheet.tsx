@@ -52,7 +52,11 @@ export function Sheet(props: SheetProps) {
             <View
               className="absolute inset-0 bg-black/50"
               onStartShouldSetResponder={() => !holdOpen}
-              onResponderRelease={onClose}
+              onResponderRelease={(touch) => {
+                // A browser would go on to click whatever lay under the finger.
+                touch.preventDefault();
+                onClose();
+              }}
             />
             <Rise distance={32} style={PANEL}>
               <View

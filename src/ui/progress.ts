@@ -9,6 +9,7 @@ export const clampShare = (value: number) => Math.min(1, Math.max(0, value || 0)
 
 export const progressRole = ({ value, label }: ProgressProps) =>
   ({
+    accessible: true,
     role: 'progressbar',
     'aria-label': label,
     'aria-valuemin': 0,

@@ -1,6 +1,6 @@
 export const signIn = {
   eyebrow: 'Sign in',
-  title: 'Your heart, in good hands.',
+  title: 'Your heart,\nin good hands.',
   phone: 'Mobile number',
   phoneHint: 'We will send a code to this number by SMS.',
   sendCode: 'Send code',

@@ -2,7 +2,7 @@ import type { signIn as english } from '../en/sign-in';
 
 export const signIn: typeof english = {
   eyebrow: 'साइन इन',
-  title: 'आपका दिल, अपनों के हाथों में।',
+  title: 'आपका दिल,\nअपनों के हाथों में।',
   phone: 'मोबाइल नंबर',
   phoneHint: 'हम इस नंबर पर SMS से एक कोड भेजेंगे।',
   sendCode: 'कोड भेजें',

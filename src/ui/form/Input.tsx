@@ -1,5 +1,6 @@
+import { use } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
-import { useColors } from '../theme/scheme';
+import { SchemeContext, useColors } from '../theme/scheme';
 import { inputStyle, maxGrowth, type TextVariant } from '../theme/typography';
 import type { FieldProps } from './field-props';
 
@@ -39,9 +40,10 @@ export function Input({
         onBlur?.();
       }}
       placeholderTextColor={colors.muted}
+      keyboardAppearance={use(SchemeContext) === 'dark' ? 'dark' : 'light'}
       cursorColor={colors.accent}
       maxFontSizeMultiplier={maxGrowth(variant)}
-      className={`min-w-0 px-0 text-ink web:outline-none ${className}`}
+      className={`min-w-0 px-0 text-ink web:outline-none web:placeholder:text-muted ${className}`}
       style={inputStyle(variant, value || input.placeholder || '')}
       {...input}
     />

@@ -2,6 +2,7 @@ import '../../../global.css';
 import { DefaultTheme, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useLayoutEffect, useMemo, type PropsWithChildren } from 'react';
+import { useLanguage } from '@/i18n/format';
 import { ToastHost } from '../ToastHost';
 import { useFontsReady } from './fonts';
 import { paintWindow } from './paint-window';
@@ -12,9 +13,10 @@ import { palettes } from './tokens';
 /** Gives everything under it the app's colours, fonts and toasts. */
 export function LookProvider({ children }: PropsWithChildren) {
   const scheme = usePreferredScheme();
+  const language = useLanguage();
   const fontsReady = useFontsReady();
 
-  useLayoutEffect(() => paintWindow(scheme), [scheme]);
+  useLayoutEffect(() => paintWindow({ scheme, language }), [scheme, language]);
 
   const navigatorTheme = useMemo(
     () => ({

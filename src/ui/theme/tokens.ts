@@ -36,7 +36,7 @@ const dark: Palette = {
   line: '#2A3435',
   edge: '#718081',
   track: '#2A3435',
-  glow: '#1D3A3F',
+  glow: '#1B3438',
   ink: '#F3F5F4',
   onInk: '#16191A',
   muted: '#AEB8B8',
