@@ -29,5 +29,5 @@ export async function spawnServer(
     child.kill(signal);
     return (await exited)[0];
   }
-  return { url, log, stop };
+  return { url, pid: child.pid, log, stop };
 }
