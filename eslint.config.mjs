@@ -72,6 +72,11 @@ export default defineConfig(
     rules: { 'no-restricted-imports': ['error', { patterns: [impureModules] }] },
   },
   {
+    // A fixture that needs no other must still destructure its first argument.
+    files: ['test/**'],
+    rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] },
+  },
+  {
     // Metro, Babel, Tailwind and Jest load their configs as CommonJS.
     files: ['**/*.config.{js,cjs}'],
     languageOptions: { globals: { __dirname: 'readonly' } },

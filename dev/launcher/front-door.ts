@@ -28,4 +28,5 @@ export async function openFrontDoor(host: string, ports: Ports) {
   const door = createServer((request, response) => proxy.web(request, response, routeOf(request)));
   door.on('upgrade', (request, socket, head) => proxy.ws(request, socket, head, routeOf(request)));
   await once(door.listen(ports.front, host), 'listening');
+  return door;
 }

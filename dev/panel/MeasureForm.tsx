@@ -45,7 +45,7 @@ export function MeasureForm() {
 
   function measure(event: SubmitEvent<HTMLFormElement>) {
     event.preventDefault();
-    const inputs = [...event.currentTarget.querySelectorAll('input')];
+    const inputs = Array.from(event.currentTarget.querySelectorAll('input'));
     const values = Object.fromEntries(inputs.map((input) => [input.name, input.valueAsNumber]));
     if (device) deviceSimulator.measure(device.kind, values);
   }
