@@ -34,8 +34,8 @@ export function CodeField({ value, onChange, ...input }: TypedFieldProps & { val
           value={value}
           onChange={(typed) => onChange(codeAfterEdit(value, typed))}
           onFocusChange={setFocused}
-          // iOS sends no touches to a view that is wholly transparent.
-          className="absolute inset-0 opacity-[0.02] web:opacity-0"
+          // iOS sends no touches to a wholly transparent view. The indent keeps the caret last.
+          className="absolute inset-0 opacity-[0.02] web:-indent-96 web:opacity-0"
           {...input}
         />
       </View>

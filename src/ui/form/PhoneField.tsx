@@ -1,23 +1,22 @@
-import { toAsciiDigits } from '@dilasa/core/input';
-import { useMaskedInputProps } from 'react-native-mask-input';
 import type { TypedFieldProps } from './Input';
-import { namesCountry, phoneMask } from './phone-mask';
+import { maskPhone, namesCountry } from './phone-mask';
 import { TextField } from './TextField';
 
 /** A phone number, Indian unless it names another country, for core's `phoneInput` to read. */
-export function PhoneField({ value, onChange, ...field }: TypedFieldProps) {
-  const masked = useMaskedInputProps({
-    value: value ?? '',
-    mask: phoneMask,
-    onChangeText: (spaced) => onChange(spaced),
-  });
+export function PhoneField({ value, onChange, onBlur, ...field }: TypedFieldProps) {
+  const text = value ?? '';
   return (
     <TextField
       inputMode="tel"
       autoComplete="off"
-      prefix={namesCountry(masked.value) ? undefined : '+91'}
-      value={masked.value}
-      onChange={(typed) => masked.onChangeText(toAsciiDigits(typed))}
+      prefix={namesCountry(text) ? undefined : '+91'}
+      value={text}
+      // Respacing sends the caret to the end, so a correction further back waits for the blur.
+      onChange={(typed) => onChange(typed.startsWith(text) ? maskPhone(typed) : typed)}
+      onBlur={() => {
+        if (maskPhone(text) !== text) onChange(maskPhone(text));
+        onBlur?.();
+      }}
       {...field}
     />
   );

@@ -1,5 +1,5 @@
 import { toAsciiDigits } from '@dilasa/core/input';
-import type { MaskArray } from 'react-native-mask-input';
+import { formatWithMask } from 'react-native-mask-input';
 
 const MOBILE_DIGITS = 10;
 
@@ -9,7 +9,7 @@ function read(typed: string) {
   const plus = /^\D*\+/.test(text);
   // Ten digits that begin with 91 are a whole mobile number, not a country code and eight more.
   const indianCode = digits.startsWith('91') && (plus || digits.length > MOBILE_DIGITS);
-  return { digits, plus, indianCode, ownCode: plus || indianCode || digits.startsWith('00') };
+  return { text, digits, plus, indianCode, ownCode: plus || indianCode || digits.startsWith('00') };
 }
 
 export const namesCountry = (typed: string) => read(typed).ownCode;
@@ -21,12 +21,13 @@ function leadingGroups({ digits, indianCode, ownCode }: ReturnType<typeof read>)
 }
 
 /** Spaces an Indian number as it is spoken. It never drops a digit, which would change the number. */
-export function phoneMask(typed = ''): MaskArray {
+export function maskPhone(typed: string) {
   const number = read(typed);
   const digits = (count: number) => Array.from({ length: count }, () => /\d/);
-  return [
+  const mask = [
     ...(number.plus ? [/\+/] : []),
     ...leadingGroups(number).flatMap((count) => [...digits(count), ' ']),
     ...digits(number.digits.length),
   ];
+  return formatWithMask({ text: number.text, mask }).masked;
 }
