@@ -1,5 +1,5 @@
 import { Redirect } from 'expo-router';
 
 export default function ManagerHome() {
-  return <Redirect href="/patients" />;
+  return <Redirect href="/incidents" />;
 }

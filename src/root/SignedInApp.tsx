@@ -1,4 +1,5 @@
 import { Stack } from 'expo-router';
+import { EmergencyFrame } from '@/incidents/EmergencyFrame';
 import { useProfileLanguage } from '@/session/use-profile-language';
 import { useServerLink } from './use-server-link';
 
@@ -6,5 +7,9 @@ import { useServerLink } from './use-server-link';
 export function SignedInApp() {
   useServerLink();
   useProfileLanguage();
-  return <Stack screenOptions={{ headerShown: false }} />;
+  return (
+    <EmergencyFrame>
+      <Stack screenOptions={{ headerShown: false }} />
+    </EmergencyFrame>
+  );
 }

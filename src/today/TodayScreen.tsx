@@ -4,6 +4,7 @@ import { LatestReadings } from '@/readings/LatestReadings';
 import { UnsentReadings } from '@/readings/unsent/UnsentReadings';
 import { useUser } from '@/session/store';
 import { NotificationsBanner } from '@/settings/NotificationsBanner';
+import { LocationInvitation } from '@/sos/LocationInvitation';
 import { Screen } from '@/ui';
 import { CareTeam } from './CareTeam';
 import { Greeting } from './Greeting';
@@ -18,6 +19,7 @@ export function TodayScreen() {
       <NotificationsBanner />
       <UnsentReadings />
       <LatestReadings />
+      <LocationInvitation />
       {patient && <CareTeam patient={patient} />}
       <FallDetectionNote patientId={id} />
     </Screen>

@@ -5,6 +5,7 @@ import { KeyboardAvoidingView, Modal, ScrollView, useWindowDimensions, View } fr
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './IconButton';
 import { Rise } from './Rise';
+import { useTakenOver } from './takeover-store';
 import { Text } from './Text';
 import { usePreferredScheme } from './theme/scheme';
 import { ThemeScope } from './theme/ThemeScope';
@@ -33,7 +34,8 @@ export function Sheet(props: SheetProps) {
   const scheme = usePreferredScheme();
   const insets = useSafeAreaInsets();
   const centred = useWindowDimensions().width >= CENTRED_FROM;
-  if (!visible) return null;
+  const takenOver = useTakenOver();
+  if (!visible || takenOver) return null;
 
   return (
     <Modal

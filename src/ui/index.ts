@@ -39,6 +39,7 @@ export { Sheet } from './Sheet';
 export { SplitView } from './SplitView';
 export { StatusPill } from './StatusPill';
 export { Switch } from './Switch';
+export { Takeover } from './Takeover';
 export { Tappable } from './Tappable';
 export { Text } from './Text';
 export { TextLink } from './TextLink';

@@ -1,13 +1,17 @@
 import Inbox from 'lucide-react-native/icons/inbox';
+import Siren from 'lucide-react-native/icons/siren';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { useTranslation } from 'react-i18next';
 import { useWaitingAlertCount } from '@/alerts/queries';
+import { useLiveIncidents } from '@/incidents/queries';
 import { RoleTabs } from '@/navigation/RoleTabs';
 import { useUser } from '@/session/store';
 
 export default function ManagerTabs() {
   const { t } = useTranslation();
+  const liveCount = useLiveIncidents().data?.length;
   const tabs = [
+    { name: 'incidents', label: t('incidents.board.title'), icon: Siren, badge: liveCount },
     { name: 'queues', label: t('alerts.queues'), icon: Inbox, badge: useWaitingAlertCount() },
     { name: 'patients', label: t('patients.title'), icon: UsersRound },
   ];

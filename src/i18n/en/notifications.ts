@@ -1,1 +1,16 @@
-export const notifications = {};
+export const notifications = {
+  offRange: '{{vital}} {{value}} · {{standing}}',
+  reminder: 'Not acknowledged yet: {{reading}}',
+  dismiss: 'Dismiss notification',
+  alarm: {
+    open: 'Open the SOS',
+    silence: 'Silence',
+    more_one: '{{count}} more SOS is waiting',
+    more_other: '{{count}} more SOS calls are waiting',
+  },
+  notLive: { title: 'Not live. Reconnecting…', detail: 'You could miss an SOS or an alert.' },
+  soundBlocked: {
+    title: 'This browser has muted the SOS alarm',
+    detail: 'Press here to allow sound.',
+  },
+};

@@ -1,0 +1,1 @@
+export { CaregiverEmergencyScreen as default } from '@/incidents/CaregiverEmergencyScreen';

@@ -1,0 +1,41 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import { useTranslation } from 'react-i18next';
+import { PatientSwitch } from '@/caregiver/PatientSwitch';
+import { useCaredFor } from '@/caregiver/use-cared-for';
+import { useLiveStatus } from '@/realtime/connection';
+import { Banner, ErrorBanner, Screen, ScreenHeader, Section } from '@/ui';
+import { AmbulanceFacts } from './AmbulanceFacts';
+import { CallForHelp } from './CallForHelp';
+import { CallPatientOrManager } from './CallPatientOrManager';
+import { OutcomeBanner } from './OutcomeBanner';
+import { usePatientIncident } from './use-patient-incident';
+
+/** Works with or without an SOS, and offline from the last data. The ambulance is always first. */
+export function CaregiverEmergencyScreen() {
+  const { t } = useTranslation();
+  const { query, patients, current } = useCaredFor();
+  const { live, ended } = usePatientIncident(current?.id);
+  const isCutOff = useLiveStatus() === 'lost';
+
+  return (
+    <Screen>
+      <ScreenHeader back title={t('incidents.emergency.title')} />
+      {current && patients.length > 1 && (
+        <PatientSwitch patients={patients} currentId={current.id} />
+      )}
+      {ended && <OutcomeBanner incident={ended} />}
+      <CallForHelp incident={live} />
+      {live && isCutOff && <Banner tone="warning" icon={CloudOff} title={t('incidents.cutOff')} />}
+      {current ? (
+        <>
+          <CallPatientOrManager patient={current} responder={live?.responder} />
+          <Section title={t('incidents.emergency.tellAmbulance')}>
+            <AmbulanceFacts card={current} incident={live} />
+          </Section>
+        </>
+      ) : (
+        <ErrorBanner error={query.error} onRetry={() => void query.refetch()} />
+      )}
+    </Screen>
+  );
+}

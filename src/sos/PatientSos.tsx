@@ -1,0 +1,33 @@
+import { useTranslation } from 'react-i18next';
+import { isRaised } from '@/incidents/facts';
+import { Takeover } from '@/ui';
+import { ClosedScreen } from './ClosedScreen';
+import { RequestScreen, screenOf } from './RequestScreen';
+import { SosStrip } from './SosStrip';
+import { StatusScreen } from './StatusScreen';
+import { lowerStatus, useSos } from './store';
+import { useSosWatch } from './use-sos-watch';
+
+/** The patient's SOS, over whatever screen is open. It is no route, so Back cannot cancel it. */
+export function PatientSos() {
+  const { t } = useTranslation();
+  const { request, incident, lowered } = useSos();
+  useSosWatch();
+
+  if (request) {
+    return (
+      <Takeover label={t(`sos.${screenOf(request)}.title`)}>
+        <RequestScreen request={request} />
+      </Takeover>
+    );
+  }
+  if (!incident?.raisedAt) return null;
+  if (lowered) return isRaised(incident) && <SosStrip incident={incident} />;
+
+  const Shown = isRaised(incident) ? StatusScreen : ClosedScreen;
+  return (
+    <Takeover label={t('sos.name')} onBack={lowerStatus}>
+      <Shown incident={incident} />
+    </Takeover>
+  );
+}

@@ -1,0 +1,39 @@
+import X from 'lucide-react-native/icons/x';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useAmbulanceNumber } from '@/api/programme';
+import { Button, CallAmbulanceButton, IconButton, Screen, ScreenHeader, Text } from '@/ui';
+import { sendSos } from './actions';
+import { CallMyPeople } from './CallMyPeople';
+import { dropRequest } from './store';
+
+/** The server could not be reached, and the dialler has been opened. */
+export function UnsentScreen() {
+  const { t } = useTranslation();
+  const number = useAmbulanceNumber();
+  return (
+    <Screen
+      scheme="emergency"
+      footer={
+        <>
+          <CallAmbulanceButton variant="onRed" size="large" />
+          <Button variant="outline" label={t('sos.tryAgain')} onPress={sendSos} />
+        </>
+      }
+    >
+      <ScreenHeader
+        eyebrow={t('sos.name')}
+        title={t('sos.unsent.title')}
+        action={<IconButton icon={X} label={t('common.close')} onPress={dropRequest} />}
+      />
+      <Text>{t('sos.unsent.message')}</Text>
+      <View className="grow items-center justify-center">
+        <Text variant={number.length > 5 ? 'hero' : 'giant'} selectable>
+          {number}
+        </Text>
+        <Text className="text-center">{t('sos.unsent.dialYourself')}</Text>
+      </View>
+      <CallMyPeople />
+    </Screen>
+  );
+}

@@ -1,0 +1,181 @@
+import {
+  incidentsApi,
+  isLive,
+  SOS_TIMING,
+  type Incident,
+  type IncidentChange,
+  type IncidentTrigger,
+} from '@dilasa/core/incidents';
+import { noop } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
+import { call } from '@/api/call';
+import { useProgramme } from '@/api/programme';
+import { i18n } from '@/i18n/i18n';
+import { isRaised } from '@/incidents/facts';
+import { dial } from '@/platform/dialler';
+import { showToast } from '@/ui/toast';
+import { insist } from './insist';
+import {
+  changeRequest,
+  dropRequest,
+  isHeldByServer,
+  NO_SOS,
+  receiveIncident,
+  useSos,
+  type SosRequest,
+} from './store';
+import { locateInBackground, shareWhereabouts, whereabouts } from './whereabouts';
+
+const open = ({ id, trigger, symptoms }: SosRequest, status: 'countdown' | 'raised') =>
+  call(incidentsApi.open, { body: { id, trigger, status, symptoms, ...whereabouts() } });
+
+const change = (id: string, body: IncidentChange) =>
+  call(incidentsApi.change, { params: { id }, body });
+
+/** The one exchange with the server that is under way. */
+let exchange: { stop: () => void; dialAt: number | null } | undefined;
+
+function startExchange(
+  ask: () => Promise<Incident>,
+  onAnswer: (incident: Incident) => void,
+  onGiveUp: () => void,
+) {
+  // Pressing Send does not buy a silent server more time than the hold gave it.
+  const dials = onGiveUp === fallBackToDialler;
+  const giveUpAt = (dials && exchange?.dialAt) || Date.now() + SOS_TIMING.dialAfter;
+  exchange?.stop();
+  const current = {
+    dialAt: dials ? giveUpAt : null,
+    stop: insist({
+      ask,
+      patience: giveUpAt - Date.now(),
+      onAnswer(incident) {
+        current.dialAt = null;
+        onAnswer(incident);
+      },
+      onGiveUp() {
+        current.dialAt = null;
+        onGiveUp();
+      },
+    }),
+  };
+  exchange = current;
+}
+
+function settle(incident: Incident) {
+  receiveIncident(incident);
+  if (incident.status === 'countdown') shareSymptoms();
+  else dropRequest();
+  shareWhereabouts();
+}
+
+/** Dials if the patient wants help and the server may not know it. */
+function fallBackToDialler() {
+  const state = useSos.getState();
+  const phase = state.request?.phase;
+  if (phase !== 'sending' && (phase !== 'counting' || isHeldByServer(state))) return;
+  changeRequest({ phase: 'unsent' });
+  void dial(useProgramme.getState().ambulanceNumber);
+}
+
+/** Gives the countdown to the server. Failing that, the phone goes on counting a device's alone. */
+export function handOverCountdown() {
+  const state = useSos.getState();
+  const { request } = state;
+  if (request?.phase !== 'counting' || isHeldByServer(state)) return;
+  const onGiveUp = request.trigger === 'manual' ? fallBackToDialler : noop;
+  startExchange(() => open(request, 'countdown'), settle, onGiveUp);
+}
+
+function raise(onAnswer: (incident: Incident) => void) {
+  const { request } = useSos.getState();
+  if (!request) return;
+  changeRequest({ phase: 'sending' });
+  startExchange(() => open(request, 'raised'), onAnswer, fallBackToDialler);
+}
+
+/** Nobody answered the countdown. */
+export const raiseUnanswered = () => raise(settle);
+
+/** The patient asks for help now. */
+export function sendSos() {
+  raise((incident) => {
+    if (isLive(incident)) return settle(incident);
+    // That id belongs to an incident that has ended, so it called nobody.
+    changeRequest({ id: randomUUID() });
+    if (useSos.getState().request?.phase === 'sending') sendSos();
+  });
+}
+
+/** Opens a countdown. On top of another countdown or a raised incident, it calls for help at once. */
+export function beginSos(trigger: IncidentTrigger) {
+  const { request, incident } = useSos.getState();
+  if (request?.phase === 'sending') return;
+  if (request?.phase === 'counting') {
+    // A second `manual` can only be a double tap, since the countdown covers every button.
+    if (trigger !== 'manual') sendSos();
+    return;
+  }
+
+  const isRepeat = incident !== null && isRaised(incident);
+  useSos.setState({
+    lowered: !isRepeat,
+    request: {
+      id: randomUUID(),
+      trigger,
+      symptoms: isRepeat ? incident.symptoms : [],
+      deadline: Date.now() + SOS_TIMING.countdown,
+      phase: 'counting',
+    },
+  });
+  if (isRepeat) sendSos();
+  else handOverCountdown();
+  locateInBackground();
+}
+
+/** Only the server's answer cancels. Without one, the phone sends nothing more and says so. */
+export function cancelSos() {
+  const state = useSos.getState();
+  const { request } = state;
+  if (!request) return;
+  changeRequest({ phase: 'cancelling' });
+
+  const cancel = async () => {
+    // A try that is still on its way would otherwise open the countdown after its cancellation.
+    const { id } = isHeldByServer(state) ? request : await open(request, 'countdown');
+    return change(id, { status: 'cancelled' });
+  };
+  const confirm = (incident: Incident) => {
+    settle(incident);
+    if (incident.status === 'cancelled') showToast(i18n.t('sos.cancelled'));
+  };
+  startExchange(cancel, confirm, () => changeRequest({ phase: 'uncancelled' }));
+}
+
+/** The server keeps the choices so far, in case the patient passes out before pressing Send. */
+function shareSymptoms() {
+  const state = useSos.getState();
+  if (!state.request || !isHeldByServer(state)) return;
+  const { id, symptoms } = state.request;
+  if (symptoms.join() === state.incident?.symptoms.join()) return;
+  change(id, { symptoms }).then(receiveIncident, noop);
+}
+
+export function toggleSymptom(symptom: string) {
+  const chosen = useSos.getState().request?.symptoms ?? [];
+  const others = chosen.filter((other) => other !== symptom);
+  changeRequest({ symptoms: chosen.includes(symptom) ? others : [...chosen, symptom] });
+  shareSymptoms();
+}
+
+/** After an SOS was raised, this only tells the care team. */
+export const sayFeelingFine = (id: string) =>
+  change(id, { status: 'cancelled' }).then(receiveIncident);
+
+/** For the end of a session, which must not take an unsent call for help with it. */
+export function abandonSos() {
+  fallBackToDialler();
+  exchange?.stop();
+  exchange = undefined;
+  useSos.setState(NO_SOS);
+}
