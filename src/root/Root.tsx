@@ -1,3 +1,5 @@
+// First, since importing the rest builds schemas.
+import './configure-zod';
 import { ExpoRoot } from 'expo-router';
 import type { Adapters } from '@/platform/adapters';
 import { useStartup } from './use-startup';
