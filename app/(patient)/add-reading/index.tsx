@@ -1,0 +1,1 @@
+export { ChooseDeviceScreen as default } from '@/readings/entry/ChooseDeviceScreen';

@@ -1,0 +1,49 @@
+import type { DeviceKind } from '@dilasa/core/devices';
+import {
+  ENTRY_FIELDS,
+  entrySchema,
+  offScaleSide,
+  vitalOf,
+  type EntryValues,
+} from '@dilasa/core/readings';
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import { Keyboard } from 'react-native';
+import { useOutbox } from '@/outbox/hooks';
+import { useSchemaForm } from '@/ui/form';
+import { offScaleKind, sittingKind, type OffScale } from '../outbox-kinds';
+import { newSitting } from '../sitting';
+
+/** One device's form, and its two ways into the outbox: a sitting, or an off-scale report. */
+export function useEntry(kind: DeviceKind) {
+  const outbox = useOutbox();
+  const types = Object.values(ENTRY_FIELDS[kind]).flat();
+  const form = useSchemaForm(
+    entrySchema(kind),
+    Object.fromEntries(types.map((type) => [type, ''])),
+  );
+  const [takenAt, setTakenAt] = useState<string | null>(null);
+  const picked = takenAt ? { at: takenAt } : undefined;
+
+  const save = useMutation({
+    mutationFn: (values: EntryValues) =>
+      outbox.add(sittingKind, newSitting(values, { source: 'manual' }), picked),
+  });
+  const report = useMutation({
+    mutationFn: (offScale: OffScale) => outbox.add(offScaleKind, offScale, picked),
+  });
+
+  const [offScale] = types.flatMap((type): OffScale[] => {
+    const direction = offScaleSide(form.formState.errors[type]?.message);
+    return direction ? [{ vital: vitalOf(type), direction }] : [];
+  });
+
+  function submit() {
+    if (save.isPending || save.isSuccess) return;
+    // The keyboard would cover the result, or the help that an error offers.
+    Keyboard.dismiss();
+    void form.handleSubmit((values) => save.mutate(values))();
+  }
+
+  return { form, takenAt, setTakenAt, submit, save, offScale, report };
+}
