@@ -12,6 +12,7 @@ export function GroupBanner({ group }: { group: AlertGroup }) {
   const { tone, icon } = ALERT_LOOKS[urgencyOfGroup(group)];
   const ground = isQuiet(group) ? 'border-line bg-card' : `border-transparent ${washClass[tone]}`;
   const summary = wording.summary(group);
+  const worst = wording.worst(group);
   const seen = wording.seen(group.latest);
 
   return (
@@ -29,6 +30,7 @@ export function GroupBanner({ group }: { group: AlertGroup }) {
           <Text variant="detail" tone="ink">
             {wording.facts(group)}
           </Text>
+          {worst && <Text variant="label">{worst}</Text>}
           {seen && <Text variant="detail">{seen}</Text>}
         </View>
       </View>

@@ -20,7 +20,9 @@ export function GroupCard({ group, selected, onOpenPatient }: GroupCardProps) {
   const wording = useAlertWording();
   const { patientName, latest, count, waitingCount } = group;
   const summary = wording.summary(group);
-  const notes = [count > 1 && summary, wording.seen(latest)].filter(Boolean).join('\n');
+  const notes = [count > 1 && summary, wording.worst(group), wording.seen(latest)]
+    .filter(Boolean)
+    .join('\n');
 
   return (
     <Card flush selected={selected} accessibilityLabel={`${patientName}: ${summary}`}>

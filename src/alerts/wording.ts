@@ -7,7 +7,10 @@ import { useNow } from '@/api/clock';
 import { useFormat } from '@/i18n/format';
 import { useVitalWording } from '@/readings/wording';
 
+type Shown = Pick<Measurement, 'vital' | 'value' | 'diastolic'>;
 type Naming = 'name' | 'shortName';
+
+const onOneLine = (text: string) => text.replaceAll(' ', '\u00a0');
 
 /** Puts alerts and their groups into words. */
 export function useAlertWording() {
@@ -16,63 +19,69 @@ export function useAlertWording() {
   const vitals = useVitalWording();
   const now = useNow();
 
-  const isToday = (moment: string) => dayOf(moment) === dayOf(now);
-  const when = (moment: string) =>
-    isToday(moment) ? format.time(moment) : `${format.date(moment)}, ${format.time(moment)}`;
-
-  function reading(
-    shown: Pick<Measurement, 'vital' | 'value' | 'diastolic'>,
-    naming: Naming = 'shortName',
-  ) {
-    const needsUnit = shown.vital === 'spo2' || shown.vital === 'weight';
-    return `${vitals[naming](shown.vital)} ${needsUnit ? vitals.withUnit(shown) : vitals.value(shown)}`;
+  function partsOf(moment: string) {
+    const isToday = dayOf(moment) === dayOf(now);
+    return { isToday, time: onOneLine(format.time(moment)), date: onOneLine(format.date(moment)) };
   }
 
-  function subject(
-    { kind, vital, direction, value, diastolic }: Alert,
-    naming: Naming = 'shortName',
-  ) {
+  function when(moment: string) {
+    const { isToday, time, date } = partsOf(moment);
+    return isToday ? time : t('alerts.onDay', { time, date });
+  }
+
+  // People say "86%" and "72 kg", but no unit with the others.
+  const figure = (shown: Shown) =>
+    ['spo2', 'weight'].includes(shown.vital) ? vitals.withUnit(shown) : vitals.value(shown);
+
+  const reading = (shown: Shown, naming: Naming = 'shortName') =>
+    `${vitals[naming](shown.vital)} ${figure(shown)}`;
+
+  function subject(alert: Alert, naming: Naming = 'shortName') {
+    const { kind, vital, direction, value, diastolic } = alert;
     if (!vital || !direction) return t(`alerts.kinds.${kind}`);
     if (value !== null) return reading({ vital, value, diastolic }, naming);
     return t(`alerts.offScale.${direction}`, { vital: vitals[naming](vital) });
   }
 
-  function target({ vital, direction, target: ranges }: Alert) {
-    if (!vital || Object.keys(ranges).length === 0) return undefined;
-    return t('alerts.target', { target: vitals.target(vital, ranges, direction) });
-  }
-
   function summary({ latest: { kind, vital, direction }, count, since }: AlertGroup) {
     if (!vital || !direction) return t(`alerts.kinds.${kind}`);
-    return t(`alerts.summary.${direction}`, {
-      count,
-      vital: vitals.name(vital),
-      since: isToday(since) ? format.time(since) : format.date(since),
-    });
+    const { isToday, time, date } = partsOf(since);
+    const values = { count, vital: vitals.name(vital), since: isToday ? time : date };
+    return t(`alerts.summary.${direction}`, values);
   }
 
+  const valueAndTime = ({ vital, value, diastolic, takenAt }: Alert) => ({
+    value: vital && value !== null ? figure({ vital, value, diastolic }) : t('alerts.noValue'),
+    when: when(takenAt),
+  });
+
   function facts({ latest, count }: AlertGroup) {
-    const told = (alert: Alert) => ({ subject: subject(alert), when: when(alert.takenAt) });
-    if (!latest.vital) return t('alerts.raised', told(latest));
-    return [t('alerts.latest', { count, ...told(latest) }), target(latest)]
-      .filter(Boolean)
-      .join(' ');
+    if (!latest.vital) return t('alerts.raised', { when: when(latest.takenAt) });
+    const told = t('alerts.latest', { count, ...valueAndTime(latest) });
+    if (Object.keys(latest.target).length === 0) return told;
+    const target = vitals.target(latest.vital, latest.target, latest.direction);
+    return `${told} ${t('alerts.target', { target })}`;
   }
 
   return {
-    /** `8:42 am`, or `5 Jan, 8:42 am` on another day */
+    /** `8:42 am`, or `8:42 am on 5 Jan` */
     when,
     /** `BP 170/95`, `Oxygen 86%` */
     reading,
     /** A reading, `Sugar too high to measure` or `SOS raised` */
     subject,
     /** `BP 170/95, 9 min ago` */
-    withAge: (alert: Alert) => `${subject(alert)}, ${format.ago(alert.takenAt, now)}`,
+    withAge: (alert: Alert) => `${subject(alert)}, ${onOneLine(format.ago(alert.takenAt, now))}`,
     /** `Blood pressure above range 3 times since 5 Jan` */
     summary,
-    /** `Latest: BP 170/95, 8:42 am. Target up to 140/90.` */
+    /** `Latest 170/95 at 8:42 am. Target up to 140/90.` */
     facts,
-    /** `Seen by Dr. Iyer, 8:44 am.` Undefined until someone acknowledges. */
+    /** `Highest 190/125 at 7:10 am.` Undefined when the latest tells as much. */
+    worst: ({ worst, latest }: AlertGroup) =>
+      worst.direction && subject(worst) !== subject(latest)
+        ? t(`alerts.worst.${worst.direction}`, valueAndTime(worst))
+        : undefined,
+    /** `Dr. Iyer saw it at 8:44 am.` Undefined until someone acknowledges. */
     seen: ({ ackByName, ackAt }: Alert) =>
       ackByName && ackAt
         ? t('alerts.seenBy', { name: format.shortName(ackByName), when: when(ackAt) })

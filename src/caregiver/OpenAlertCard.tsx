@@ -13,6 +13,7 @@ export function OpenAlertCard({ group, patientName }: { group: AlertGroup; patie
   const wording = useAlertWording();
   const { latest, count } = group;
   const { direction, severity, patientId } = latest;
+  const worst = wording.worst(group);
 
   return (
     <AlertCard
@@ -28,6 +29,7 @@ export function OpenAlertCard({ group, patientName }: { group: AlertGroup; patie
       }
     >
       {count > 1 && <Text variant="detail">{wording.summary(group)}</Text>}
+      {worst && <Text variant="detail">{worst}</Text>}
       {latest.kind === 'sos' && (
         <Button
           size="small"

@@ -7,14 +7,14 @@ import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useErrorText } from '@/i18n/problems';
 import { useChangePatient } from '@/patients/queries';
-import { Banner, ConfirmSheet, goBack, showToast } from '@/ui';
+import { Banner, goBack, showToast } from '@/ui';
 import { showFieldRefusals, useSchemaForm } from '@/ui/form';
 import { CaregiverFields } from './CaregiverFields';
 import { FormPage } from './FormPage';
 import { HealthFields } from './HealthFields';
-import { LinkedPeople } from './LinkedPeople';
 import { changeOf, changesAccess, profileForm, typedProfileOf, type Profile } from './patient-form';
 import { PersonFields } from './PersonFields';
+import { ReviewSheet } from './ReviewSheet';
 import { TeamFields } from './TeamFields';
 
 export function EditPatientForm({ patient }: { patient: Patient }) {
@@ -68,20 +68,19 @@ export function EditPatientForm({ patient }: { patient: Patient }) {
         }
       />
       {toConfirm && !saved && (
-        <ConfirmSheet
-          title={t('enrolment.confirm.title')}
+        <ReviewSheet
+          profile={toConfirm}
+          linkedPhone={original.caregiver?.phone}
           message={t('enrolment.confirm.changeDetail')}
           confirmLabel={t('enrolment.confirm.save')}
-          cancelLabel={t('enrolment.confirm.correct')}
-          busy={change.isPending}
+          save={change}
           onConfirm={() => save(toConfirm)}
           onClose={() => setToConfirm(undefined)}
         >
           {toConfirm.careManagerId !== original.careManagerId && (
             <Banner tone="warning" icon={LogOut} title={t('enrolment.confirm.handOver')} />
           )}
-          <LinkedPeople links={toConfirm} />
-        </ConfirmSheet>
+        </ReviewSheet>
       )}
     </FormProvider>
   );

@@ -8,15 +8,15 @@ import { useLanguage } from '@/i18n/format';
 import { useEnrol } from '@/patients/queries';
 import { useUser } from '@/session/store';
 import { languageNames } from '@/settings/language-names';
-import { ConfirmSheet, showToast } from '@/ui';
+import { showToast } from '@/ui';
 import { ChipField, Field, showFieldRefusals, useSchemaForm } from '@/ui/form';
 import { CaregiverFields } from './CaregiverFields';
 import { ConsentField } from './ConsentField';
 import { FormPage } from './FormPage';
 import { HealthFields } from './HealthFields';
-import { LinkedPeople } from './LinkedPeople';
 import { enrolmentForm } from './patient-form';
 import { PersonFields } from './PersonFields';
+import { ReviewSheet } from './ReviewSheet';
 import { TeamFields } from './TeamFields';
 
 const BLANK = {
@@ -107,18 +107,14 @@ export function EnrolScreen() {
         }
       />
       {toConfirm && (
-        <ConfirmSheet
-          title={t('enrolment.confirm.title')}
+        <ReviewSheet
+          profile={{ ...toConfirm, careManagerId }}
           message={t('enrolment.confirm.detail')}
           confirmLabel={t('enrolment.confirm.enrol')}
-          cancelLabel={t('enrolment.confirm.correct')}
-          busy={enrol.isPending}
-          error={enrol.error}
+          save={enrol}
           onConfirm={() => confirm(toConfirm)}
           onClose={() => setToConfirm(undefined)}
-        >
-          <LinkedPeople links={{ ...toConfirm, caregiver: toConfirm.caregiver, careManagerId }} />
-        </ConfirmSheet>
+        />
       )}
     </FormProvider>
   );

@@ -6,8 +6,10 @@ import {
 } from '@dilasa/core/patients';
 import {
   keepPreviousData,
+  skipToken,
   useInfiniteQuery,
   useMutation,
+  useQuery,
   useQueryClient,
 } from '@tanstack/react-query';
 import { call } from '@/api/call';
@@ -22,6 +24,14 @@ export const usePatients = (search = '') =>
     queryFn: ({ pageParam: cursor }) => call(patientsApi.list, { query: { search, cursor } }),
     ...byCursor,
     placeholderData: keepPreviousData,
+  });
+
+/** The name of the caregiver who already has a number, if one does. Always asked afresh. */
+export const useKnownCaregiver = (phone: string | undefined) =>
+  useQuery({
+    queryKey: ['known-caregiver', phone],
+    queryFn: phone ? () => call(patientsApi.findCaregiver, { body: { phone } }) : skipToken,
+    gcTime: 0,
   });
 
 function useSavePatient<Input>(save: (input: Input) => Promise<Patient>) {

@@ -24,6 +24,8 @@ export const enrolment = {
     detail: 'Read each number back to the family. Whoever holds it can open this health record.',
     changeDetail: 'Only these people will see this health record. The change applies at once.',
     handOver: 'You will no longer see this patient.',
+    known: 'This number belongs to {{name}}',
+    knownDetail: 'They are already a caregiver in Dilasa. Go on only if this is the same person.',
     enrol: 'Yes, enrol',
     save: 'Yes, save',
     correct: 'Go back and correct',
