@@ -5,6 +5,7 @@ import { useUser } from '@/session/store';
 import { QueryView, Screen, ScreenHeader, useWide } from '@/ui';
 import { EmergencyCard } from './EmergencyCard';
 import { isRaised } from './facts';
+import { IncidentContacts } from './IncidentContacts';
 import { IncidentSummary } from './IncidentSummary';
 import { Protocol } from './Protocol';
 import { useIncident } from './queries';
@@ -36,10 +37,11 @@ export function IncidentScreen() {
             <IncidentSummary incident={incident} canAct={canAct} />
             <View className="flex-row flex-wrap gap-x-4 gap-y-3">
               <View className={COLUMN}>
-                <EmergencyCard incident={incident} />
+                <IncidentContacts incident={incident} />
+                <Protocol incident={incident} canAct={canAct} />
               </View>
               <View className={COLUMN}>
-                <Protocol incident={incident} canAct={canAct} />
+                <EmergencyCard incident={incident} />
                 <Timeline incident={incident} />
               </View>
             </View>

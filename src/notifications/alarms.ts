@@ -25,18 +25,16 @@ export const forgetAlarms = () => useAlarms.setState(useAlarms.getInitialState()
 export const silenceAlarm = (id: string) =>
   useAlarms.setState(({ ringing }) => ({ ringing: ringing.filter((alarm) => alarm.id !== id) }));
 
-/** False if this instant was already behind us. */
-function hearUntil(id: string, instant: string): boolean {
-  const { heardUntil } = useAlarms.getState();
-  if (instant <= (heardUntil[id] ?? '')) return false;
-  useAlarms.setState({ heardUntil: { ...heardUntil, [id]: instant } });
-  return true;
-}
+const heardUntil = (id: string) => useAlarms.getState().heardUntil[id] ?? '';
+
+const markHeard = (id: string, instant: string) =>
+  useAlarms.setState((alarms) => ({ heardUntil: { ...alarms.heardUntil, [id]: instant } }));
 
 /** Rings once for each call for help, however many roads it arrives by. */
 export function ringAlarm(alarm: Alarm, { role }: Person) {
   const { id, patientName: name, trigger, calledAt } = alarm;
-  if (!hearUntil(id, calledAt)) return;
+  if (calledAt <= heardUntil(id)) return;
+  markHeard(id, calledAt);
   useAlarms.setState(({ ringing }) => ({
     ringing: ringing.some((other) => other.id === id) ? ringing : [...ringing, alarm],
   }));
@@ -63,7 +61,10 @@ export function followIncident(incident: Incident, user: Person) {
   const settledAt = endedAt ?? (isTaken ? lastEntry(incident, 'responding')?.at : undefined);
 
   if (settledAt) {
-    if (hearUntil(id, settledAt)) silenceAlarm(id);
+    // A response from before the latest call does not answer it.
+    if (!endedAt && settledAt < heardUntil(id)) return;
+    markHeard(id, settledAt);
+    silenceAlarm(id);
   } else if (awaitsResponse || !isSeenBy(incident, user.id)) {
     ringAlarm({ ...incident, calledAt: latestCall(incident, user) }, user);
   }

@@ -1,8 +1,10 @@
 import { SOS_TIMING } from '@dilasa/core/incidents';
 import { SECOND } from '@dilasa/core/time';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ProgressRing, Text, ThemeScope } from '@/ui';
+import { hideToast } from '@/ui/toast';
 import { useTimeLeft } from './use-time-left';
 
 /** Stands above the button, where the thumb does not hide it. */
@@ -10,6 +12,9 @@ export function HoldProgress({ endsAt }: { endsAt: number }) {
   const { t } = useTranslation();
   const left = useTimeLeft(endsAt);
   const label = t('sos.button.keepHolding');
+  // A toast stands in the same place.
+  useEffect(hideToast, []);
+
   return (
     <ThemeScope
       scheme="emergency"

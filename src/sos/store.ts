@@ -50,11 +50,15 @@ function countdownOf({ id, trigger, symptoms, deadline }: Incident): SosRequest 
   return { id, trigger, symptoms, deadline: Date.now() + left, phase: 'counting' };
 }
 
+/** Returns to a countdown that the patient left with the server, neither sent nor cancelled. */
+export const reopenCountdown = (incident: Incident) =>
+  useSos.setState({ request: { ...countdownOf(incident), phase: 'uncancelled' } });
+
 function requestAfter(incident: Incident, request: SosRequest | null): SosRequest | null {
   if (incident.status === 'countdown') {
     const countdown = countdownOf(incident);
-    if (!request) return countdown;
-    if (request.id === incident.id) return request;
+    if (request?.id === incident.id) return request;
+    if (!request || request.phase === 'uncancelled') return countdown;
     return {
       ...request,
       id: incident.id,

@@ -4,7 +4,7 @@ import { getAdapters } from '@/platform/adapters';
 import { onWake } from '@/platform/wake';
 import { onLive } from '@/realtime/connection';
 import { onServerEvent } from '@/realtime/events';
-import { abandonSos, beginSos, handOverCountdown, raiseUnanswered } from './actions';
+import { abandonSos, beginSos, cancelSos, handOverCountdown, raiseUnanswered } from './actions';
 import { changeRequest, isHeldByServer, receiveIncident, useSos } from './store';
 import { rememberLastPlace, shareWhereabouts } from './whereabouts';
 
@@ -33,6 +33,9 @@ function watchDeadline() {
 }
 
 function catchUp() {
+  const { request } = useSos.getState();
+  // An "I'm OK" that is still in time saves a false alarm.
+  if (request?.phase === 'uncancelled' && Date.now() < request.deadline) cancelSos();
   handOverCountdown();
   shareWhereabouts();
 }

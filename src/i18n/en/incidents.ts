@@ -42,6 +42,7 @@ export const incidents = {
   },
   card: {
     title: 'Emergency card',
+    phones: 'Whom to call',
     who: '{{name}}, age {{age}}',
     allergies: 'Allergies: {{allergies}}',
     noAllergies: 'No allergies on record',

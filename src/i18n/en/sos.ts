@@ -4,7 +4,7 @@ export const sos = {
   tryAgain: 'Try again',
   sending: 'Sending your SOS…',
   cancelling: 'Cancelling…',
-  cancelled: 'SOS cancelled. Nobody was alerted to it.',
+  cancelled: 'Cancelled. No SOS was sent.',
   people: { team: 'your care team', withCaregiver: '{{name}} and your care team' },
   button: {
     label: 'SOS. Hold for 3 seconds to call for help',
@@ -14,7 +14,7 @@ export const sos = {
   hint: {
     title: 'Hold SOS for 3 seconds',
     message:
-      'Keep your finger on the red button until the ring is full. Then we help you alert {{people}}.',
+      'Keep your finger on the red button until the ring is full. Then we alert {{people}}.',
     helpNow: 'I need help now',
   },
   location: { invite: 'Allow location for SOS', why: 'It is shared only when you need help.' },

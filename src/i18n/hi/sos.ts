@@ -6,7 +6,7 @@ export const sos: typeof english = {
   tryAgain: 'फिर कोशिश करें',
   sending: 'आपका SOS भेजा जा रहा है…',
   cancelling: 'रद्द किया जा रहा है…',
-  cancelled: 'SOS रद्द हो गया। यह किसी को नहीं भेजा गया।',
+  cancelled: 'रद्द हो गया। SOS नहीं भेजा गया।',
   people: { team: 'आपकी केयर टीम', withCaregiver: '{{name}} और आपकी केयर टीम' },
   button: {
     label: 'SOS। मदद बुलाने के लिए 3 सेकंड दबाकर रखें',
