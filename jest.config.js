@@ -1,0 +1,34 @@
+const { getAndroidPreset, getIOSPreset } = require('jest-expo/config');
+
+const SOURCE = '\\.[jt]sx?$';
+const UNTRANSPILED = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  'standard-navigation',
+  'lucide-react-native',
+  '@shopify/flash-list',
+];
+
+function projectOf({ watchPlugins, ...preset }) {
+  const [babelJest, options] = preset.transform[SOURCE];
+  const babel = [babelJest, { ...options, plugins: ['./test/app/support/metro-syntax.cjs'] }];
+  return {
+    ...preset,
+    roots: ['<rootDir>/src', '<rootDir>/test/app'],
+    transform: { ...preset.transform, [SOURCE]: babel, '\\.mjs$': babel },
+    transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED.join('|')})`],
+    resolver: 'react-native-worklets/jest/resolver',
+    setupFilesAfterEnv: ['<rootDir>/test/app/support/setup.ts'],
+    // Time passes only when a test waits or says so, however busy the machine is.
+    fakeTimers: { enableGlobally: true, doNotFake: ['nextTick', 'queueMicrotask'] },
+    clearMocks: true,
+  };
+}
+
+module.exports = {
+  projects: [getIOSPreset(), getAndroidPreset()].map(projectOf),
+  // The first test of a cold run also transforms React Native.
+  testTimeout: 240_000,
+};

@@ -1,0 +1,34 @@
+import { expect, test } from '@jest/globals';
+import { screen, userEvent } from '@testing-library/react-native';
+import { openApp, pass, phone, restartApp, server, setNetwork } from './support';
+
+test.each([
+  ['patient', /Ramesh/],
+  ['caregiver', /Ramesh/],
+  ['cardiologist', /Ramesh Sharma/],
+  ['coach', /Ramesh Sharma/],
+  ['careManager', /Patients/],
+])('the app opens on the home of a %s', async (role, words) => {
+  await openApp(server.team[role]);
+
+  expect(await screen.findAllByText(words)).not.toHaveLength(0);
+});
+
+test('a patient’s app opens offline on its last data', async () => {
+  await openApp(server.team.patient);
+  await screen.findByText('Dr. Meera Iyer');
+  await pass(2000);
+
+  await setNetwork('offline');
+  await restartApp();
+
+  expect(await screen.findByText('Dr. Meera Iyer')).toBeOnTheScreen();
+});
+
+test('the ambulance can be called without signing in', async () => {
+  await openApp(null);
+
+  await userEvent.press(await screen.findByRole('button', { name: /Call ambulance/ }));
+
+  expect(phone.dialled).toEqual(['108']);
+});

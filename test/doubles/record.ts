@@ -1,0 +1,35 @@
+import { randomUUID } from 'node:crypto';
+import type { Alert } from '@dilasa/core/alerts';
+import type { Device } from '@dilasa/core/devices';
+import type { Incident } from '@dilasa/core/incidents';
+import type { Role, User } from '@dilasa/core/people';
+import { DEFAULT_RANGES, type Reading } from '@dilasa/core/readings';
+
+const person = (role: Role, name: string, phone: string): User & { token: string } => ({
+  id: randomUUID(),
+  role,
+  name,
+  phone,
+  language: 'en',
+  createdAt: new Date().toISOString(),
+  token: randomUUID(),
+});
+
+/** A patient who was enrolled just now, and the people around them. */
+export const emptyRecord = () => ({
+  team: {
+    patient: person('patient', 'Ramesh Sharma', '+919000000101'),
+    caregiver: person('caregiver', 'Priya Sharma', '+919000000201'),
+    cardiologist: person('cardiologist', 'Dr. Meera Iyer', '+919000000001'),
+    coach: person('coach', 'Kavita Menon', '+919000000002'),
+    careManager: person('care_manager', 'Anita Rao', '+919000000003'),
+  },
+  /** The last sign-in code of each phone. */
+  codes: new Map<string, string>(),
+  ranges: { ...DEFAULT_RANGES },
+  devices: [] as Device[],
+  readings: [] as Reading[],
+  /** Newest first, as are incidents. */
+  alerts: [] as Alert[],
+  incidents: [] as Incident[],
+});

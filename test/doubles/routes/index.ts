@@ -1,0 +1,13 @@
+import { alertRoutes } from './alerts';
+import { incidentRoutes } from './incidents';
+import { patientRoutes } from './patients';
+import { peopleRoutes } from './people';
+import { readingRoutes } from './readings';
+
+export const routes = [
+  ...peopleRoutes,
+  ...patientRoutes,
+  ...readingRoutes,
+  ...alertRoutes,
+  ...incidentRoutes,
+];
