@@ -27,6 +27,7 @@ jest.mock('expo-audio', () => ({
   useAudioPlayer: () => mockPhone.audio,
   useAudioPlayerStatus: () => ({ isLoaded: true, playing: false, currentTime: 0 }),
   setAudioModeAsync: async () => {},
+  preload: async () => {},
 }));
 
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
@@ -61,4 +62,15 @@ jest.mock('expo-secure-store', () => ({
   getItemAsync: async (key) => mockPhone.keychain.get(key) ?? null,
   setItemAsync: async (key, value) => void mockPhone.keychain.set(key, value),
   deleteItemAsync: async (key) => void mockPhone.keychain.delete(key),
+}));
+
+jest.mock('expo-speech', () => ({
+  getAvailableVoicesAsync: jest.fn(async () => []),
+  speak: jest.fn(),
+  stop: jest.fn(async () => {}),
+}));
+
+jest.mock('expo-video', () => ({
+  VideoView: jest.requireActual('react-native').View,
+  useVideoPlayer: () => mockPhone.video,
 }));

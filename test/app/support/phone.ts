@@ -1,7 +1,17 @@
 import { jest } from '@jest/globals';
 import type { NetInfoChangeHandler } from '@react-native-community/netinfo';
+import { EventEmitter } from 'expo';
 
 type Answer = 'granted' | 'denied' | 'undetermined';
+
+const player = () =>
+  Object.assign(new EventEmitter(), {
+    play: jest.fn(),
+    pause: jest.fn(),
+    seekTo: jest.fn(async () => {}),
+    remove: jest.fn(),
+    release: jest.fn(),
+  });
 
 const newPhone = () => ({
   stored: new Map<string, string>(),
@@ -14,7 +24,8 @@ const newPhone = () => ({
   dialled: [] as string[],
   networkListeners: new Set<NetInfoChangeHandler>(),
   /** The one player behind every sound. */
-  audio: { play: jest.fn(), pause: jest.fn(), seekTo: jest.fn(async () => {}), remove: jest.fn() },
+  audio: player(),
+  video: player(),
 });
 
 /** The state behind the stand-ins for native modules. A test may read and set it. */
