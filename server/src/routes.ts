@@ -1,10 +1,13 @@
 import { alertRoutes } from './alerts/routes';
 import { authRoutes } from './auth/routes';
 import { deviceRoutes } from './devices/routes';
+import { escalationRoutes } from './escalations/routes';
 import type { Route } from './http/route';
 import { incidentRoutes } from './incidents/routes';
 import { patientRoutes } from './patients/routes';
 import { peopleRoutes } from './people/routes';
+import { planRoutes } from './plan/routes';
+import { prescriptionRoutes } from './prescriptions/routes';
 import { programmeRoutes } from './programme/routes';
 import { readingRoutes } from './readings/routes';
 
@@ -17,4 +20,7 @@ export const apiRoutes: Route[] = [
   ...readingRoutes,
   ...alertRoutes,
   ...incidentRoutes,
+  ...prescriptionRoutes,
+  ...planRoutes,
+  ...escalationRoutes,
 ];

@@ -3,5 +3,8 @@ import { isStaff, type Role } from '@dilasa/core/people';
 export const patientHref = (role: Role, patientId: string) =>
   isStaff(role) ? `/patients/${patientId}` : `/?patient=${patientId}`;
 
+export const planHref = (role: Role, patientId: string) =>
+  patientHref(role, patientId) + (isStaff(role) ? '?section=plan' : '');
+
 export const incidentHref = (role: Role, { id, patientId }: { id: string; patientId: string }) =>
   isStaff(role) ? `/incidents/${id}` : `/emergency?patient=${patientId}`;

@@ -1,12 +1,13 @@
 import type { NotificationPayload } from '@dilasa/core/notifications';
 import Bell from 'lucide-react-native/icons/bell';
+import Flag from 'lucide-react-native/icons/flag';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 import type { SystemNotification } from '@/platform/notifier';
 import { useVitalWording } from '@/readings/wording';
 import { useUser } from '@/session/store';
 import type { Glyph, Tone } from '@/ui';
-import { patientHref } from './links';
+import { patientHref, planHref } from './links';
 
 /** A notification in words, for a banner or for the system. */
 export interface Notice extends SystemNotification {
@@ -14,13 +15,16 @@ export interface Notice extends SystemNotification {
   icon: Glyph;
 }
 
+type Wording = Omit<Notice, 'id'>;
+type PayloadOf<Kind> = Extract<NotificationPayload, { kind: Kind }>;
+
 /** Words every kind of notification but an SOS, which rings the alarm instead. */
 export function useNoticeWording() {
   const { t } = useTranslation();
   const { role } = useUser();
   const vitals = useVitalWording();
 
-  return (id: string, payload: Exclude<NotificationPayload, { kind: 'sos' }>): Notice => {
+  function offRange(payload: PayloadOf<'off_range'>): Wording {
     const { patientId, patientName, vital, value, direction, severity, reminder } = payload;
     const reading = t('notifications.offRange', {
       vital: vitals.shortName(vital),
@@ -31,12 +35,28 @@ export function useNoticeWording() {
       standing: vitals.standing(payload),
     });
     return {
-      id,
       title: patientName,
       body: reminder ? t('notifications.reminder', { reading }) : reading,
       href: patientHref(role, patientId),
       tone: severity,
       icon: severity === 'critical' ? TriangleAlert : Bell,
     };
+  }
+
+  const escalation = ({ patientId, patientName, cause }: PayloadOf<'escalation'>): Wording => ({
+    title: patientName,
+    body: t(`notifications.escalation.${cause}`),
+    href: planHref(role, patientId),
+    tone: 'warning',
+    icon: Flag,
+  });
+
+  return (id: string, payload: Exclude<NotificationPayload, { kind: 'sos' }>): Notice => {
+    switch (payload.kind) {
+      case 'off_range':
+        return { id, ...offRange(payload) };
+      case 'escalation':
+        return { id, ...escalation(payload) };
+    }
   };
 }

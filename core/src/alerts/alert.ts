@@ -5,7 +5,12 @@ import { directions, rangesSchema, severities, vitals } from '../readings';
 
 export const alertKinds = ['off_range', 'missed_adherence', 'sos'] as const;
 export const alertStatuses = ['open', 'acknowledged', 'resolved'] as const;
-export const alertResolutions = ['by_staff', 'reading_deleted', 'incident_closed'] as const;
+export const alertResolutions = [
+  'by_staff',
+  'reading_deleted',
+  'incident_closed',
+  'late_ticks',
+] as const;
 
 /** The roles that resolve alerts, and whose acknowledgement quietens a critical one. */
 export const reviewingRoles = ['cardiologist', 'care_manager'] as const satisfies Role[];

@@ -17,6 +17,7 @@ export const refusalCodes = [
   'id_in_use',
   'wrong_status',
   'not_editable',
+  'plan_full',
   'unavailable',
   'server_error',
 ] as const;
@@ -42,6 +43,10 @@ export const fieldProblems = [
   'phone_in_use',
   'unknown_staff',
   'consent_required',
+  'unit_required',
+  'dose_required',
+  'ends_before_start',
+  'not_on_plan',
 ] as const;
 export type FieldProblem = (typeof fieldProblems)[number];
 

@@ -1,3 +1,4 @@
+import type { Escalation } from '../escalations';
 import type { IncidentTrigger } from '../incidents';
 import type { Direction, Severity, Vital } from '../readings';
 
@@ -28,8 +29,14 @@ interface SosNotice extends AboutPatient {
   reminder: boolean;
 }
 
+interface EscalationNotice extends AboutPatient {
+  kind: 'escalation';
+  escalationId: string;
+  cause: Escalation['cause'];
+}
+
 /** Facts, not sentences: the app and the SMS each word them in the recipient's language. */
-export type NotificationPayload = OffRangeNotice | SosNotice;
+export type NotificationPayload = OffRangeNotice | SosNotice | EscalationNotice;
 
 export interface Notification {
   id: string;

@@ -3,7 +3,8 @@ import type { Incident } from '../incidents';
 import type { Notification } from '../notifications';
 
 /** A part of a patient's record that open screens refetch when it changes. */
-export type Topic = 'patient' | 'readings' | 'alerts' | 'training';
+export type Topic =
+  'patient' | 'readings' | 'alerts' | 'training' | 'plan' | 'prescriptions' | 'escalations';
 
 /** What the server emits over Socket.IO. */
 export interface ServerEvents {

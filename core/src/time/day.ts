@@ -26,6 +26,16 @@ export const shiftDay = (day: Day, days: number): Day => utcDay(Date.parse(day) 
 
 export const daysBetween = (from: Day, to: Day) => (Date.parse(to) - Date.parse(from)) / DAY;
 
+/** Every day from the first to the last, both included. */
+export const eachDay = (first: Day, last: Day): Day[] =>
+  Array.from({ length: daysBetween(first, last) + 1 }, (_, index) => shiftDay(first, index));
+
+/** The week that holds a day, from Monday to Sunday. */
+export function weekOf(day: Day): Day[] {
+  const monday = shiftDay(day, -((new Date(day).getUTCDay() + 6) % 7));
+  return eachDay(monday, shiftDay(monday, 6));
+}
+
 export function ageOn(day: Day, dob: Day): number {
   const years = Number(day.slice(0, 4)) - Number(dob.slice(0, 4));
   return day.slice(5) < dob.slice(5) ? years - 1 : years;

@@ -16,6 +16,7 @@ const REFUSALS: Record<RefusalCode, [status: number, message: string]> = {
   id_in_use: [409, 'That id is already in use.'],
   wrong_status: [409, 'That is not possible in the present status.'],
   not_editable: [403, 'Only a typed reading can be changed, and only for 24 hours.'],
+  plan_full: [409, 'A plan holds at most 100 tasks. Stop one first.'],
   unavailable: [503, 'The server cannot work right now.'],
   server_error: [500, 'Something went wrong on the server.'],
 };

@@ -1,10 +1,13 @@
 import type { EmergencyCard, ProtocolStep, TimelineKind } from '@dilasa/core/incidents';
+import { isActiveOn } from '@dilasa/core/prescriptions';
+import { dayOf } from '@dilasa/core/time';
 import { and, eq } from 'drizzle-orm';
 import { isMember, type OnIncident } from '../access/policy';
 import { audit } from '../audit/audit';
 import type { AuditAction } from '../audit/tables';
 import { Refused } from '../http/refusal';
 import { loadPatient } from '../patients/load';
+import { currentPrescriptions } from '../prescriptions/list';
 import type { Work } from '../work';
 import { loadIncident } from './load';
 import { addToTimeline, publishIncident } from './record';
@@ -51,5 +54,8 @@ export async function tickStep(work: Work, access: OnIncident, step: ProtocolSte
 /** A care manager from outside the circle gets it only by being paged, which is audited. */
 export async function openEmergencyCard(work: Work, access: OnIncident): Promise<EmergencyCard> {
   if (!isMember(access)) await auditIncident(work, access, 'emergency_access');
-  return loadPatient(work.db, access.circle.patientId);
+  const { patientId } = access.circle;
+  const prescribed = await currentPrescriptions(work, patientId);
+  const medicines = prescribed.filter((medicine) => isActiveOn(medicine, dayOf(work.now)));
+  return { ...(await loadPatient(work.db, patientId)), medicines };
 }

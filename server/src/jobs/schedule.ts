@@ -1,3 +1,4 @@
+import { checkAdherence } from '../adherence/check';
 import { remindOfCriticalAlerts } from '../alerts/reminders';
 import { forgetExpiredCodes } from '../auth/codes';
 import { forgetExpiredSessions } from '../auth/sessions';
@@ -18,6 +19,7 @@ export const WATCHES: Sweep[] = [
 
 /** One server runs each of these, by a cron line in UTC. */
 export const SWEEPS: { name: string; cron: string; sweep: Sweep }[] = [
+  { name: 'check_adherence', cron: '* * * * *', sweep: checkAdherence },
   {
     name: 'forget_expired_sign_ins',
     cron: '17 * * * *',

@@ -5,6 +5,7 @@ import { circleOf, membersOf } from '../access/circle';
 import { audit } from '../audit/audit';
 import { signOutEverywhere } from '../auth/sessions';
 import { changeUser } from '../people/users';
+import { pausePlanWithStatus } from '../plan/pauses';
 import type { Work } from '../work';
 import { caregiverIdFor } from './care-team';
 import { checkProfile } from './enrol';
@@ -47,8 +48,10 @@ export async function changePatient(
   if (Object.keys(detail).length === 0) return patient;
 
   await audit(work, { action: 'patient_changed', actorId: actor.id, patientId: id, detail });
+  const circle = await circleOf(work, id);
+  if (detail.status) await pausePlanWithStatus(work, circle);
   // Those who left the circle hear too, so that the patient leaves their open screens.
-  const concerned = [...membersOf(formerCircle), ...membersOf(await circleOf(work, id))];
+  const concerned = [...membersOf(formerCircle), ...membersOf(circle)];
   work.live.emit(concerned, 'record:change', { patientId: id, topic: 'patient' });
   return patient;
 }

@@ -24,6 +24,8 @@ function templateFor(payload: NotificationPayload): SmsTemplate {
   switch (payload.kind) {
     case 'sos':
       return payload.reminder ? 'sos_unanswered' : 'sos';
+    case 'escalation':
+      return payload.cause === 'by_hand' ? 'escalation' : 'plan_missed';
     case 'off_range':
       return payload.reminder ? 'critical_alert_reminder' : 'critical_alert';
   }

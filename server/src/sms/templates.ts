@@ -23,6 +23,14 @@ export const SMS_TEMPLATES = {
     en: 'Dilasa, {time}: the care team has not yet acknowledged a critical reading of {name}. Open Dilasa now.',
     hi: 'दिलासा, {time}: {name} की गंभीर रीडिंग केयर टीम ने अब तक नहीं देखी है। अभी दिलासा खोलें।',
   },
+  plan_missed: {
+    en: 'Dilasa, {time}: {name} has missed part of the care plan 3 days in a row. Please open Dilasa.',
+    hi: 'दिलासा, {time}: {name} के केयर प्लान के कुछ काम लगातार 3 दिन छूटे हैं। कृपया दिलासा खोलें।',
+  },
+  escalation: {
+    en: 'Dilasa, {time}: the care manager has raised a concern about {name}. Please open Dilasa.',
+    hi: 'दिलासा, {time}: केयर मैनेजर ने {name} के बारे में एक ज़रूरी बात बताई है। कृपया दिलासा खोलें।',
+  },
 } satisfies Record<string, Record<Language, string>>;
 
 export type SmsTemplate = keyof typeof SMS_TEMPLATES;

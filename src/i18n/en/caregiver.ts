@@ -27,6 +27,7 @@ export const caregiver = {
   resolutions: {
     by_staff: 'The care team dealt with it.',
     reading_deleted: 'The reading was deleted.',
+    late_ticks: 'The tasks were done, and ticked later.',
     incident_closed: 'The care manager closed the emergency.',
   },
   noneResolved: {

@@ -20,6 +20,7 @@ export const errors = {
     id_in_use: 'This clashes with something already saved. Please enter it again.',
     wrong_status: 'This has changed in the meantime. Check its latest status.',
     not_editable: 'This can no longer be changed.',
+    plan_full: 'A plan holds at most 100 tasks. Stop one first.',
     unavailable: 'Dilasa is unavailable right now. Try again in a minute.',
     server_error: 'Something went wrong on our side. Please try again.',
   } satisfies Record<RefusalCode | 'offline' | 'timeout' | 'unexpected', string>,
@@ -41,6 +42,10 @@ export const errors = {
     invalid_code: 'Enter the 6-digit code from the SMS.',
     phone_in_use: 'This number already belongs to someone else.',
     unknown_staff: 'Choose someone from the list.',
+    unit_required: 'Add the unit, as in 75 mg.',
+    dose_required: 'Choose at least one time of day.',
+    ends_before_start: 'The last day cannot be before the first.',
+    not_on_plan: 'It was not on your plan on that day. Please check your plan again.',
     consent_required: "The patient's consent is needed.",
   } satisfies Record<FieldProblem, string>,
   crash: {

@@ -1,6 +1,11 @@
 export const notifications = {
   offRange: '{{vital}} {{value}} · {{standing}}',
   reminder: 'Not acknowledged yet: {{reading}}',
+  escalation: {
+    missed_plan: 'Care plan missed 3 days in a row',
+    missed_medicines: 'Medicines missed 3 days in a row',
+    by_hand: 'The care manager has raised a concern',
+  },
   dismiss: 'Dismiss notification',
   alarm: {
     open: 'Open the SOS',

@@ -28,6 +28,7 @@ export const caregiver: typeof english = {
   resolutions: {
     by_staff: 'केयर टीम ने इसे निपटा दिया।',
     reading_deleted: 'रीडिंग हटा दी गई।',
+    late_ticks: 'काम हो गए थे, टिक बाद में लगे।',
     incident_closed: 'केयर मैनेजर ने इमरजेंसी बंद कर दी।',
   },
   noneResolved: {

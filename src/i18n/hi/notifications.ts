@@ -3,6 +3,11 @@ import type { notifications as english } from '../en/notifications';
 export const notifications: typeof english = {
   offRange: '{{vital}} {{value}} · {{standing}}',
   reminder: 'अब तक किसी ने नहीं देखा: {{reading}}',
+  escalation: {
+    missed_plan: 'केयर प्लान लगातार 3 दिन छूटा',
+    missed_medicines: 'दवाएँ लगातार 3 दिन छूटीं',
+    by_hand: 'केयर मैनेजर ने एक ज़रूरी बात बताई है',
+  },
   dismiss: 'सूचना हटाएँ',
   alarm: {
     open: 'SOS खोलें',

@@ -1,0 +1,5 @@
+export * from './adherence';
+export * from './api';
+export * from './habit';
+export * from './plan';
+export * from './tasks';

@@ -1,0 +1,49 @@
+import type { Tick } from '@dilasa/core/plan';
+import { dayOf } from '@dilasa/core/time';
+import { and, eq, gt, lt } from 'drizzle-orm';
+import type { Circle } from '../access/circle';
+import { sweepOf } from '../jobs/sweep';
+import { patients } from '../patients/tables';
+import { carePlans } from '../plan/tables';
+import type { Work } from '../work';
+import { escalateNewLapses, followKnownLapses, surveyDays } from './lapses';
+
+const { patientId, uncheckedFrom } = carePlans;
+
+/** The three-day rule: judges each active patient's finished days, however many have piled up. */
+export const checkAdherence = sweepOf(
+  ({ db, now }) =>
+    db
+      .select({ patientId, uncheckedFrom })
+      .from(carePlans)
+      .innerJoin(patients, eq(patients.id, patientId))
+      .where(and(lt(uncheckedFrom, dayOf(now)), eq(patients.status, 'active'))),
+
+  async (work, circle, plan) => {
+    if (circle.status !== 'active') return;
+    const { rowCount: claimed } = await work.db
+      .update(carePlans)
+      .set({ uncheckedFrom: dayOf(work.now) })
+      .where(and(eq(patientId, plan.patientId), eq(uncheckedFrom, plan.uncheckedFrom)));
+    if (!claimed) return;
+
+    const survey = await surveyDays(work, circle, plan.uncheckedFrom);
+    await followKnownLapses(work, circle, survey);
+    await escalateNewLapses(work, circle, survey);
+  },
+);
+
+/**
+ * A tick for a finished day can close an escalation at once. Opening one is left to the sweep,
+ * since more ticks may be on their way from the same phone.
+ */
+export async function reviewLateTick(work: Work, circle: Circle, { date, done }: Tick) {
+  if (done) {
+    await followKnownLapses(work, circle, await surveyDays(work, circle, date));
+  } else {
+    await work.db
+      .update(carePlans)
+      .set({ uncheckedFrom: date })
+      .where(and(eq(patientId, circle.patientId), gt(uncheckedFrom, date)));
+  }
+}

@@ -1,0 +1,41 @@
+import { randomUUID } from 'node:crypto';
+import { escalatedRoles, type NewEscalation } from '@dilasa/core/escalations';
+import { announceChange, membersOf, type Circle } from '../access/circle';
+import type { InCircle } from '../access/policy';
+import { audit } from '../audit/audit';
+import { isReplay } from '../db/replay';
+import { only } from '../db/rows';
+import { notify } from '../notifications/notify';
+import type { Work } from '../work';
+import { loadEscalation } from './load';
+import { escalations } from './tables';
+
+type Facts = Omit<typeof escalations.$inferInsert, 'patientId' | 'createdAt'>;
+
+/** Answers with the new escalation's id. */
+export async function openEscalation(work: Work, circle: Circle, facts: Facts): Promise<string> {
+  const { patientId, patientName } = circle;
+  const { id, cause, notifiedIds } = await work.db
+    .insert(escalations)
+    .values({ ...facts, patientId, createdAt: work.now })
+    .returning()
+    .then(only);
+
+  if (notifiedIds.length > 0) {
+    const notice = { kind: 'escalation', escalationId: id, cause, patientId, patientName } as const;
+    await notify(work, notifiedIds, notice, { bySms: true });
+  }
+  announceChange(work, circle, 'escalations');
+  return id;
+}
+
+export async function openByHand(work: Work, { actor, circle }: InCircle, request: NewEscalation) {
+  const { id = randomUUID(), patientId, reason } = request;
+  if (!(await isReplay(work.db, escalations, { id, patientId }))) {
+    const notifiedIds = request.notify ? membersOf(circle, escalatedRoles) : [];
+    await openEscalation(work, circle, { id, cause: 'by_hand', reason, notifiedIds });
+    const detail = { escalationId: id };
+    await audit(work, { action: 'escalation_opened', actorId: actor.id, patientId, detail });
+  }
+  return loadEscalation(work.db, id);
+}
