@@ -1,0 +1,15 @@
+export { Arrow } from './Arrow';
+export { Badge } from './Badge';
+export { Bolt } from './Bolt';
+export { Drop } from './Drop';
+export { Forbidden } from './Forbidden';
+export { Guide } from './Guide';
+export { Heart } from './Heart';
+export { HeartFace } from './HeartFace';
+export { Inset } from './Inset';
+export { Rings } from './Rings';
+export { Sparkle } from './Sparkle';
+export { Speech } from './Speech';
+export { Sweat } from './Sweat';
+export { Timer } from './Timer';
+export { Waves } from './Waves';
