@@ -6,6 +6,7 @@ import { Avatar, Card, Row, StatusPill, Text } from '@/ui';
 import { AlertPill } from './AlertPill';
 import { GroupActions } from './GroupActions';
 import { isQuiet, urgencyOfGroup } from './look';
+import { useSosCause } from './use-sos-cause';
 import { useAlertWording } from './wording';
 
 interface GroupCardProps {
@@ -19,17 +20,16 @@ export function GroupCard({ group, selected, onOpenPatient }: GroupCardProps) {
   const { t } = useTranslation();
   const wording = useAlertWording();
   const { patientName, latest, count, waitingCount } = group;
+  const cause = useSosCause(latest);
   const summary = wording.summary(group);
-  const notes = [count > 1 && summary, wording.worst(group), wording.seen(latest)]
-    .filter(Boolean)
-    .join('\n');
+  const notes = [wording.repeats(group), wording.seen(latest)].filter(Boolean).join(' ');
 
   return (
     <Card flush selected={selected} accessibilityLabel={`${patientName}: ${summary}`}>
       <Row
         leading={<Avatar name={patientName} />}
         title={patientName}
-        detail={wording.withAge(latest)}
+        detail={wording.withAge(latest, cause)}
         trailing={
           isQuiet(group) ? (
             <StatusPill tone="muted" icon={Eye} label={t('alerts.seen')} />

@@ -29,6 +29,11 @@ export function useAlertWording() {
     return isToday ? time : t('alerts.onDay', { time, date });
   }
 
+  function timeOrDate(moment: string) {
+    const { isToday, time, date } = partsOf(moment);
+    return isToday ? time : date;
+  }
+
   // People say "86%" and "72 kg", but no unit with the others.
   const figure = (shown: Shown) =>
     ['spo2', 'weight'].includes(shown.vital) ? vitals.withUnit(shown) : vitals.value(shown);
@@ -45,8 +50,7 @@ export function useAlertWording() {
 
   function summary({ latest: { kind, vital, direction }, count, since }: AlertGroup) {
     if (!vital || !direction) return t(`alerts.kinds.${kind}`);
-    const { isToday, time, date } = partsOf(since);
-    const values = { count, vital: vitals.name(vital), since: isToday ? time : date };
+    const values = { count, vital: vitals.name(vital), since: timeOrDate(since) };
     return t(`alerts.summary.${direction}`, values);
   }
 
@@ -63,6 +67,17 @@ export function useAlertWording() {
     return `${told} ${t('alerts.target', { target })}`;
   }
 
+  const worstOf = ({ worst, latest }: AlertGroup) =>
+    worst.direction && subject(worst) !== subject(latest)
+      ? t(`alerts.worst.${worst.direction}`, valueAndTime(worst))
+      : undefined;
+
+  function repeats(group: AlertGroup) {
+    if (group.count === 1) return undefined;
+    const times = t('alerts.times', { count: group.count, since: timeOrDate(group.since) });
+    return [times, worstOf(group)].filter(Boolean).join(' ');
+  }
+
   return {
     /** `8:42 am`, or `8:42 am on 5 Jan` */
     when,
@@ -71,16 +86,16 @@ export function useAlertWording() {
     /** A reading, `Sugar too high to measure` or `SOS raised` */
     subject,
     /** `BP 170/95, 9 min ago` */
-    withAge: (alert: Alert) => `${subject(alert)}, ${onOneLine(format.ago(alert.takenAt, now))}`,
+    withAge: (alert: Alert, text = subject(alert)) =>
+      `${text}, ${onOneLine(format.ago(alert.takenAt, now))}`,
     /** `Blood pressure above range 3 times since 5 Jan` */
     summary,
     /** `Latest 170/95 at 8:42 am. Target up to 140/90.` */
     facts,
     /** `Highest 190/125 at 7:10 am.` Undefined when the latest tells as much. */
-    worst: ({ worst, latest }: AlertGroup) =>
-      worst.direction && subject(worst) !== subject(latest)
-        ? t(`alerts.worst.${worst.direction}`, valueAndTime(worst))
-        : undefined,
+    worst: worstOf,
+    /** `3 times since 5 Jan.`, and the worst of them. Undefined for a lone alert. */
+    repeats,
     /** `Dr. Iyer saw it at 8:44 am.` Undefined until someone acknowledges. */
     seen: ({ ackByName, ackAt }: Alert) =>
       ackByName && ackAt

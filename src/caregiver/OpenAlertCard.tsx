@@ -13,7 +13,7 @@ export function OpenAlertCard({ group, patientName }: { group: AlertGroup; patie
   const wording = useAlertWording();
   const { latest, count } = group;
   const { direction, severity, patientId } = latest;
-  const worst = wording.worst(group);
+  const repeats = wording.repeats(group);
 
   return (
     <AlertCard
@@ -28,8 +28,7 @@ export function OpenAlertCard({ group, patientName }: { group: AlertGroup; patie
         )
       }
     >
-      {count > 1 && <Text variant="detail">{wording.summary(group)}</Text>}
-      {worst && <Text variant="detail">{worst}</Text>}
+      {repeats && <Text variant="detail">{repeats}</Text>}
       {latest.kind === 'sos' && (
         <Button
           size="small"

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AlertPill } from '@/alerts/AlertPill';
 import { urgencyOf } from '@/alerts/look';
+import { useSosCause } from '@/alerts/use-sos-cause';
 import { useAlertWording } from '@/alerts/wording';
 import { useNow } from '@/api/clock';
 import { useFormat } from '@/i18n/format';
@@ -22,6 +23,7 @@ export function useRowStatus({ topAlert, openAlerts, status, latest }: PatientSu
   const format = useFormat();
   const wording = useAlertWording();
   const now = useNow();
+  const cause = useSosCause(topAlert);
 
   function ofReadings(): RowStatus {
     const overview = overviewOf(latest, now);
@@ -48,7 +50,7 @@ export function useRowStatus({ topAlert, openAlerts, status, latest }: PatientSu
 
   if (topAlert) {
     return {
-      detail: wording.withAge(topAlert),
+      detail: wording.withAge(topAlert, cause),
       pill: <AlertPill urgency={urgencyOf(topAlert)} count={openAlerts} />,
     };
   }

@@ -24,6 +24,7 @@ export const alerts = {
     low_one: '{{vital}} below range',
     low_other: '{{vital}} below range {{count}} times since {{since}}',
   },
+  times: '{{count}} times since {{since}}.',
   onDay: '{{time}} on {{date}}',
   noValue: 'Off the scale',
   latest_one: '{{value}} at {{when}}.',

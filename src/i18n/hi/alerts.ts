@@ -26,6 +26,7 @@ export const alerts: typeof english = {
     low_one: '{{vital}} सीमा से नीचे',
     low_other: '{{vital}} {{since}} से {{count}} बार सीमा से नीचे',
   },
+  times: '{{since}} से {{count}} बार।',
   onDay: '{{date}}, {{time}}',
   noValue: 'मशीन की हद से बाहर',
   latest_one: '{{value}}, {{when}}।',

@@ -1,20 +1,22 @@
 import { useNavigation } from 'expo-router';
-import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
+import { usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '../ConfirmSheet';
-import { askBeforeUnload } from './unload';
+import { guardBrowserExits } from './browser-exits';
 
 /** While a screen holds unsaved typing, asks before any way out of it: Back, a swipe or a reload. */
 export function DiscardGuard({ unsaved }: { unsaved: boolean }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const [wayOut, setWayOut] = useState<NavigationAction>();
+  const [exit, setExit] = useState<{ leave: () => void }>();
 
-  usePreventRemove(unsaved, ({ data }) => setWayOut(data.action));
-  useEffect(() => (unsaved ? askBeforeUnload() : undefined), [unsaved]);
+  usePreventRemove(unsaved, ({ data }) =>
+    setExit({ leave: () => navigation.dispatch(data.action) }),
+  );
+  useEffect(() => (unsaved ? guardBrowserExits(setExit) : undefined), [unsaved]);
 
-  if (!wayOut) return null;
+  if (!exit) return null;
   return (
     <ConfirmSheet
       destructive
@@ -22,8 +24,8 @@ export function DiscardGuard({ unsaved }: { unsaved: boolean }) {
       message={t('ui.discard.detail')}
       confirmLabel={t('ui.discard.confirm')}
       cancelLabel={t('ui.discard.stay')}
-      onConfirm={() => navigation.dispatch(wayOut)}
-      onClose={() => setWayOut(undefined)}
+      onConfirm={exit.leave}
+      onClose={() => setExit(undefined)}
     />
   );
 }
