@@ -16,8 +16,13 @@ export const DEVICE_FOR: Record<Vital, DeviceKind> = {
   steps: 'tracker',
 };
 
+interface EntryFields {
+  required: [ReadingType] | ['systolic', 'diastolic'];
+  optional: 'heart_rate'[];
+}
+
 /** The numbers that each device shows. */
-export const ENTRY_FIELDS: Record<DeviceKind, Record<'required' | 'optional', ReadingType[]>> = {
+export const ENTRY_FIELDS: Record<DeviceKind, EntryFields> = {
   bp: { required: ['systolic', 'diastolic'], optional: ['heart_rate'] },
   ecg: { required: ['heart_rate'], optional: [] },
   oximeter: { required: ['spo2'], optional: ['heart_rate'] },
@@ -104,7 +109,7 @@ export const entrySchema = (kind: DeviceKind) =>
     for (const type of [...required, ...optional]) {
       const read = readField(type, typed[type] ?? '');
       if (typeof read === 'number') values[type] = read;
-      else if (read !== 'required' || required.includes(type)) refuse(type, read);
+      else if (read !== 'required' || required.some((one) => one === type)) refuse(type, read);
     }
     for (const [type, problem] of Object.entries(problemsOf(values))) {
       // The missing half already has its own message.

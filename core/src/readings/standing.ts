@@ -24,7 +24,7 @@ export function withNewer(
   const merged = { ...latest };
   for (const measurement of measurements) {
     const known = merged[measurement.vital];
-    if (!known || measurement.takenAt > known.takenAt) merged[measurement.vital] = measurement;
+    if (!known || measurement.takenAt >= known.takenAt) merged[measurement.vital] = measurement;
   }
   return merged;
 }

@@ -72,6 +72,7 @@ export const readings: typeof english = {
     sos: 'SOS भेजें',
     value: { high: 'नाप की सीमा से ज़्यादा', low: 'नाप की सीमा से कम' },
     result: 'तुरंत मदद लें।',
+    meanwhile: 'एम्बुलेंस या केयर टीम को फ़ोन करें। तब तक:',
   },
   result: {
     saved: '{{value}} सेव हो गया।',
@@ -92,7 +93,7 @@ export const readings: typeof english = {
     title: 'भेजना बाकी',
     waiting_one: 'यह रीडिंग आपके डॉक्टर तक नहीं पहुँची है',
     waiting_other: 'ये {{count}} रीडिंग आपके डॉक्टर तक नहीं पहुँची हैं',
-    waitingDetail: 'दिलासा खुला हो और इंटरनेट मिले, तो रीडिंग अपने-आप चली जाती है।',
+    waitingDetail: 'दिलासा खुला रहने तक भेजने की कोशिश जारी रहेगी।',
     sendNow: 'अभी भेजें',
     stream_one: 'ट्रैकर की {{count}} रीडिंग',
     stream_other: 'ट्रैकर की {{count}} रीडिंग',

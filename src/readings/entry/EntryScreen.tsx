@@ -37,7 +37,7 @@ export function EntryScreen({ vital }: { vital: Vital }) {
         </>
       }
     >
-      <ValueFields form={form} kind={kind} onSubmit={submit} />
+      <ValueFields control={form.control} kind={kind} onSubmit={submit} />
       {offScale && (
         <OffScaleHelp busy={report.isPending} onConfirm={() => report.mutate(offScale)} />
       )}

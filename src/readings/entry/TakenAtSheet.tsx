@@ -3,10 +3,11 @@ import { dayOf, elapsed, MINUTE, momentOn, shiftDay, type Moment } from '@dilasa
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNow } from '@/api/clock';
-import { Button, Sheet } from '@/ui';
-import { DayField, TimeField, type TimeOfDay } from '@/ui/form';
+import { useFormat } from '@/i18n/format';
+import { Button, ChipGroup, Sheet } from '@/ui';
+import { FieldFrame, TimeField, type TimeOfDay } from '@/ui/form';
 
-const DAYS_OFFERED = 90;
+const DAYS_OFFERED = 7;
 
 function timeOf(moment: Moment): TimeOfDay {
   const minutes = Math.floor(elapsed(momentOn(dayOf(moment)), moment) / MINUTE);
@@ -21,11 +22,12 @@ interface TakenAtSheetProps {
 
 export function TakenAtSheet({ initial, onPick, onClose }: TakenAtSheetProps) {
   const { t } = useTranslation();
+  const format = useFormat();
   const now = useNow();
   const [day, setDay] = useState(dayOf(initial));
   const [time, setTime] = useState(timeOf(initial));
 
-  const today = dayOf(now);
+  const days = Array.from({ length: DAYS_OFFERED }, (_, back) => shiftDay(dayOf(now), -back));
   const takenAt = momentOn(day, time.hour, time.minute).toISOString();
   const isTooLate = isInFuture(takenAt, now);
 
@@ -44,13 +46,14 @@ export function TakenAtSheet({ initial, onPick, onClose }: TakenAtSheetProps) {
         </>
       }
     >
-      <DayField
-        label={t('readings.takenAt.day')}
-        min={shiftDay(today, -DAYS_OFFERED)}
-        max={today}
-        value={day}
-        onChange={setDay}
-      />
+      <FieldFrame label={t('readings.takenAt.day')}>
+        <ChipGroup
+          label={t('readings.takenAt.day')}
+          options={days.map((value) => ({ value, label: format.day(value, now) }))}
+          value={day}
+          onChange={setDay}
+        />
+      </FieldFrame>
       <TimeField
         label={t('readings.takenAt.time')}
         value={time}

@@ -7,51 +7,59 @@ import {
   type ReadingType,
   type TypedEntry,
 } from '@dilasa/core/readings';
+import type { Ref } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import type { TextInput, TextInputProps } from 'react-native';
 import { useFormat } from '@/i18n/format';
 import { useProblemText } from '@/i18n/problems';
 import { NumberField } from '@/ui/form';
 import { useVitalWording } from '../wording';
 
-interface ValueFieldProps {
+/** The systolic holds this problem, but it concerns both halves and is shown under both. */
+export const WRONG_ORDER = 'systolic_not_above_diastolic';
+
+interface ValueFieldProps extends Pick<
+  TextInputProps,
+  'autoFocus' | 'enterKeyHint' | 'onSubmitEditing'
+> {
   control: Control<TypedEntry, unknown, EntryValues>;
   type: ReadingType;
-  label: string;
-  autoFocus: boolean;
-  onSubmitEditing: () => void;
+  label?: string;
+  inputRef?: Ref<TextInput>;
 }
 
-export function ValueField({ control, type, ...input }: ValueFieldProps) {
+export function ValueField({ control, type, label, ...input }: ValueFieldProps) {
   const { t } = useTranslation();
   const format = useFormat();
+  const wording = useVitalWording();
   const problemText = useProblemText();
+  // The form gets no ref: focusing a refused field would raise the keyboard over the help offered.
   const { field, fieldState } = useController({
     control,
     name: type,
-    // The systolic holds the error of a pair in the wrong order.
     rules: type === 'diastolic' ? { deps: 'systolic' } : undefined,
   });
 
   const vital = vitalOf(type);
-  const unit = useVitalWording().unit(vital);
+  const unit = wording.unit(vital);
   const { min, max } = VALID_VALUES[type];
   const problem = fieldState.error?.message;
   const error = offScaleSide(problem)
     ? t('readings.entry.limits', { min: format.number(min), max: format.number(max), unit })
     : problemText(problem);
-  const { ref, value, onChange, onBlur } = field;
 
   return (
     <NumberField
+      label={label ?? t(`readings.entry.fields.${type}`)}
       // The halves of a blood pressure stand side by side, with no room for a unit.
       unit={vital === 'blood_pressure' ? undefined : unit}
       decimal={takesDecimals(type)}
-      inputRef={ref}
-      value={value}
-      error={error}
-      onChange={onChange}
-      onBlur={onBlur}
+      enterKeyHint="done"
+      value={field.value}
+      error={problem === WRONG_ORDER ? undefined : error}
+      onChange={field.onChange}
+      onBlur={field.onBlur}
       {...input}
     />
   );

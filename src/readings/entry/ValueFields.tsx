@@ -1,47 +1,54 @@
 import type { DeviceKind } from '@dilasa/core/devices';
-import {
-  ENTRY_FIELDS,
-  type EntryValues,
-  type ReadingType,
-  type TypedEntry,
-} from '@dilasa/core/readings';
-import type { UseFormReturn } from 'react-hook-form';
+import { ENTRY_FIELDS, type EntryValues, type TypedEntry } from '@dilasa/core/readings';
+import { useRef } from 'react';
+import { useFormState, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
 import { Grid } from '@/ui';
-import { ValueField } from './ValueField';
+import { FieldError } from '@/ui/form';
+import { ValueField, WRONG_ORDER } from './ValueField';
 
 interface ValueFieldsProps {
-  form: UseFormReturn<TypedEntry, unknown, EntryValues>;
+  control: Control<TypedEntry, unknown, EntryValues>;
   kind: DeviceKind;
   onSubmit: () => void;
 }
 
-export function ValueFields({ form, kind, onSubmit }: ValueFieldsProps) {
+export function ValueFields({ control, kind, onSubmit }: ValueFieldsProps) {
   const { t } = useTranslation();
+  const { errors } = useFormState({ control });
+  const secondInput = useRef<TextInput>(null);
   const { required, optional } = ENTRY_FIELDS[kind];
-  const moveOnTo = (next: ReadingType | undefined) => (next ? form.setFocus(next) : onSubmit());
+  const [first, second] = required;
 
   return (
     <>
-      <Grid columns={required.length > 1 ? 2 : 1}>
-        {required.map((type, index) => (
+      <Grid columns={second ? 2 : 1}>
+        <ValueField
+          autoFocus
+          control={control}
+          type={first}
+          enterKeyHint={second ? 'next' : 'done'}
+          onSubmitEditing={second ? () => secondInput.current?.focus() : onSubmit}
+        />
+        {second && (
           <ValueField
-            key={type}
-            control={form.control}
-            type={type}
-            label={t(`readings.entry.fields.${type}`)}
-            autoFocus={index === 0}
-            onSubmitEditing={() => moveOnTo(required[index + 1])}
+            control={control}
+            type={second}
+            inputRef={secondInput}
+            onSubmitEditing={onSubmit}
           />
-        ))}
+        )}
       </Grid>
+      {errors.systolic?.message === WRONG_ORDER && (
+        <FieldError error={t(`errors.field.${WRONG_ORDER}`)} />
+      )}
       {optional.map((type) => (
         <ValueField
           key={type}
-          control={form.control}
+          control={control}
           type={type}
           label={t('readings.entry.optionalPulse')}
-          autoFocus={false}
           onSubmitEditing={onSubmit}
         />
       ))}

@@ -17,7 +17,8 @@ import { newSitting } from '../sitting';
 /** One device's form, and its two ways into the outbox: a sitting, or an off-scale report. */
 export function useEntry(kind: DeviceKind) {
   const outbox = useOutbox();
-  const types = Object.values(ENTRY_FIELDS[kind]).flat();
+  const { required, optional } = ENTRY_FIELDS[kind];
+  const types = [...required, ...optional];
   const form = useSchemaForm(
     entrySchema(kind),
     Object.fromEntries(types.map((type) => [type, ''])),

@@ -30,7 +30,7 @@ export function AdviceSheet(props: AdviceSheetProps) {
   const advice = useAdvice(vital, finding);
   const careManager = useOwnRecord().data?.careManager;
   const isCritical = finding?.severity === 'critical';
-  const paragraph = [lead, ...advice].filter(Boolean).join(' ');
+  const paragraph = isCritical ? lead : [lead, ...advice].join(' ').trim();
 
   const done = (
     <Button variant={isCritical ? 'outline' : 'ink'} label={t('common.done')} onPress={onDone} />
@@ -52,8 +52,8 @@ export function AdviceSheet(props: AdviceSheetProps) {
         </>
       }
     >
+      {paragraph ? <Text>{paragraph}</Text> : null}
       {isCritical && <NumberedSteps steps={advice} />}
-      {!isCritical && paragraph ? <Text>{paragraph}</Text> : null}
       <View aria-live="polite">
         <Card flush>
           <Delivery itemId={itemId} />

@@ -20,6 +20,7 @@ export function OffScaleResult({ item, onDone }: OffScaleResultProps) {
       pill={<StandingPill standing={finding} label={t(`readings.offScale.value.${direction}`)} />}
       vital={vital}
       finding={finding}
+      lead={t('readings.offScale.meanwhile')}
       onDone={onDone}
     />
   );
