@@ -24,7 +24,7 @@ import {
   useSos,
   type SosRequest,
 } from './store';
-import { locateInBackground, shareWhereabouts, whereabouts } from './whereabouts';
+import { shareWhereabouts, whereabouts } from './whereabouts';
 
 const open = ({ id, trigger, symptoms }: SosRequest, status: 'countdown' | 'raised') =>
   call(incidentsApi.open, { body: { id, trigger, status, symptoms, ...whereabouts() } });
@@ -130,7 +130,6 @@ export function beginSos(trigger: IncidentTrigger) {
   });
   if (isRepeat) sendSos();
   else handOverCountdown();
-  locateInBackground();
 }
 
 /** Only the server's answer cancels. Without one, the phone sends nothing more and says so. */

@@ -1,4 +1,4 @@
-import type { KeyboardEvent, MouseEvent } from 'react';
+import type { KeyboardEvent, MouseEvent, TouchEvent } from 'react';
 import type { Hold } from './use-hold';
 
 const isPressKey = ({ key }: KeyboardEvent) => key === ' ' || key === 'Enter';
@@ -16,6 +16,8 @@ export const holdEquivalents = ({ press, release, complete }: Hold) => ({
     release();
   },
   onBlur: release,
+  // The click that follows a touch would land on whichever button has opened under the thumb.
+  onTouchEnd: (event: TouchEvent) => event.cancelable && event.preventDefault(),
   onClick(event: MouseEvent) {
     if (event.detail === 0) complete();
   },

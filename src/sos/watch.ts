@@ -1,12 +1,11 @@
 import { SOS_TIMING } from '@dilasa/core/incidents';
 import { MINUTE, SECOND } from '@dilasa/core/time';
 import { getAdapters } from '@/platform/adapters';
-import { onWake } from '@/platform/wake';
 import { onLive } from '@/realtime/connection';
 import { onServerEvent } from '@/realtime/events';
 import { abandonSos, beginSos, cancelSos, handOverCountdown, raiseUnanswered } from './actions';
 import { changeRequest, isHeldByServer, receiveIncident, useSos } from './store';
-import { rememberLastPlace, shareWhereabouts } from './whereabouts';
+import { shareWhereabouts, watchWhereabouts } from './whereabouts';
 
 /** How long the phone leaves the server to raise a countdown that it holds. */
 const SERVER_GRACE = 2 * SECOND;
@@ -42,13 +41,12 @@ function catchUp() {
 
 /** Stands guard for a signed-in patient. Returns a function that ends the watch. */
 export function watchOverPatient(): () => void {
-  void rememberLastPlace();
   const stops = [
     watchDeadline(),
     getAdapters().deviceBridge?.onFall(() => beginSos('fall')),
     onServerEvent('incident:update', receiveIncident),
     onLive(catchUp),
-    onWake(() => void rememberLastPlace()),
+    watchWhereabouts(),
   ];
   return () => {
     abandonSos();

@@ -3,7 +3,8 @@ import { noop } from '@tanstack/react-query';
 import { call } from '@/api/call';
 import { toServerTime } from '@/api/clock';
 import { freshLocation, lastKnownLocation, type Fix } from '@/platform/location';
-import { receiveIncident, useSos } from './store';
+import { onWake } from '@/platform/wake';
+import { receiveIncident, useSos, type SosState } from './store';
 
 let latestFix: Fix | null = null;
 
@@ -35,7 +36,22 @@ function keepIfNewer(fix: Fix | null) {
   shareWhereabouts();
 }
 
-export function locateInBackground() {
-  void lastKnownLocation().then(keepIfNewer);
-  void freshLocation().then(keepIfNewer);
+const liveIdOf = ({ request, incident }: SosState) =>
+  request?.id ?? (incident && isLive(incident) ? incident.id : null);
+
+/** Looks for the phone whenever an SOS begins, here or on the server. Returns its own undoing. */
+export function watchWhereabouts(): () => void {
+  void rememberLastPlace();
+  const stopWaking = onWake(() => void rememberLastPlace());
+  const unsubscribe = useSos.subscribe((state, before) => {
+    const id = liveIdOf(state);
+    if (id === null || id === liveIdOf(before)) return;
+    void lastKnownLocation().then(keepIfNewer);
+    void freshLocation().then(keepIfNewer);
+  });
+  return () => {
+    stopWaking();
+    unsubscribe();
+    latestFix = null;
+  };
 }
