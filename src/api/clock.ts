@@ -39,6 +39,8 @@ export function stamp(phoneTime: Moment = Date.now()): Stamp {
 export async function confirmStamp({ at, assumedOffset }: Stamp): Promise<Stamp> {
   if (assumedOffset === undefined) return { at };
   if (!isClockConfirmed()) await refreshProgramme();
-  // A clock that was put back since would otherwise leave the stamp in the future.
-  return { at: toServerTime(Math.min(Date.parse(at) - assumedOffset, Date.now())) };
+  const phoneTime = Date.parse(at) - assumedOffset;
+  if (phoneTime <= Date.now()) return { at: toServerTime(phoneTime) };
+  // The clock has been put back since, so its present offset says nothing of the stamp.
+  return { at: new Date(Math.min(Date.parse(at), serverNow())).toISOString() };
 }

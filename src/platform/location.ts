@@ -22,6 +22,8 @@ async function locate(read: () => Promise<Location.LocationObject | null>): Prom
 
 export const lastKnownLocation = () => locate(() => Location.getLastKnownPositionAsync());
 
+// Without `maximumAge`, which only browsers read, they may answer with a position of any age.
+const FRESH = { accuracy: Location.Accuracy.High, maximumAge: 0 };
+
 /** Indoors this may never settle. */
-export const freshLocation = () =>
-  locate(() => Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High }));
+export const freshLocation = () => locate(() => Location.getCurrentPositionAsync(FRESH));

@@ -3,7 +3,7 @@ import { create } from 'zustand';
 import { backoff } from '@/api/backoff';
 import { SERVER_URL } from '@/api/server-url';
 import { onWake } from '@/platform/wake';
-import { expireSession } from '@/session/store';
+import { expireSession, updateSession } from '@/session/store';
 import { dispatchServerEvent } from './events';
 
 interface Connection {
@@ -46,6 +46,7 @@ export function connect(token: string): () => void {
   });
   socket.on('connect_error', ({ message }) => {
     if (message === 'unauthenticated') expireSession(token);
+    else if (message === 'not_enrolled') updateSession(token, { user: null });
     else onLost();
   });
   const stopWaking = onWake(() => {

@@ -1,3 +1,4 @@
+import { SECOND } from '@dilasa/core/time';
 import { noop } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { refreshProgramme, useProgramme } from '@/api/programme';
@@ -7,6 +8,8 @@ import { usePreferences } from '@/preferences/store';
 import { refreshProfile } from '@/session/actions';
 import { useSession } from '@/session/store';
 import { restoreSession } from '@/session/stored-session';
+
+const LONGEST_WAIT_FOR_PROFILE = 3 * SECOND;
 
 async function showPreferredLanguage() {
   const { language } = usePreferences.getState();
@@ -19,6 +22,16 @@ async function showPreferredLanguage() {
   }
 }
 
+/** Someone who was awaiting enrolment may be enrolled by now. A silent server is not waited for. */
+async function checkEnrolment() {
+  const { token, user } = useSession.getState();
+  if (!token || user) return;
+  await Promise.race([
+    refreshProfile().catch(noop),
+    new Promise((resolve) => setTimeout(resolve, LONGEST_WAIT_FOR_PROFILE)),
+  ]);
+}
+
 async function restore(adapters: Adapters) {
   installAdapters(adapters);
   await Promise.all([
@@ -27,10 +40,7 @@ async function restore(adapters: Adapters) {
     restoreSession(),
   ]);
   refreshProgramme().catch(noop);
-
-  const { token, user } = useSession.getState();
-  const mayBeEnrolledByNow = token !== null && user === null;
-  await Promise.all([showPreferredLanguage(), mayBeEnrolledByNow && refreshProfile().catch(noop)]);
+  await Promise.all([showPreferredLanguage(), checkEnrolment()]);
 }
 
 /** Reads back what the device remembers, then keeps it current. True once the app can be shown. */
