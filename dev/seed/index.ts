@@ -3,8 +3,10 @@ import type { Services } from '@dilasa/server/services';
 import { transact } from '@dilasa/server/work';
 import { sql } from 'drizzle-orm';
 import { seedDevices } from './devices';
+import { seedEscalations } from './escalations';
 import { seedIncidents } from './incidents';
 import { seedPeople } from './people';
+import { seedPlan } from './plan';
 import { seedReadings } from './readings';
 import type { Seed } from './seed';
 
@@ -14,6 +16,8 @@ const seeds: Record<string, Seed> = {
   devices: seedDevices,
   readings: seedReadings,
   incidents: seedIncidents,
+  plan: seedPlan,
+  escalations: seedEscalations,
 };
 
 /** One transaction, so that the server's timers never meet a past emergency half told. */

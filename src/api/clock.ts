@@ -1,5 +1,5 @@
 import { instantSchema } from '@dilasa/core/api';
-import { after, SECOND, type Moment } from '@dilasa/core/time';
+import { after, dayOf, SECOND, type Moment } from '@dilasa/core/time';
 import { useEffect, useState } from 'react';
 import { z } from 'zod';
 import { isClockConfirmed, refreshProgramme, useProgramme } from './programme';
@@ -21,6 +21,9 @@ export function useNow(interval = 15 * SECOND): number {
   }, [interval]);
   return phoneTime + clockOffset;
 }
+
+/** The programme's day, whatever zone or time the phone is set to. */
+export const useToday = () => dayOf(useNow());
 
 export const stampSchema = z.object({
   at: instantSchema,

@@ -3,9 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { useAlertGroups } from '@/alerts/queries';
 import { useNow } from '@/api/clock';
 import { itemsOf } from '@/api/paging';
+import { CaregiverEscalations } from '@/escalations/CaregiverEscalations';
 import { CareTeam } from '@/patients/CareTeam';
 import { ContactRow } from '@/patients/ContactRow';
 import { usePatient } from '@/patients/patient-query';
+import { CaregiverPlan } from '@/plan/CaregiverPlan';
 import { NotificationsBanner } from '@/settings/NotificationsBanner';
 import { ErrorBanner, RowGroup, Section } from '@/ui';
 import { headlineOf } from './headline';
@@ -25,17 +27,21 @@ export function PatientOverview({ current, patients }: PatientOverviewProps) {
   const { data: record } = usePatient(current.id);
   const alerts = useAlertGroups();
   const groups = itemsOf(alerts.data).filter(({ latest }) => latest.patientId === current.id);
+  // A missed plan shows as its escalation, which says more than its alert.
+  const unescalated = groups.filter(({ latest }) => latest.kind !== 'missed_adherence');
 
   return (
     <>
       <HomeHeader title={headlineOf(t, current, groups, now)} />
       {patients.length > 1 && <PatientSwitch patients={patients} currentId={current.id} />}
       <ErrorBanner error={!alerts.data && alerts.error} onRetry={() => void alerts.refetch()} />
-      {groups.map((group) => (
+      {unescalated.map((group) => (
         <OpenAlertCard key={group.key} group={group} />
       ))}
+      <CaregiverEscalations patientId={current.id} />
       <NotificationsBanner />
       <PatientReadings patient={current} ranges={record?.ranges} />
+      <CaregiverPlan patientId={current.id} />
       <Section title={t('caregiver.caredFor')}>
         <RowGroup>
           {patients.map((patient) => (

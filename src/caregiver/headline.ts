@@ -21,15 +21,16 @@ export function headlineOf(
   if (topAlert?.severity === 'critical' || outside?.finding.severity === 'critical') {
     return t('caregiver.headline.critical', { name });
   }
-  if (topAlert || overview.state === 'out_of_range') {
+  if (topAlert?.kind === 'off_range' || overview.state === 'out_of_range') {
     const unseen = groups.filter(({ waitingCount }) => waitingCount > 0);
     const toWatch = new Set([
-      ...unseen.map(({ latest }) => latest.vital),
+      ...unseen.flatMap(({ latest }) => latest.vital ?? []),
       ...(outside?.vitals ?? []),
     ]);
     return t('caregiver.headline.toWatch', { name, count: Math.max(toWatch.size, 1) });
   }
   if (status !== 'active') return t(`caregiver.headline.${status}`, { name });
+  if (topAlert) return t('caregiver.headline.missedPlan', { name });
   if (overview.state === 'silent') {
     return t('caregiver.headline.silent', { name, count: overview.days });
   }

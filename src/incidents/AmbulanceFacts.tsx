@@ -8,6 +8,7 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import { useTranslation } from 'react-i18next';
 import { useNow } from '@/api/clock';
 import { useFormat } from '@/i18n/format';
+import { MedicinesRow } from '@/prescriptions/MedicinesRow';
 import { useVitalWording } from '@/readings/wording';
 import { Row, RowGroup } from '@/ui';
 import { useIncidentWording } from './wording';
@@ -15,12 +16,14 @@ import { useIncidentWording } from './wording';
 const URGENT_VITALS: Vital[] = ['blood_pressure', 'heart_rate', 'spo2', 'glucose'];
 
 interface AmbulanceFactsProps {
-  card: Omit<EmergencyCard, 'caregiver' | 'cardiologist' | 'careManager'>;
+  card: Omit<EmergencyCard, 'caregiver' | 'cardiologist' | 'careManager' | 'medicines'>;
+  /** Undefined while they are not known, which must not read as none. */
+  medicines: EmergencyCard['medicines'] | undefined;
   incident: Incident | undefined;
 }
 
 /** What an ambulance line asks, in the order that it asks. */
-export function AmbulanceFacts({ card, incident }: AmbulanceFactsProps) {
+export function AmbulanceFacts({ card, medicines, incident }: AmbulanceFactsProps) {
   const { t } = useTranslation();
   const format = useFormat();
   const wording = useIncidentWording();
@@ -48,6 +51,7 @@ export function AmbulanceFacts({ card, incident }: AmbulanceFactsProps) {
           allergies ? t('incidents.card.allergies', { allergies }) : t('incidents.card.noAllergies')
         }
       />
+      {medicines && <MedicinesRow medicines={medicines} />}
       <Row
         icon={Activity}
         title={t(readings.length > 0 ? 'readings.latest' : 'readings.none')}

@@ -2,6 +2,7 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useTranslation } from 'react-i18next';
 import { PatientSwitch } from '@/caregiver/PatientSwitch';
 import { useCaredFor } from '@/caregiver/use-cared-for';
+import { useTodaysMedicines } from '@/prescriptions/queries';
 import { useLiveStatus } from '@/realtime/connection';
 import { Banner, ErrorBanner, Screen, ScreenHeader, Section } from '@/ui';
 import { AmbulanceFacts } from './AmbulanceFacts';
@@ -15,6 +16,7 @@ export function CaregiverEmergencyScreen() {
   const { t } = useTranslation();
   const { query, patients, current } = useCaredFor();
   const { live, ended } = usePatientIncident(current?.id);
+  const medicines = useTodaysMedicines(current?.id);
   const isCutOff = useLiveStatus() === 'lost';
 
   return (
@@ -30,7 +32,7 @@ export function CaregiverEmergencyScreen() {
         <>
           <CallPatientOrManager patient={current} responder={live?.responder} />
           <Section title={t('incidents.emergency.tellAmbulance')}>
-            <AmbulanceFacts card={current} incident={live} />
+            <AmbulanceFacts card={current} medicines={medicines} incident={live} />
           </Section>
         </>
       ) : (

@@ -14,7 +14,7 @@ export function EmergencyCard({ incident }: { incident: Incident }) {
         <Banner tone="muted" icon={Lock} title={t('incidents.card.withdrawn')} />
       ) : (
         <QueryView query={query}>
-          {(card) => <AmbulanceFacts card={card} incident={incident} />}
+          {(card) => <AmbulanceFacts card={card} medicines={card.medicines} incident={incident} />}
         </QueryView>
       )}
     </Section>

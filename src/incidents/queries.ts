@@ -98,7 +98,11 @@ export const useEndedIncidents = ({ enabled }: { enabled: boolean }) =>
 
 export const useEmergencyCard = ({ id, patientId, endedAt }: Incident) =>
   useQuery({
-    queryKey: [...recordKey('emergency-card', ['patient', 'readings'], patientId), id, endedAt],
+    queryKey: [
+      ...recordKey('emergency-card', ['patient', 'readings', 'prescriptions'], patientId),
+      id,
+      endedAt,
+    ],
     queryFn: () => call(incidentsApi.card, { params: { id } }),
     // Someone paged from outside the team loses it when the incident ends.
     gcTime: 0,

@@ -14,10 +14,8 @@ import { Button, EmptyState } from '@/ui';
 import { SearchField } from '@/ui/form';
 import { PagedList } from '@/ui/PagedList';
 import { PatientRow } from './PatientRow';
-import { usePatients } from './queries';
+import { MAX_SEARCH_LENGTH, usePatients } from './queries';
 import { useSettled } from './use-settled';
-
-const MAX_SEARCH_LENGTH = 80;
 
 /** `4 of 212 need you`, of all the user's patients whatever they search for. */
 function useHeadcount() {

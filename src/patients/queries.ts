@@ -17,6 +17,8 @@ import { byCursor } from '@/api/paging';
 import { recordKey, refreshRecord } from '@/api/record';
 import { patientOptions } from './patient-query';
 
+export const MAX_SEARCH_LENGTH = 80;
+
 /** Your patients, most urgent first. The last result stays while a new search loads. */
 export const usePatients = (search = '') =>
   useInfiniteQuery({

@@ -1,20 +1,36 @@
+import { usePathname } from 'expo-router';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AlertQueue } from '@/alerts/AlertQueue';
-import { useWaitingAlertCount } from '@/alerts/queries';
 import { waitingLine } from '@/alerts/wording';
 import { ListPane } from '@/navigation/ListPane';
-import { Section } from '@/ui';
+import { Segmented } from '@/ui';
+import { useQueuedCount, useQueues } from './use-queues';
 
-/** The work that waits for a care manager. */
+const TAB = '/queues';
+
+/** The work that waits for a care manager. A link to `/queues/NAME/ID` opens on that queue. */
 export function QueuesScreen() {
   const { t } = useTranslation();
+  const queues = useQueues();
+  const path = usePathname();
+  const linked = queues.find(({ value }) => path.startsWith(`${TAB}/${value}/`));
+  const [chosen, setChosen] = useState(linked?.value);
+  const open = queues.find(({ value }) => value === chosen) ?? queues[0];
+
   return (
     <ListPane
-      eyebrow={waitingLine(t, useWaitingAlertCount())}
+      eyebrow={waitingLine(t, useQueuedCount())}
       title={t('alerts.queues')}
-      controls={<Section title={t('alerts.title')} />}
+      controls={
+        <Segmented
+          label={t('alerts.queues')}
+          options={queues}
+          value={open.value}
+          onChange={setChosen}
+        />
+      }
     >
-      <AlertQueue tab="/queues" />
+      <open.List tab={TAB} />
     </ListPane>
   );
 }

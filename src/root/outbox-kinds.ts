@@ -1,5 +1,6 @@
 import type { OutboxKind } from '@/outbox/item';
+import { tickKind } from '@/plan/tasks/tick-kind';
 import { offScaleKind, sittingKind, streamKind } from '@/readings/outbox-kinds';
 
 /** Everything that the outbox can send. */
-export const outboxKinds: readonly OutboxKind[] = [sittingKind, streamKind, offScaleKind];
+export const outboxKinds: readonly OutboxKind[] = [sittingKind, streamKind, offScaleKind, tickKind];

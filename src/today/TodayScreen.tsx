@@ -1,4 +1,5 @@
 import { usePatient } from '@/patients/patient-query';
+import { TodayTasks } from '@/plan/tasks/TodayTasks';
 import { FallDetectionNote } from '@/readings/devices/FallDetectionNote';
 import { LatestReadings } from '@/readings/LatestReadings';
 import { UnsentReadings } from '@/readings/unsent/UnsentReadings';
@@ -19,6 +20,7 @@ export function TodayScreen() {
       <NotificationsBanner />
       <UnsentReadings />
       <LatestReadings />
+      <TodayTasks />
       <LocationInvitation />
       {patient && <CareTeam patient={patient} />}
       <FallDetectionNote patientId={id} />

@@ -36,6 +36,7 @@ export { goBack, ScreenHeader } from './ScreenHeader';
 export { Section } from './Section';
 export { Segmented } from './Segmented';
 export { Sheet } from './Sheet';
+export { ShowMore } from './ShowMore';
 export { SplitView } from './SplitView';
 export { StatusPill } from './StatusPill';
 export { Switch } from './Switch';

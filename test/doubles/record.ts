@@ -3,6 +3,8 @@ import type { Alert } from '@dilasa/core/alerts';
 import type { Device } from '@dilasa/core/devices';
 import type { Incident } from '@dilasa/core/incidents';
 import type { Role, User } from '@dilasa/core/people';
+import type { Diary } from '@dilasa/core/plan';
+import type { Prescription } from '@dilasa/core/prescriptions';
 import { DEFAULT_RANGES, type Reading } from '@dilasa/core/readings';
 
 const person = (role: Role, name: string, phone: string): User & { token: string } => ({
@@ -32,4 +34,6 @@ export const emptyRecord = () => ({
   /** Newest first, as are incidents. */
   alerts: [] as Alert[],
   incidents: [] as Incident[],
+  prescriptions: [] as Prescription[],
+  diary: { items: [], ticks: [], pauses: [] } as Diary,
 });

@@ -2,9 +2,9 @@ import Inbox from 'lucide-react-native/icons/inbox';
 import Siren from 'lucide-react-native/icons/siren';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { useTranslation } from 'react-i18next';
-import { useWaitingAlertCount } from '@/alerts/queries';
 import { useLiveIncidents } from '@/incidents/queries';
 import { RoleTabs } from '@/navigation/RoleTabs';
+import { useQueuedCount } from '@/queues/use-queues';
 import { useUser } from '@/session/store';
 
 export default function ManagerTabs() {
@@ -12,7 +12,7 @@ export default function ManagerTabs() {
   const liveCount = useLiveIncidents().data?.length;
   const tabs = [
     { name: 'incidents', label: t('incidents.board.title'), icon: Siren, badge: liveCount },
-    { name: 'queues', label: t('alerts.queues'), icon: Inbox, badge: useWaitingAlertCount() },
+    { name: 'queues', label: t('alerts.queues'), icon: Inbox, badge: useQueuedCount() },
     { name: 'patients', label: t('patients.title'), icon: UsersRound },
   ];
   return <RoleTabs tabs={tabs} sidebarUser={useUser().name} />;

@@ -1,14 +1,14 @@
 import House from 'lucide-react-native/icons/house';
+import ListChecks from 'lucide-react-native/icons/list-checks';
 import { useTranslation } from 'react-i18next';
 import { RoleTabs } from '@/navigation/RoleTabs';
 import { SosButton } from '@/sos/SosButton';
 
 export default function PatientTabs() {
   const { t } = useTranslation();
-  return (
-    <RoleTabs
-      tabs={[{ name: 'index', label: t('today.tab'), icon: House }]}
-      action={<SosButton />}
-    />
-  );
+  const tabs = [
+    { name: 'index', label: t('today.tab'), icon: House },
+    { name: 'plan', label: t('plan.tab'), icon: ListChecks },
+  ];
+  return <RoleTabs tabs={tabs} action={<SosButton />} />;
 }

@@ -1,6 +1,6 @@
 import { isActiveOn } from '../prescriptions';
-import { daysBetween, eachDay, type Day } from '../time';
-import type { Diary, PlanItem } from './plan';
+import { daysBetween, eachDay, shiftDay, type Day } from '../time';
+import { PLAN_HISTORY_DAYS, type Diary, type PlanItem } from './plan';
 import { inPlanOrder, tickLookup } from './tasks';
 
 /** This many missed days in a row are a lapse, which is escalated. */
@@ -14,20 +14,31 @@ export interface DayReview {
   undone: PlanItem[];
 }
 
-export const isPausedOn = ({ pauses }: Diary, day: Day) =>
+const isPausedOn = ({ pauses }: Diary, day: Day) =>
   pauses.some(({ firstDay, lastDay }) => firstDay <= day && day <= (lastDay ?? day));
 
 /** Judges each day by its daily items. A weekly item never makes a day missed. */
-export function reviewDays(diary: Diary, firstDay: Day, lastDay: Day): DayReview[] {
+export function reviewDays(diary: Diary, days: readonly Day[]): DayReview[] {
   const isTicked = tickLookup(diary.ticks);
   const daily = diary.items.filter(({ frequency }) => frequency === 'daily');
-  return eachDay(firstDay, lastDay).map((day): DayReview => {
+  return days.map((day): DayReview => {
     if (isPausedOn(diary, day)) return { day, verdict: 'paused', dueCount: 0, undone: [] };
     const due = daily.filter((item) => isActiveOn(item, day));
     if (due.length === 0) return { day, verdict: 'free', dueCount: 0, undone: [] };
     const undone = due.filter((item) => !isTicked(item, day));
     return { day, verdict: undone.length > 0 ? 'missed' : 'kept', dueCount: due.length, undone };
   });
+}
+
+/** The finished days that a plan's answer covers, oldest first. */
+export const reviewRecentDays = (diary: Diary, today: Day) =>
+  reviewDays(diary, eachDay(shiftDay(today, -PLAN_HISTORY_DAYS), shiftDay(today, -1)));
+
+/** Of the days on which something was due, how many were kept and which were missed. */
+export function tally(reviews: readonly DayReview[]) {
+  const judged = reviews.filter(({ dueCount }) => dueCount > 0);
+  const missed = judged.filter(({ verdict }) => verdict === 'missed').map(({ day }) => day);
+  return { due: judged.length, kept: judged.length - missed.length, missed };
 }
 
 /** Medicines are followed on their own, so that a walk long given up cannot hide them. */

@@ -24,6 +24,9 @@ const rank = ({ dose, kind }: PlanItem) =>
 export const inPlanOrder = (items: Iterable<PlanItem>) =>
   [...items].sort((a, b) => rank(a) - rank(b));
 
+export const itemsOn = ({ items }: Diary, day: Day, kind: PlanItem['kind']) =>
+  inPlanOrder(items).filter((item) => item.kind === kind && isActiveOn(item, day));
+
 /** What is due on a day, and what was ticked on it before being stopped. */
 export function tasksOn({ items, ticks }: Diary, day: Day): Task[] {
   const isTicked = tickLookup(ticks);

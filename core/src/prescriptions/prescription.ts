@@ -15,6 +15,8 @@ export const foodNotes = ['after_food', 'before_food', 'with_food', 'any_time'] 
 const dosesSchema = z.record(z.enum(doseTimes), z.literal(doseAmounts));
 export type Doses = z.infer<typeof dosesSchema>;
 
+export const NO_DOSES: Doses = { morning: 0, afternoon: 0, night: 0 };
+
 export const drugSchema = z.object({
   /** The ingredient, or what was typed for a drug that the reference lacks. */
   name: line(160).min(1),

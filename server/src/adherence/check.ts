@@ -1,5 +1,5 @@
 import type { Tick } from '@dilasa/core/plan';
-import { dayOf } from '@dilasa/core/time';
+import { dayOf, type Day } from '@dilasa/core/time';
 import { and, eq, gt, lt } from 'drizzle-orm';
 import type { Circle } from '../access/circle';
 import { sweepOf } from '../jobs/sweep';
@@ -10,7 +10,14 @@ import { escalateNewLapses, followKnownLapses, surveyDays } from './lapses';
 
 const { patientId, uncheckedFrom } = carePlans;
 
-/** The three-day rule: judges each active patient's finished days, however many have piled up. */
+/** Applies the three-day rule to a patient's finished days from `since` on. */
+export async function judgeDays(work: Work, circle: Circle, since: Day) {
+  const survey = await surveyDays(work, circle, since);
+  await followKnownLapses(work, circle, survey);
+  await escalateNewLapses(work, circle, survey);
+}
+
+/** Judges each active patient's finished days, however many have piled up. */
 export const checkAdherence = sweepOf(
   ({ db, now }) =>
     db
@@ -25,11 +32,7 @@ export const checkAdherence = sweepOf(
       .update(carePlans)
       .set({ uncheckedFrom: dayOf(work.now) })
       .where(and(eq(patientId, plan.patientId), eq(uncheckedFrom, plan.uncheckedFrom)));
-    if (!claimed) return;
-
-    const survey = await surveyDays(work, circle, plan.uncheckedFrom);
-    await followKnownLapses(work, circle, survey);
-    await escalateNewLapses(work, circle, survey);
+    if (claimed) await judgeDays(work, circle, plan.uncheckedFrom);
   },
 );
 

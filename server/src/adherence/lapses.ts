@@ -8,7 +8,7 @@ import {
   type DayReview,
   type Lapse,
 } from '@dilasa/core/plan';
-import { dayOf, shiftDay, type Day } from '@dilasa/core/time';
+import { dayOf, eachDay, shiftDay, type Day } from '@dilasa/core/time';
 import { and, eq, gte } from 'drizzle-orm';
 import { membersOf, type Circle } from '../access/circle';
 import { draftAlert, openAlerts } from '../alerts/open';
@@ -40,7 +40,7 @@ export async function surveyDays({ db, now }: Work, circle: Circle, since: Day):
   const firstDay = touched?.firstDay ?? reach;
 
   const diary = await loadDiary(db, circle.patientId, firstDay);
-  const reviews = reviewDays(diary, firstDay, shiftDay(dayOf(now), -1));
+  const reviews = reviewDays(diary, eachDay(firstDay, shiftDay(dayOf(now), -1)));
   return { firstDay, reviews, found: lapsesIn(reviews), known };
 }
 

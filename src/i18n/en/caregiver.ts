@@ -6,6 +6,7 @@ export const caregiver = {
     critical: 'Please check on {{name}} now.',
     toWatch_one: '{{name}} has one reading to watch.',
     toWatch_other: '{{name}} has {{count}} readings to watch.',
+    missedPlan: '{{name}} may need help with the plan.',
     in_range: "{{name}}'s readings are in range.",
     unjudged: '{{name}} has no new alerts.',
     silent: 'No reading from {{name}} for {{count}} days.',

@@ -1,6 +1,7 @@
 export const ui = {
   notLoaded: 'This did not load',
   waiting: '{{label}}, {{count}} waiting',
+  showMore: 'Show more',
   clear: 'Clear',
   choose: 'Choose',
   noOptions: 'There is nothing to choose from yet.',

@@ -8,6 +8,7 @@ export const caregiver: typeof english = {
     critical: 'अभी {{name}} का हाल पूछें।',
     toWatch_one: '{{name}} की एक रीडिंग पर ध्यान दें।',
     toWatch_other: '{{name}} की {{count}} रीडिंग पर ध्यान दें।',
+    missedPlan: '{{name}} को प्लान में मदद की ज़रूरत हो सकती है।',
     in_range: '{{name}} की रीडिंग ठीक हैं।',
     unjudged: '{{name}} का कोई नया अलर्ट नहीं।',
     silent: '{{count}} दिन से {{name}} की रीडिंग नहीं आई।',

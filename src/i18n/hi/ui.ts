@@ -3,6 +3,7 @@ import type { ui as english } from '../en/ui';
 export const ui: typeof english = {
   notLoaded: 'यह लोड नहीं हो पाया',
   waiting: '{{label}}, {{count}} बाकी',
+  showMore: 'और दिखाएँ',
   clear: 'मिटाएँ',
   choose: 'चुनें',
   noOptions: 'चुनने के लिए अभी कुछ नहीं है।',

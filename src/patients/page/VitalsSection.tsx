@@ -3,6 +3,7 @@ import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
+import { AdherenceStrip } from '@/plan/adherence/AdherenceStrip';
 import { VitalsGrid } from '@/readings/VitalsGrid';
 import { RowGroup } from '@/ui';
 import { FactRow } from './FactRow';
@@ -17,6 +18,7 @@ export function VitalsSection({ patient }: { patient: Patient }) {
   return (
     <>
       <VitalsGrid latest={latest} ranges={ranges} columns={columns} />
+      <AdherenceStrip patientId={patient.id} />
       <RowGroup>
         <FactRow icon={HeartPulse} label={t('patients.fields.condition')} value={condition} />
         <FactRow icon={ShieldAlert} label={t('patients.fields.allergies')} value={allergies} />

@@ -1,3 +1,5 @@
+import { PlanSection } from '@/plan/staff/PlanSection';
+import { PrescriptionsSection } from '@/prescriptions/PrescriptionsSection';
 import { PeopleSection } from './PeopleSection';
 import { ProfileSection } from './ProfileSection';
 import { VitalsSection } from './VitalsSection';
@@ -5,6 +7,8 @@ import { VitalsSection } from './VitalsSection';
 /** The tabs of a patient's page. Each takes `patient`, and opens from a link as `?section=name`. */
 export const SECTIONS = [
   { name: 'vitals', label: 'patients.sections.vitals', Content: VitalsSection },
+  { name: 'prescriptions', label: 'prescriptions.title', Content: PrescriptionsSection },
+  { name: 'plan', label: 'plan.tab', Content: PlanSection },
   { name: 'profile', label: 'patients.sections.profile', Content: ProfileSection },
   { name: 'people', label: 'patients.sections.people', Content: PeopleSection },
 ] as const;

@@ -2,6 +2,7 @@ import { alertRoutes } from './alerts';
 import { incidentRoutes } from './incidents';
 import { patientRoutes } from './patients';
 import { peopleRoutes } from './people';
+import { planRoutes } from './plan';
 import { readingRoutes } from './readings';
 
 export const routes = [
@@ -10,4 +11,5 @@ export const routes = [
   ...readingRoutes,
   ...alertRoutes,
   ...incidentRoutes,
+  ...planRoutes,
 ];

@@ -29,7 +29,7 @@ function patientOf({ team: { patient, ...circle }, ranges, readings }: ServerSta
 export const patientRoutes = [
   route(patientsApi.get, patientOf),
 
-  route(incidentsApi.card, patientOf),
+  route(incidentsApi.card, (server) => ({ ...patientOf(server), medicines: server.prescriptions })),
 
   route(patientsApi.list, (server) => {
     const open = server.alerts.filter(({ status }) => status === 'open');

@@ -1,0 +1,1 @@
+export { EscalationScreen as default } from '@/escalations/EscalationScreen';

@@ -1,0 +1,31 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { QueryView, Screen, ScreenHeader, useWide } from '@/ui';
+import { EscalationView } from './EscalationView';
+import { FamilyContacts } from './FamilyContacts';
+import { useEscalation } from './queries';
+
+export function EscalationScreen() {
+  const { t } = useTranslation();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useEscalation(id);
+  // Old data outlives a failed refresh, but not a change of care team.
+  const data = query.error?.code === 'not_found' ? undefined : query.data;
+
+  return (
+    <Screen wide>
+      <ScreenHeader
+        back={!useWide()}
+        eyebrow={data && t('escalations.one')}
+        title={data?.patientName ?? t('escalations.one')}
+      />
+      <QueryView query={{ ...query, data }}>
+        {(escalation) => (
+          <EscalationView escalation={escalation}>
+            <FamilyContacts escalation={escalation} />
+          </EscalationView>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,40 @@
+export const escalations = {
+  title: 'Escalations',
+  one: 'Escalation',
+  status: { open: 'Open', closed: 'Closed' },
+  sections: { open: 'Open escalations', closed: 'Earlier escalations' },
+  causes: {
+    missed_plan: 'Plan missed for {{days}} days',
+    missed_medicines: 'Medicines missed for {{days}} days',
+    by_hand: 'Raised by the care manager',
+  },
+  notTicked: 'Not ticked between {{first}} and {{last}}.',
+  sentTo: 'Sent to {{names}}.',
+  notSent: 'Nobody was notified.',
+  closed: 'Escalation closed',
+  none: {
+    open: 'No open escalations',
+    closed: 'Nothing closed yet',
+    detail:
+      'One opens when a patient misses their plan three days in a row. Use + to open your own.',
+  },
+  notes: {
+    title: 'Notes',
+    label: 'New note',
+    hint: 'Whom you spoke to, and what was agreed. The family does not see notes.',
+    addNote: 'Add note',
+    close: 'Close with this note',
+    none: 'The care manager has not written a note yet.',
+    lateTicks: 'Closed, because late ticks showed that the days were not all missed.',
+  },
+  new: {
+    title: 'New escalation',
+    who: 'Which patient?',
+    reason: 'What needs attention?',
+    notify: 'Tell the caregiver, coach and cardiologist',
+    notifyStaff: 'Tell the coach and cardiologist',
+    notifying: 'They get an SMS, and read your words in the app.',
+    quiet: 'Off: it is a task in your queue, which the family does not see.',
+    confirm: 'Open escalation',
+  },
+};
