@@ -46,6 +46,7 @@ export function watchWhereabouts(): () => void {
   const unsubscribe = useSos.subscribe((state, before) => {
     const id = liveIdOf(state);
     if (id === null || id === liveIdOf(before)) return;
+    shareWhereabouts();
     void lastKnownLocation().then(keepIfNewer);
     void freshLocation().then(keepIfNewer);
   });
