@@ -58,6 +58,8 @@ test('acceptance check 2: 80 over 90 is blocked with an error', async ({ open, t
     'The upper number must be greater than the lower number.',
   );
   await expect(page.getByLabel('Upper (SYS)')).toHaveValue('80');
+  await page.getByLabel('Lower (DIA)').fill('7');
+  await expect(page.getByRole('alert')).toHaveText(['Must be 30 to 160 mmHg.']);
   await page.getByLabel('Lower (DIA)').fill('70');
   await expect(page.getByRole('alert')).toBeHidden();
 

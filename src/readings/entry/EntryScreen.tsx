@@ -33,7 +33,7 @@ export function EntryScreen({ vital }: { vital: Vital }) {
       footer={
         <>
           {(save.isError || report.isError) && <FieldError error={t('readings.entry.notStored')} />}
-          <Button label={t('common.save')} busy={save.isPending} onPress={submit} />
+          {!offScale && <Button label={t('common.save')} busy={save.isPending} onPress={submit} />}
         </>
       }
     >

@@ -5,9 +5,11 @@ import {
   offScaleSide,
   vitalOf,
   type EntryValues,
+  type TypedEntry,
 } from '@dilasa/core/readings';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { useOutbox } from '@/outbox/hooks';
 import { useSchemaForm } from '@/ui/form';
@@ -23,6 +25,8 @@ export function useEntry(kind: DeviceKind) {
     entrySchema(kind),
     Object.fromEntries(types.map((type) => [type, ''])),
   );
+  const typed = useWatch({ control: form.control });
+  const [submitted, setSubmitted] = useState<TypedEntry>({});
   const [takenAt, setTakenAt] = useState<string | null>(null);
   const picked = takenAt ? { at: takenAt } : undefined;
 
@@ -36,13 +40,16 @@ export function useEntry(kind: DeviceKind) {
 
   const [offScale] = types.flatMap((type): OffScale[] => {
     const direction = offScaleSide(form.formState.errors[type]?.message);
-    return direction ? [{ vital: vitalOf(type), direction }] : [];
+    // On the way to 170, a half-typed 17 is no emergency.
+    const isMeant = typed[type] === submitted[type];
+    return direction && isMeant ? [{ vital: vitalOf(type), direction }] : [];
   });
 
   function submit() {
     if (save.isPending || save.isSuccess) return;
     // The keyboard would cover the result, or the help that an error offers.
     Keyboard.dismiss();
+    setSubmitted(form.getValues());
     void form.handleSubmit((values) => save.mutate(values))();
   }
 
