@@ -5,13 +5,13 @@ import { useNow } from '@/api/clock';
 import { itemsOf } from '@/api/paging';
 import { CaregiverEscalations } from '@/escalations/CaregiverEscalations';
 import { CareTeam } from '@/patients/CareTeam';
-import { ContactRow } from '@/patients/ContactRow';
 import { usePatient } from '@/patients/patient-query';
 import { CaregiverPlan } from '@/plan/CaregiverPlan';
 import { NotificationsBanner } from '@/settings/NotificationsBanner';
-import { ErrorBanner, RowGroup, Section } from '@/ui';
+import { ErrorBanner } from '@/ui';
 import { headlineOf } from './headline';
 import { HomeHeader } from './HomeHeader';
+import { LinkedPatients } from './LinkedPatients';
 import { OpenAlertCard } from './OpenAlertCard';
 import { PatientReadings } from './PatientReadings';
 import { PatientSwitch } from './PatientSwitch';
@@ -42,13 +42,7 @@ export function PatientOverview({ current, patients }: PatientOverviewProps) {
       <NotificationsBanner />
       <PatientReadings patient={current} ranges={record?.ranges} />
       <CaregiverPlan patientId={current.id} />
-      <Section title={t('caregiver.caredFor')}>
-        <RowGroup>
-          {patients.map((patient) => (
-            <ContactRow key={patient.id} contact={{ ...patient, role: 'patient' }} />
-          ))}
-        </RowGroup>
-      </Section>
+      <LinkedPatients patients={patients} />
       {record && <CareTeam patient={record} />}
     </>
   );

@@ -13,41 +13,35 @@ interface DeactivateSheetProps {
 
 export function DeactivateSheet({ member, role, onClose }: DeactivateSheetProps) {
   const { t } = useTranslation();
-  const deactivate = useDeactivateStaff(member.id);
+  const { id, name, patientCount } = member;
   const [successorId, setSuccessorId] = useState<string>();
-  const { name, patientCount } = member;
-  const lacksSuccessor = deactivate.error?.fields.successorId !== undefined;
-
-  const confirm = () =>
-    deactivate.mutate(successorId, {
-      onSuccess() {
-        showToast(t('staff.deactivate.done', { name }));
-        onClose();
-      },
-    });
+  const [hasTried, setHasTried] = useState(false);
+  const deactivate = useDeactivateStaff(id, () => {
+    showToast(t('staff.deactivate.done', { name }));
+    onClose();
+  });
+  const hasPatients = patientCount > 0;
+  const lacksSuccessor = hasPatients && !successorId;
 
   return (
     <ConfirmSheet
       destructive
       title={t('staff.deactivate.title', { name })}
       message={t('staff.deactivate.detail')}
-      confirmLabel={t(patientCount > 0 ? 'staff.deactivate.handOver' : 'staff.deactivate.action')}
+      confirmLabel={t(hasPatients ? 'staff.deactivate.handOver' : 'staff.deactivate.action')}
       busy={deactivate.isPending}
-      error={!lacksSuccessor && deactivate.error}
-      onConfirm={confirm}
+      error={deactivate.error}
+      onConfirm={() => (lacksSuccessor ? setHasTried(true) : deactivate.mutate(successorId))}
       onClose={onClose}
     >
-      {(patientCount > 0 || lacksSuccessor || successorId !== undefined) && (
+      {hasPatients && (
         <StaffPicker
           role={role}
-          exceptId={member.id}
+          exceptId={id}
           label={t('staff.deactivate.successor', { count: patientCount })}
+          error={hasTried && lacksSuccessor ? t('staff.deactivate.noSuccessor') : undefined}
           value={successorId}
-          error={lacksSuccessor ? t('errors.field.unknown_staff') : undefined}
-          onChange={(id) => {
-            setSuccessorId(id);
-            deactivate.reset();
-          }}
+          onChange={setSuccessorId}
         />
       )}
     </ConfirmSheet>

@@ -24,11 +24,12 @@ export function useAddStaff() {
   });
 }
 
-export function useDeactivateStaff(id: string) {
+export function useDeactivateStaff(id: string, onSuccess: () => void) {
   const client = useQueryClient();
   return useMutation({
     mutationFn: (successorId: string | undefined) =>
       call(staffApi.deactivate, { params: { id }, body: { successorId } }),
+    onSuccess,
     // A refusal means that the list was out of date, and a handover touches many patients.
     onSettled: () => refreshEverything(client),
   });

@@ -26,6 +26,7 @@ export const staff = {
     detail: 'They are signed out at once, and no longer see any patient.',
     successor_one: 'Who takes over their patient?',
     successor_other: 'Who takes over their {{count}} patients?',
+    noSuccessor: 'Name someone to take over first.',
     done: '{{name}} is deactivated',
   },
 };
