@@ -30,7 +30,7 @@ export function ChipGroup<Value extends OptionValue>(props: ChipGroupProps<Value
   if (!scroll) return chips;
   return (
     <View className="-mx-gutter -my-1">
-      <ScrollView horizontal showsHorizontalScrollIndicator={false}>
+      <ScrollView className="grow-0" horizontal showsHorizontalScrollIndicator={false}>
         {chips}
       </ScrollView>
     </View>

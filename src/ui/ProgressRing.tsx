@@ -25,7 +25,7 @@ export function ProgressRing(props: ProgressRingProps) {
       className="items-center justify-center"
       style={{ width: size, height: size }}
     >
-      <View className="absolute -rotate-90">
+      <View className="absolute">
         <Svg width={size} height={size}>
           <Circle {...circle} stroke={colors.track} />
           {share > 0 && (
@@ -33,6 +33,7 @@ export function ProgressRing(props: ProgressRingProps) {
               {...circle}
               stroke={colors[tone]}
               strokeLinecap="round"
+              transform={`rotate(-90 ${circle.cx} ${circle.cy})`}
               strokeDasharray={[length * share, length]}
             />
           )}

@@ -10,6 +10,7 @@ export function Segmented<Value extends OptionValue>(props: ChoiceProps<Value>) 
   return (
     <View className="overflow-hidden rounded-full border border-line bg-card">
       <ScrollView
+        className="grow-0"
         horizontal
         showsHorizontalScrollIndicator={false}
         contentContainerClassName="grow"

@@ -75,6 +75,7 @@ export function Sheet(props: SheetProps) {
                   <IconButton icon={X} label={t('common.close')} onPress={onClose} />
                 </View>
                 <ScrollView
+                  className="grow-0"
                   keyboardShouldPersistTaps="handled"
                   contentContainerClassName="gap-3 px-gutter py-1"
                 >
