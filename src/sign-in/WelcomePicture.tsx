@@ -15,7 +15,7 @@ const paint = {
   features: '#3A2A22',
 };
 
-const SMALLEST_HEIGHT = 110;
+const SMALLEST_HEIGHT = 80;
 
 /** A father and his daughter. It takes only spare height, and gives way to the keyboard. */
 export function WelcomePicture() {

@@ -10,7 +10,6 @@ const variants = {
   danger: { box: 'border-sos bg-sos', tone: 'white' },
   dangerOutline: { box: 'border-line bg-card', tone: 'critical' },
   onRed: { box: 'border-white bg-white', tone: 'emergency' },
-  onRedOutline: { box: 'border-white bg-transparent', tone: 'white' },
 } as const;
 
 const sizes = {
