@@ -21,7 +21,10 @@ export function IncidentScreen() {
   const isManager = useUser().role === 'care_manager';
   const isBesideBoard = useWide() && isManager;
   const wording = useIncidentWording();
-  const query = useIncident(id);
+  const { data, error, isFetching, refetch } = useIncident(id);
+  // Someone who has lost their access must not be left with an incident that looks live.
+  const isLost = error?.code === 'not_found' && !data?.endedAt;
+  const query = { data: isLost ? undefined : data, error, isFetching, refetch };
   const canAct = isManager && query.data !== undefined && isRaised(query.data);
 
   return (

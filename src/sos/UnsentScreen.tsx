@@ -1,7 +1,9 @@
 import X from 'lucide-react-native/icons/x';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAmbulanceNumber } from '@/api/programme';
+import { showIfInBackground } from '@/notifications/background';
 import { Button, CallAmbulanceButton, IconButton, Screen, ScreenHeader, Text } from '@/ui';
 import { sendSos } from './actions';
 import { CallMyPeople } from './CallMyPeople';
@@ -11,6 +13,12 @@ import { dropRequest } from './store';
 export function UnsentScreen() {
   const { t } = useTranslation();
   const number = useAmbulanceNumber();
+  const title = t('sos.unsent.title');
+  const body = t('sos.unsent.message');
+
+  // A phone does not let an app in the background open the dialler.
+  useEffect(() => showIfInBackground({ id: 'unsent', title, body, href: '/' }), [title, body]);
+
   return (
     <Screen
       scheme="emergency"
@@ -23,10 +31,10 @@ export function UnsentScreen() {
     >
       <ScreenHeader
         eyebrow={t('sos.name')}
-        title={t('sos.unsent.title')}
+        title={title}
         action={<IconButton icon={X} label={t('common.close')} onPress={dropRequest} />}
       />
-      <Text>{t('sos.unsent.message')}</Text>
+      <Text>{body}</Text>
       <View className="grow items-center justify-center">
         <Text variant={number.length > 5 ? 'hero' : 'giant'} selectable>
           {number}

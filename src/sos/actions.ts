@@ -9,12 +9,10 @@ import {
 import { noop } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { call } from '@/api/call';
-import { useProgramme } from '@/api/programme';
 import { i18n } from '@/i18n/i18n';
 import { isRaised } from '@/incidents/facts';
-import { dial } from '@/platform/dialler';
 import { showToast } from '@/ui/toast';
-import { insist } from './insist';
+import { exchange, exchangeOrDial, fallBackToDialler, stopExchange } from './exchange';
 import {
   changeRequest,
   dropRequest,
@@ -32,36 +30,6 @@ const open = ({ id, trigger, symptoms }: SosRequest, status: 'countdown' | 'rais
 const change = (id: string, body: IncidentChange) =>
   call(incidentsApi.change, { params: { id }, body });
 
-/** The one exchange with the server that is under way. */
-let exchange: { stop: () => void; dialAt: number | null } | undefined;
-
-function startExchange(
-  ask: () => Promise<Incident>,
-  onAnswer: (incident: Incident) => void,
-  onGiveUp: () => void,
-) {
-  // Pressing Send does not buy a silent server more time than the hold gave it.
-  const dials = onGiveUp === fallBackToDialler;
-  const giveUpAt = (dials && exchange?.dialAt) || Date.now() + SOS_TIMING.dialAfter;
-  exchange?.stop();
-  const current = {
-    dialAt: dials ? giveUpAt : null,
-    stop: insist({
-      ask,
-      patience: giveUpAt - Date.now(),
-      onAnswer(incident) {
-        current.dialAt = null;
-        onAnswer(incident);
-      },
-      onGiveUp() {
-        current.dialAt = null;
-        onGiveUp();
-      },
-    }),
-  };
-  exchange = current;
-}
-
 function settle(incident: Incident) {
   receiveIncident(incident);
   if (incident.status === 'countdown') shareSymptoms();
@@ -69,29 +37,21 @@ function settle(incident: Incident) {
   shareWhereabouts();
 }
 
-/** Dials if the patient wants help and the server may not know it. */
-function fallBackToDialler() {
-  const state = useSos.getState();
-  const phase = state.request?.phase;
-  if (phase !== 'sending' && (phase !== 'counting' || isHeldByServer(state))) return;
-  changeRequest({ phase: 'unsent' });
-  void dial(useProgramme.getState().ambulanceNumber);
-}
-
 /** Gives the countdown to the server. Failing that, the phone goes on counting a device's alone. */
 export function handOverCountdown() {
   const state = useSos.getState();
   const { request } = state;
   if (request?.phase !== 'counting' || isHeldByServer(state)) return;
-  const onGiveUp = request.trigger === 'manual' ? fallBackToDialler : noop;
-  startExchange(() => open(request, 'countdown'), settle, onGiveUp);
+  const ask = () => open(request, 'countdown');
+  if (request.trigger === 'manual') exchangeOrDial(ask, settle);
+  else exchange(ask, settle, noop);
 }
 
 function raise(onAnswer: (incident: Incident) => void) {
   const { request } = useSos.getState();
   if (!request) return;
   changeRequest({ phase: 'sending' });
-  startExchange(() => open(request, 'raised'), onAnswer, fallBackToDialler);
+  exchangeOrDial(() => open(request, 'raised'), onAnswer);
 }
 
 /** Nobody answered the countdown. */
@@ -148,7 +108,7 @@ export function cancelSos() {
     settle(incident);
     if (incident.status === 'cancelled') showToast(i18n.t('sos.cancelled'));
   };
-  startExchange(cancel, confirm, () => changeRequest({ phase: 'uncancelled' }));
+  exchange(cancel, confirm, () => changeRequest({ phase: 'uncancelled' }));
 }
 
 /** The server keeps the choices so far, in case the patient passes out before pressing Send. */
@@ -173,8 +133,7 @@ export const sayFeelingFine = (id: string) =>
 
 /** For the end of a session, which must not take an unsent call for help with it. */
 export function abandonSos() {
+  stopExchange();
   fallBackToDialler();
-  exchange?.stop();
-  exchange = undefined;
   useSos.setState(NO_SOS);
 }

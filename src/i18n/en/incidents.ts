@@ -42,6 +42,7 @@ export const incidents = {
   },
   card: {
     title: 'Emergency card',
+    record: 'Full record',
     phones: 'Whom to call',
     who: '{{name}}, age {{age}}',
     allergies: 'Allergies: {{allergies}}',

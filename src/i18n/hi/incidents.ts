@@ -44,6 +44,7 @@ export const incidents: typeof english = {
   },
   card: {
     title: 'इमरजेंसी कार्ड',
+    record: 'पूरा रिकॉर्ड',
     phones: 'किसे कॉल करें',
     who: '{{name}}, उम्र {{age}} साल',
     allergies: 'एलर्जी: {{allergies}}',
