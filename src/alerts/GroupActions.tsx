@@ -1,24 +1,25 @@
 import { reviewsAlerts, type AlertGroup } from '@dilasa/core/alerts';
 import { router } from 'expo-router';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useErrorText } from '@/i18n/problems';
 import { useUser } from '@/session/store';
 import { Button, showToast } from '@/ui';
 import { useSettleGroup } from './queries';
-import { ResolveSheet } from './ResolveSheet';
 
 const FIT = { size: 'small', className: 'max-w-full grow' } as const;
 
+export interface GroupActionsProps {
+  group: AlertGroup;
+  onResolve: (group: AlertGroup) => void;
+}
+
 /** What the signed-in staff member may do about a group. */
-export function GroupActions({ group }: { group: AlertGroup }) {
+export function GroupActions({ group, onResolve }: GroupActionsProps) {
   const { t } = useTranslation();
   const errorText = useErrorText();
   const mayResolve = reviewsAlerts(useUser().role);
   const acknowledge = useSettleGroup('acknowledge');
-  // Held as it was when asked about, so that an alert arriving behind the sheet stays open.
-  const [toResolve, setToResolve] = useState<AlertGroup>();
   const { incidentId } = group.latest;
   const onError = (error: unknown) => showToast(errorText(error), 'failed');
 
@@ -46,10 +47,9 @@ export function GroupActions({ group }: { group: AlertGroup }) {
           {...FIT}
           variant="outline"
           label={t('alerts.resolve')}
-          onPress={() => setToResolve(group)}
+          onPress={() => onResolve(group)}
         />
       )}
-      {toResolve && <ResolveSheet group={toResolve} onClose={() => setToResolve(undefined)} />}
     </View>
   );
 }

@@ -1,13 +1,12 @@
-import type { AlertGroup } from '@dilasa/core/alerts';
 import { View } from 'react-native';
 import { Icon, Text } from '@/ui';
 import { washClass } from '@/ui/theme/tones';
-import { GroupActions } from './GroupActions';
+import { GroupActions, type GroupActionsProps } from './GroupActions';
 import { ALERT_LOOKS, isQuiet, urgencyOfGroup } from './look';
 import { useAlertWording } from './wording';
 
 /** A group on its patient's page. */
-export function GroupBanner({ group }: { group: AlertGroup }) {
+export function GroupBanner({ group, onResolve }: GroupActionsProps) {
   const wording = useAlertWording();
   const { tone, icon } = ALERT_LOOKS[urgencyOfGroup(group)];
   const ground = isQuiet(group) ? 'border-line bg-card' : `border-transparent ${washClass[tone]}`;
@@ -34,7 +33,7 @@ export function GroupBanner({ group }: { group: AlertGroup }) {
           {seen && <Text variant="detail">{seen}</Text>}
         </View>
       </View>
-      <GroupActions group={group} />
+      <GroupActions group={group} onResolve={onResolve} />
     </View>
   );
 }

@@ -1,22 +1,20 @@
-import type { AlertGroup } from '@dilasa/core/alerts';
 import Eye from 'lucide-react-native/icons/eye';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Avatar, Card, Row, StatusPill, Text } from '@/ui';
 import { AlertPill } from './AlertPill';
-import { GroupActions } from './GroupActions';
+import { GroupActions, type GroupActionsProps } from './GroupActions';
 import { isQuiet, urgencyOfGroup } from './look';
 import { useSosCause } from './use-sos-cause';
 import { useAlertWording } from './wording';
 
-interface GroupCardProps {
-  group: AlertGroup;
+interface GroupCardProps extends GroupActionsProps {
   selected: boolean;
   onOpenPatient: () => void;
 }
 
 /** A group in the list of every patient's alerts. */
-export function GroupCard({ group, selected, onOpenPatient }: GroupCardProps) {
+export function GroupCard({ group, selected, onOpenPatient, onResolve }: GroupCardProps) {
   const { t } = useTranslation();
   const wording = useAlertWording();
   const { patientName, latest, count, waitingCount } = group;
@@ -45,7 +43,7 @@ export function GroupCard({ group, selected, onOpenPatient }: GroupCardProps) {
             {notes}
           </Text>
         ) : null}
-        <GroupActions group={group} />
+        <GroupActions group={group} onResolve={onResolve} />
       </View>
     </Card>
   );

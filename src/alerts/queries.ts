@@ -3,6 +3,15 @@ import { useInfiniteQuery, useMutation, useQueryClient } from '@tanstack/react-q
 import { call } from '@/api/call';
 import { byCursor } from '@/api/paging';
 import { recordKey, refreshRecord } from '@/api/record';
+import { useServerEvent } from '@/realtime/events';
+
+/** Refetches whatever shows a patient's alerts when a new one arrives. */
+export function useLiveAlerts() {
+  const client = useQueryClient();
+  useServerEvent('alert:new', ({ patientId }) =>
+    refreshRecord(client, { patientId, topic: 'alerts' }),
+  );
+}
 
 /** The unresolved alerts of one patient, or of all yours, most urgent first. */
 export const useAlertGroups = (patientId?: string) =>

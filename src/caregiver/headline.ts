@@ -3,6 +3,7 @@ import type { PatientSummary } from '@dilasa/core/patients';
 import { overviewOf } from '@dilasa/core/readings';
 import type { Moment } from '@dilasa/core/time';
 import type { TFunction } from 'i18next';
+import { standingOffScale } from '@/alerts/off-scale';
 import { shortName } from '@/i18n/names';
 
 /** How the patient is, in one sentence that reassures only when fresh readings bear it out. */
@@ -18,7 +19,8 @@ export function headlineOf(
   const outside = overview.state === 'out_of_range' ? overview : undefined;
 
   if (topAlert?.kind === 'sos') return t('caregiver.headline.sos', { name });
-  if (topAlert?.severity === 'critical' || outside?.finding.severity === 'critical') {
+  const signs = [topAlert, outside?.finding, standingOffScale(patient, groups)];
+  if (signs.some((sign) => sign?.severity === 'critical')) {
     return t('caregiver.headline.critical', { name });
   }
   if (topAlert?.kind === 'off_range' || overview.state === 'out_of_range') {

@@ -1,12 +1,15 @@
 import type { PatientSummary } from '@dilasa/core/patients';
-import { overviewOf } from '@dilasa/core/readings';
+import { overviewOf, type Finding } from '@dilasa/core/readings';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AlertPill } from '@/alerts/AlertPill';
 import { urgencyOf } from '@/alerts/look';
+import { standingOffScale } from '@/alerts/off-scale';
+import { useAlertGroups } from '@/alerts/queries';
 import { useSosCause } from '@/alerts/use-sos-cause';
 import { useAlertWording } from '@/alerts/wording';
 import { useNow } from '@/api/clock';
+import { itemsOf } from '@/api/paging';
 import { useFormat } from '@/i18n/format';
 import { StandingPill } from '@/readings/StandingPill';
 import { StatusPill } from '@/ui';
@@ -18,14 +21,25 @@ interface RowStatus {
 }
 
 /** The most pressing thing that is true of a patient, as a line and a pill. */
-export function useRowStatus({ topAlert, openAlerts, status, latest }: PatientSummary): RowStatus {
+export function useRowStatus(patient: PatientSummary): RowStatus {
+  const { topAlert, openAlerts, status, latest } = patient;
   const { t } = useTranslation();
   const format = useFormat();
   const wording = useAlertWording();
   const now = useNow();
   const cause = useSosCause(topAlert);
+  const offScale = standingOffScale(patient, itemsOf(useAlertGroups().data));
+
+  const acknowledged = (reading: string, finding: Finding): RowStatus => ({
+    detail: t('patients.row.acknowledged', { reading }),
+    pill: <StandingPill standing={finding} />,
+  });
 
   function ofReadings(): RowStatus {
+    if (offScale?.direction) {
+      const { direction, severity } = offScale;
+      return acknowledged(wording.subject(offScale), { direction, severity });
+    }
     const overview = overviewOf(latest, now);
     switch (overview.state) {
       case 'none':
@@ -36,10 +50,7 @@ export function useRowStatus({ topAlert, openAlerts, status, latest }: PatientSu
           pill: <StandingPill standing="stale" label={t('patients.row.silent')} />,
         };
       case 'out_of_range':
-        return {
-          detail: t('patients.row.acknowledged', { reading: wording.reading(overview.worst) }),
-          pill: <StandingPill standing={overview.finding} />,
-        };
+        return acknowledged(wording.reading(overview.worst), overview.finding);
       default:
         return {
           detail: t('patients.row.lastReading', { ago: format.ago(overview.lastAt, now) }),

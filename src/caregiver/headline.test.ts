@@ -1,0 +1,33 @@
+import { before, DAY, HOUR } from '@dilasa/core/time';
+import { expect, it } from '@jest/globals';
+import { i18n } from '@/i18n/i18n';
+import { headlineOf } from './headline';
+
+const now = '2027-01-07T06:00:00.000Z';
+
+const sugar = (age, finding = null) => ({
+  glucose: { vital: 'glucose', value: 120, finding, takenAt: before(now, age) },
+});
+
+const headline = (changes, groups = []) => {
+  const patient = { id: 'ramesh', name: 'Ramesh Sharma', status: 'active', latest: sugar(HOUR) };
+  return headlineOf(i18n.t, { ...patient, ...changes }, groups, now);
+};
+
+it.each([
+  ["Ramesh's readings are in range.", {}],
+  ['No reading from Ramesh for 3 days.', { latest: sugar(3 * DAY) }],
+  ["Ramesh's programme is paused.", { status: 'paused', latest: sugar(3 * DAY) }],
+  ['Ramesh needs help now.', { status: 'discharged', topAlert: { kind: 'sos' } }],
+  ['Ramesh has one reading to watch.', { latest: sugar(HOUR, { severity: 'warning' }) }],
+  ['Please check on Ramesh now.', { latest: sugar(HOUR, { severity: 'critical' }) }],
+])('says "%s"', (expected, changes) => {
+  expect(headline(changes)).toBe(expected);
+});
+
+it('does not reassure after a meter showed HI, until a newer reading does', () => {
+  const report = { patientId: 'ramesh', vital: 'glucose', value: null, severity: 'critical' };
+  const acknowledged = [{ waitingCount: 0, latest: { ...report, takenAt: before(now, HOUR) } }];
+  expect(headline({ latest: sugar(2 * HOUR) }, acknowledged)).toBe('Please check on Ramesh now.');
+  expect(headline({ latest: sugar(0) }, acknowledged)).toBe("Ramesh's readings are in range.");
+});
