@@ -6,7 +6,7 @@ import { useNow } from '@/api/clock';
 import { useFormat } from '@/i18n/format';
 import { Card, Text } from '@/ui';
 import { EscalationPill } from './EscalationPill';
-import { headlineOf, reasonOf } from './wording';
+import { headlineOf, reasonsOf } from './wording';
 
 interface EscalationFactsProps extends PropsWithChildren {
   escalation: Escalation;
@@ -35,7 +35,7 @@ export function EscalationFacts({ escalation, onPress, children }: EscalationFac
         <EscalationPill status={status} />
       </View>
       <Text variant="detail" tone="ink">
-        {reasonOf(t, escalation)}
+        {reasonsOf(t, escalation).join('\n')}
       </Text>
       <Text variant="detail">{when}</Text>
       {children}

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useToday } from '@/api/clock';
 import { useFormat } from '@/i18n/format';
 import { Row, RowGroup, Text } from '@/ui';
-import { directionsOf } from './wording';
+import { directionsOf, keepWithUnit } from './wording';
 
 interface PrescriptionListProps {
   prescriptions: readonly Prescription[];
@@ -33,7 +33,7 @@ export function PrescriptionList({ prescriptions, onPress }: PrescriptionListPro
           key={prescription.id}
           icon={Pill}
           tone={hasEnded(prescription, today) ? 'muted' : 'accent'}
-          title={medicineName(prescription)}
+          title={keepWithUnit(medicineName(prescription))}
           onPress={onPress && (() => onPress(prescription))}
         >
           <Text variant="detail" tone="ink">

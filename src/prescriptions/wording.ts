@@ -1,6 +1,9 @@
 import { dosePattern, type Prescription } from '@dilasa/core/prescriptions';
 import type { TFunction } from 'i18next';
 
+/** Keeps `25 mg` on one line. */
+export const keepWithUnit = (medicine: string) => medicine.replace(/(\d) /g, '$1\u00a0');
+
 /** `1-0-1` or `As needed` */
 export const scheduleOf = (t: TFunction, { doses }: Pick<Prescription, 'doses'>) =>
   doses ? dosePattern(doses) : t('prescriptions.asNeeded');

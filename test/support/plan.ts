@@ -1,6 +1,6 @@
-import { planApi } from '@dilasa/core/plan';
+import { planApi, type PlanItem } from '@dilasa/core/plan';
 import { prescriptionsApi } from '@dilasa/core/prescriptions';
-import { DAY } from '@dilasa/core/time';
+import { DAY, shiftDay } from '@dilasa/core/time';
 import { checkAdherence } from '@dilasa/server/adherence/check';
 import type { CareTeam } from './people';
 import type { TestServer } from './server';
@@ -31,4 +31,14 @@ export const addHabit = (team: CareTeam, changes = {}) =>
 export async function passDays(server: TestServer, days: number) {
   await server.pass(days * DAY);
   await checkAdherence(server.services);
+}
+
+export const planOf = ({ patient }: CareTeam) => patient.call(planApi.get);
+
+/** Ticks an item on these days, where 0 is its first. */
+export async function tickDays({ patient }: CareTeam, item: PlanItem, days: number[], done = true) {
+  for (const day of days) {
+    const body = { date: shiftDay(item.startsOn, day), done };
+    await patient.call(planApi.tick, { params: { id: item.id }, body });
+  }
 }

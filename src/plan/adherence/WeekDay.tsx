@@ -6,7 +6,7 @@ import { useFormat } from '@/i18n/format';
 import { ProgressRing, Text } from '@/ui';
 import { DayMark } from './DayMark';
 
-/** One day of the week. A day that is partly done shows how much, and never a reproach. */
+/** One day of the week. Today cannot be missed yet, so it shows how much is done. */
 export function WeekDay({ review, today }: { review: DayReview; today: Day }) {
   const { t } = useTranslation();
   const format = useFormat();
@@ -30,7 +30,7 @@ export function WeekDay({ review, today }: { review: DayReview; today: Day }) {
       >
         {format.weekday(day)}
       </Text>
-      {verdict === 'missed' ? (
+      {verdict === 'missed' && day === today ? (
         <ProgressRing value={done / total} label={state} size={32} />
       ) : (
         <DayMark verdict={verdict} shape="disc" />
