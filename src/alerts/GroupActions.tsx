@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { useErrorText } from '@/i18n/problems';
 import { useUser } from '@/session/store';
 import { Button, showToast } from '@/ui';
-import { useSettleGroup } from './queries';
+import { useIsAcknowledging, useSettleGroup } from './queries';
 
 const FIT = { size: 'small', className: 'max-w-full grow' } as const;
 
@@ -20,6 +20,7 @@ export function GroupActions({ group, onResolve }: GroupActionsProps) {
   const errorText = useErrorText();
   const mayResolve = reviewsAlerts(useUser().role);
   const acknowledge = useSettleGroup('acknowledge');
+  const isAcknowledging = useIsAcknowledging();
   const { incidentId } = group.latest;
   const onError = (error: unknown) => showToast(errorText(error), 'failed');
 
@@ -39,6 +40,7 @@ export function GroupActions({ group, onResolve }: GroupActionsProps) {
           variant={incidentId ? 'outline' : 'ink'}
           label={t('alerts.acknowledge', { count: group.waitingCount })}
           busy={acknowledge.isPending}
+          disabled={isAcknowledging && !acknowledge.isPending}
           onPress={() => acknowledge.mutate(group, { onError })}
         />
       )}

@@ -1,7 +1,7 @@
 import Eye from 'lucide-react-native/icons/eye';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Avatar, Card, Row, StatusPill, Text } from '@/ui';
+import { Card, ListAvatar, Row, StatusPill, Text } from '@/ui';
 import { AlertPill } from './AlertPill';
 import { GroupActions, type GroupActionsProps } from './GroupActions';
 import { isQuiet, urgencyOfGroup } from './look';
@@ -25,7 +25,7 @@ export function GroupCard({ group, selected, onOpenPatient, onResolve }: GroupCa
   return (
     <Card flush selected={selected} accessibilityLabel={`${patientName}: ${summary}`}>
       <Row
-        leading={<Avatar name={patientName} />}
+        leading={<ListAvatar name={patientName} />}
         title={patientName}
         detail={wording.withAge(latest, cause)}
         trailing={

@@ -1,9 +1,17 @@
 import { alertsApi, type AlertGroup } from '@dilasa/core/alerts';
-import { useInfiniteQuery, useMutation, useQueryClient } from '@tanstack/react-query';
+import {
+  useInfiniteQuery,
+  useIsMutating,
+  useMutation,
+  useQueryClient,
+} from '@tanstack/react-query';
 import { call } from '@/api/call';
 import { byCursor } from '@/api/paging';
 import { recordKey, refreshRecord } from '@/api/record';
 import { useServerEvent } from '@/realtime/events';
+
+/** The longest gap between the two halves of a double tap, in milliseconds. */
+const DOUBLE_TAP = 500;
 
 /** Refetches whatever shows a patient's alerts when a new one arrives. */
 export function useLiveAlerts() {
@@ -36,8 +44,15 @@ export const useResolvedAlerts = () =>
 export function useSettleGroup(action: 'acknowledge' | 'resolve') {
   const client = useQueryClient();
   return useMutation({
+    mutationKey: ['alerts', action],
     mutationFn: ({ alertIds }: AlertGroup) => call(alertsApi[action], { body: { ids: alertIds } }),
-    onSettled: (_changed, _error, { latest }) =>
-      refreshRecord(client, { patientId: latest.patientId, topic: 'alerts' }),
+    async onSettled(_changed, _error, { latest }) {
+      refreshRecord(client, { patientId: latest.patientId, topic: 'alerts' });
+      if (action === 'acknowledge') await new Promise((resolve) => setTimeout(resolve, DOUBLE_TAP));
+    },
   });
 }
+
+/** The list reorders after an acknowledgement, and a double tap must not take the next group too. */
+export const useIsAcknowledging = () =>
+  useIsMutating({ mutationKey: ['alerts', 'acknowledge'] }) > 0;

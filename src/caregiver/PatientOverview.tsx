@@ -1,14 +1,17 @@
 import type { PatientSummary } from '@dilasa/core/patients';
+import Phone from 'lucide-react-native/icons/phone';
 import { useTranslation } from 'react-i18next';
 import { useAlertGroups } from '@/alerts/queries';
 import { useNow } from '@/api/clock';
 import { itemsOf } from '@/api/paging';
 import { CaregiverEscalations } from '@/escalations/CaregiverEscalations';
+import { shortName } from '@/i18n/names';
 import { CareTeam } from '@/patients/CareTeam';
 import { usePatient } from '@/patients/patient-query';
 import { CaregiverPlan } from '@/plan/CaregiverPlan';
+import { dial } from '@/platform/dialler';
 import { NotificationsBanner } from '@/settings/NotificationsBanner';
-import { ErrorBanner } from '@/ui';
+import { Button, ErrorBanner } from '@/ui';
 import { headlineOf } from './headline';
 import { HomeHeader } from './HomeHeader';
 import { LinkedPatients } from './LinkedPatients';
@@ -38,6 +41,13 @@ export function PatientOverview({ current, patients }: PatientOverviewProps) {
       {unescalated.map((group) => (
         <OpenAlertCard key={group.key} group={group} />
       ))}
+      {current.topAlert?.severity === 'critical' && (
+        <Button
+          icon={Phone}
+          label={t('common.callPerson', { name: shortName(current.name) })}
+          onPress={() => dial(current.phone)}
+        />
+      )}
       <CaregiverEscalations patientId={current.id} />
       <NotificationsBanner />
       <PatientReadings patient={current} ranges={record?.ranges} />

@@ -1,5 +1,5 @@
 import type { PatientSummary } from '@dilasa/core/patients';
-import { Avatar, Card, Row } from '@/ui';
+import { Card, ListAvatar, Row } from '@/ui';
 import { useRowStatus } from './use-row-status';
 
 interface PatientRowProps {
@@ -13,7 +13,7 @@ export function PatientRow({ patient, selected, onPress }: PatientRowProps) {
   return (
     <Card flush selected={selected} onPress={onPress}>
       <Row
-        leading={<Avatar name={patient.name} />}
+        leading={<ListAvatar name={patient.name} />}
         title={patient.name}
         detail={detail}
         trailing={pill}

@@ -19,6 +19,7 @@ export { Grid } from './Grid';
 export { Icon, type Glyph } from './Icon';
 export { IconButton } from './IconButton';
 export { IconTile } from './IconTile';
+export { ListAvatar } from './ListAvatar';
 export { LoadingState } from './LoadingState';
 export { Logo } from './Logo';
 export { NumberedSteps } from './NumberedSteps';

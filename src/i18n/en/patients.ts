@@ -1,8 +1,8 @@
 export const patients = {
   title: 'Patients',
   search: 'Name or phone',
-  count_one: '{{count}} patient',
-  count_other: '{{count}} patients',
+  count_one: '{{count}}\u00a0patient',
+  count_other: '{{count}}\u00a0patients',
   needYou_one: '{{count}} of {{total}} needs you',
   needYou_other: '{{count}} of {{total}} need you',
   none: {
@@ -30,7 +30,7 @@ export const patients = {
   years_other: '{{count}} years',
   day: 'Day {{day}}',
   risk: { low: 'Low risk', moderate: 'Moderate risk', high: 'High risk' },
-  sections: { vitals: 'Vitals', profile: 'Profile', people: 'Family and team' },
+  sections: { vitals: 'Vitals', profile: 'Profile', people: 'Team' },
   fields: {
     name: 'Full name',
     phone: 'Mobile number',

@@ -3,8 +3,8 @@ import type { patients as english } from '../en/patients';
 export const patients: typeof english = {
   title: 'मरीज़',
   search: 'नाम या फ़ोन नंबर',
-  count_one: '{{count}} मरीज़',
-  count_other: '{{count}} मरीज़',
+  count_one: '{{count}}\u00a0मरीज़',
+  count_other: '{{count}}\u00a0मरीज़',
   needYou_one: '{{total}} में से {{count}} को आपकी ज़रूरत',
   needYou_other: '{{total}} में से {{count}} को आपकी ज़रूरत',
   none: {
@@ -32,7 +32,7 @@ export const patients: typeof english = {
   years_other: '{{count}} साल',
   day: 'दिन {{day}}',
   risk: { low: 'कम जोखिम', moderate: 'मध्यम जोखिम', high: 'ज़्यादा जोखिम' },
-  sections: { vitals: 'रीडिंग', profile: 'जानकारी', people: 'परिवार और टीम' },
+  sections: { vitals: 'रीडिंग', profile: 'जानकारी', people: 'टीम' },
   fields: {
     name: 'पूरा नाम',
     phone: 'मोबाइल नंबर',
