@@ -67,7 +67,7 @@ export function Face({ body: { person, pose }, view }: { body: Body; view: View 
           />
         </g>
       ))}
-      {inView(view, 0) && (
+      {cos(view.yaw) > 0 && (
         <>
           <Stroke d={`${lips}Z`} colour={LIPS} fill={LIPS} width={2} />
           <Stroke

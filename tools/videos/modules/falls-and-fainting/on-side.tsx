@@ -32,8 +32,7 @@ const handToCheek: Gesture = { leftHand: [26, -30, 28] };
 const farKneeUp: Gesture = { leftFoot: [0, -236, -84], twist: 14 };
 const rolled: Gesture = {
   twist: 88,
-  nod: -16,
-  look: -4,
+  look: -16,
   rightHand: [74, -52, 30],
   leftHand: [22, -38, 24],
   leftFoot: [10, -160, -84],
@@ -66,6 +65,7 @@ export const onSide: Scene = {
       [4.5, handToCheek, 1],
       [6.3, farKneeUp, 1],
       [7.6, rolled, 2],
+      [10.3, { nod: -18 }, 1],
     );
     const patient = place(father, { ...pose, chest: 2 * swing(t, 2.5) }, { facing: 90 });
     const knee = project(patient.leftLeg.joint);
