@@ -14,7 +14,7 @@ const variants = {
 
 const sizes = {
   small: { box: 'min-h-12 border px-4', text: 'label', icon: 18 },
-  regular: { box: 'min-h-14 border px-5', text: 'strong', icon: 22 },
+  regular: { box: 'min-h-14 border px-4', text: 'strong', icon: 22 },
   large: { box: 'min-h-[72px] border-2 px-5', text: 'subheading', icon: 24 },
 } as const;
 

@@ -29,7 +29,7 @@ export function EmptyState({ icon, title, message, tone = 'accent', action }: Em
           {message}
         </Text>
       ) : null}
-      {action && <Button className="mt-4 min-w-40 max-w-full" {...action} />}
+      {action && <Button className="mt-4 min-w-56 max-w-full" {...action} />}
     </View>
   );
 }

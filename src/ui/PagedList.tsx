@@ -29,8 +29,13 @@ export function PagedList<Item>({ query, renderItem, keyOf, empty, header }: Pag
     <View className="-mx-gutter -mt-1 flex-1">
       <FlashList
         data={items}
-        keyExtractor={keyOf}
-        renderItem={({ item }) => <View className="pb-1.5 pt-1">{renderItem(item)}</View>}
+        // Cells are keyed by place, or after a reorder Tab and screen readers would keep the old order.
+        keyExtractor={(_, place) => String(place)}
+        renderItem={({ item }) => (
+          <View key={keyOf(item)} className="pb-1.5 pt-1">
+            {renderItem(item)}
+          </View>
+        )}
         ListHeaderComponent={header ? <View className="gap-3 pb-2 pt-1">{header}</View> : null}
         ListEmptyComponent={<QueryView query={query}>{() => empty}</QueryView>}
         ListFooterComponent={
