@@ -117,6 +117,8 @@ test('a meter that shows HI makes one critical alert with no reading', async ({ 
   expect(await groupsOf(team.cardiologist)).toMatchObject([
     { count: 1, severity: 'critical', latest: { readingId: null, value: null } },
   ]);
+  const { items } = await team.cardiologist.call(patientsApi.list);
+  expect(items).toMatchObject([{ offScaleAlert: { id: body.id } }]);
 });
 
 test('patients sort by worst open severity, then by count, then oldest first', async ({

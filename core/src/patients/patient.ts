@@ -46,6 +46,8 @@ export const patientSummarySchema = profileSchema.extend({
   openAlerts: z.number(),
   /** The newest of the most severe of those. */
   topAlert: alertSchema.nullable(),
+  /** The newest unresolved report of a device off its scale, which `latest` cannot show. */
+  offScaleAlert: alertSchema.nullable(),
 });
 export type PatientSummary = z.infer<typeof patientSummarySchema>;
 

@@ -1,13 +1,14 @@
 import type { Alert, OffScaleReport } from '@dilasa/core/alerts';
 import { isInFuture, targetOf } from '@dilasa/core/readings';
-import { eq } from 'drizzle-orm';
+import { and, eq, inArray, isNull } from 'drizzle-orm';
 import type { Circle } from '../access/circle';
+import type { Db } from '../db/database';
 import { only } from '../db/rows';
 import { invalid, Refused } from '../http/refusal';
 import { rangesInForce } from '../readings/ranges';
 import type { Work } from '../work';
 import { raiseOffRange } from './off-range';
-import { alerts } from './tables';
+import { alerts, isUnresolved } from './tables';
 
 /** The report's id becomes the alert's, so that a replay finds it. */
 export async function reportOffScale(
@@ -24,4 +25,21 @@ export async function reportOffScale(
   return raiseOffRange(work, circle, [
     { ...report, target, severity: 'critical', source: 'manual', value: null, diastolic: null },
   ]).then(only);
+}
+
+/** Each patient's newest unresolved report, by their id. */
+export async function latestOffScale(db: Db, patientIds: string[]): Promise<Map<string, Alert>> {
+  const oldestFirst = await db
+    .select()
+    .from(alerts)
+    .where(
+      and(
+        inArray(alerts.patientId, patientIds),
+        isUnresolved,
+        eq(alerts.kind, 'off_range'),
+        isNull(alerts.value),
+      ),
+    )
+    .orderBy(alerts.takenAt);
+  return new Map(oldestFirst.map((alert) => [alert.patientId, alert]));
 }

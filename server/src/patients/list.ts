@@ -1,6 +1,7 @@
 import { toAsciiDigits } from '@dilasa/core/input';
 import { and, count, eq, ilike, like, or, sql } from 'drizzle-orm';
 import type { AcrossCircles } from '../access/policy';
+import { latestOffScale } from '../alerts/off-scale';
 import { alerts, isUnresolved } from '../alerts/tables';
 import { urgency, waitsFor } from '../alerts/urgency';
 import type { Db } from '../db/database';
@@ -61,14 +62,13 @@ export async function listPatients(
     .offset(page.offset)
     .limit(page.limit);
 
-  const latestOf = await latestVitals(
-    db,
-    rows.map(({ id }) => id),
-  );
+  const ids = rows.map(({ id }) => id);
+  const [latestOf, offScale] = await Promise.all([latestVitals(db, ids), latestOffScale(db, ids)]);
+  const summaries = rows.map((row) => ({
+    ...row,
+    latest: latestOf(row.id),
+    offScaleAlert: offScale.get(row.id) ?? null,
+  }));
   const { total = 0, withAlerts = 0 } = rows[0] ?? {};
-  return {
-    ...page.of(rows.map((row) => ({ ...row, latest: latestOf(row.id) }))),
-    total,
-    withAlerts,
-  };
+  return { ...page.of(summaries), total, withAlerts };
 }
