@@ -22,7 +22,7 @@ export function Pairing({ bridge, kind }: { bridge: DeviceBridge; kind: DeviceKi
   const permission = useBluetoothPermission();
   const devices = useQuery(devicesOptions(useUser().id));
 
-  const pair = useMutation<void, Error>({
+  const pair = useMutation<unknown, Error>({
     async mutationFn() {
       const answer = await bridge.requestPermission();
       await permission.refetch();
