@@ -1,7 +1,6 @@
-import { Stack } from 'expo-router';
-import { CommonActions } from 'expo-router/react-navigation';
 import { createContext, use, type ReactNode } from 'react';
 import { SplitView, useWide } from '@/ui';
+import { TabStack } from './TabStack';
 
 const IndexContent = createContext<ReactNode>(null);
 
@@ -19,26 +18,7 @@ export function ListDetailStack({ list, placeholder }: ListDetailStackProps) {
   const wide = useWide();
   return (
     <IndexContent value={wide ? placeholder : list}>
-      <SplitView
-        list={wide && list}
-        detail={
-          <Stack
-            screenOptions={{ headerShown: false, animation: wide ? 'none' : 'default' }}
-            screenListeners={({ navigation }) => ({
-              // A notification can lead straight to a detail, which needs its list put under it.
-              focus() {
-                const state = navigation.getState();
-                if (state.routes[0]?.name === 'index') return;
-                const routes = [{ name: 'index' }, ...state.routes];
-                navigation.dispatch(
-                  CommonActions.reset({ ...state, routes, index: state.index + 1 }),
-                );
-              },
-            })}
-          />
-        }
-        placeholder={null}
-      />
+      <SplitView list={wide && list} detail={<TabStack animated={!wide} />} placeholder={null} />
     </IndexContent>
   );
 }

@@ -7,7 +7,6 @@ import { useUser } from '@/session/store';
 import { NotificationsBanner } from '@/settings/NotificationsBanner';
 import { LocationInvitation } from '@/sos/LocationInvitation';
 import { Screen } from '@/ui';
-import { CareTeam } from './CareTeam';
 import { Greeting } from './Greeting';
 
 export function TodayScreen() {
@@ -22,7 +21,6 @@ export function TodayScreen() {
       <LatestReadings />
       <TodayTasks />
       <LocationInvitation />
-      {patient && <CareTeam patient={patient} />}
       <FallDetectionNote patientId={id} />
     </Screen>
   );

@@ -1,5 +1,6 @@
 import House from 'lucide-react-native/icons/house';
 import ListChecks from 'lucide-react-native/icons/list-checks';
+import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import { useTranslation } from 'react-i18next';
 import { RoleTabs } from '@/navigation/RoleTabs';
 import { SosButton } from '@/sos/SosButton';
@@ -9,6 +10,7 @@ export default function PatientTabs() {
   const tabs = [
     { name: 'index', label: t('today.tab'), icon: House },
     { name: 'plan', label: t('plan.tab'), icon: ListChecks },
+    { name: 'care', label: t('care.tab'), icon: Stethoscope },
   ];
   return <RoleTabs tabs={tabs} action={<SosButton />} />;
 }

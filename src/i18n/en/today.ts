@@ -7,5 +7,4 @@ export const today = {
     evening: 'Good evening, {{name}}.',
     night: 'Hello, {{name}}.',
   },
-  careTeam: 'Your care team',
 };

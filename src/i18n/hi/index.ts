@@ -1,5 +1,6 @@
 export { advice } from './advice';
 export { alerts } from './alerts';
+export { care } from './care';
 export { caregiver } from './caregiver';
 export { common } from './common';
 export { drugs } from './drugs';

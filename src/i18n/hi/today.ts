@@ -6,5 +6,4 @@ export const today: typeof english = {
   tab: 'आज',
   programmeDay: 'दिन {{day}}',
   greeting: { morning: namaste, afternoon: namaste, evening: namaste, night: namaste },
-  careTeam: 'आपकी केयर टीम',
 };

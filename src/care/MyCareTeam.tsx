@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { dial } from '@/platform/dialler';
 import { Avatar, IconButton, Row, RowGroup, Section } from '@/ui';
 
-export function CareTeam({ patient }: { patient: Patient }) {
+export function MyCareTeam({ patient }: { patient: Patient }) {
   const { t } = useTranslation();
   const { careManager, cardiologist, coach, caregiver } = patient;
   const people = [careManager, cardiologist, coach, caregiver].filter((person) => person !== null);
 
   return (
-    <Section title={t('today.careTeam')}>
+    <Section title={t('care.team')}>
       <RowGroup>
         {people.map(({ id, name, role, phone }) => (
           <Row

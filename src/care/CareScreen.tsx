@@ -1,0 +1,21 @@
+import { useTranslation } from 'react-i18next';
+import { usePatient } from '@/patients/patient-query';
+import { useUser } from '@/session/store';
+import { QueryView, Screen, ScreenHeader } from '@/ui';
+import { MyCareTeam } from './MyCareTeam';
+
+export function CareScreen() {
+  const { t } = useTranslation();
+  return (
+    <Screen>
+      <ScreenHeader eyebrow={t('care.eyebrow')} title={t('care.title')} />
+      <QueryView query={usePatient(useUser().id)}>
+        {(patient) => (
+          <>
+            <MyCareTeam patient={patient} />
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}
