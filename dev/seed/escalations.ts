@@ -25,7 +25,7 @@ export const seedEscalations: Seed = async (work) => {
 
   await escalated('gurpreet', 0);
   await escalated('venkat', 0);
-  await addNote(daysAgo(1, 11), ...(await escalated('subir', 2)), {
+  await addNote(daysAgo(1, 11), ...(await escalated('subir', 1)), {
     text: 'Called twice, no answer. Will try the landline tomorrow.',
   });
   await closeByHand(daysAgo(8, 12), ...(await escalated('bhavesh', 8)), {

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { MissedItems } from '@/escalations/MissedItems';
 import { Icon, Text } from '@/ui';
 import { washClass } from '@/ui/theme/tones';
 import { GroupActions, type GroupActionsProps } from './GroupActions';
@@ -26,6 +27,7 @@ export function GroupBanner({ group, onResolve }: GroupActionsProps) {
           <Text variant="strong" tone={tone}>
             {summary}
           </Text>
+          {group.latest.kind === 'missed_adherence' && <MissedItems alert={group.latest} />}
           <Text variant="detail" tone="ink">
             {wording.facts(group)}
           </Text>

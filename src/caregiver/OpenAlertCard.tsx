@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { AlertPill } from '@/alerts/AlertPill';
 import { urgencyOfGroup } from '@/alerts/look';
 import { useAlertWording } from '@/alerts/wording';
+import { MissedItems } from '@/escalations/MissedItems';
 import { StandingPill } from '@/readings/StandingPill';
 import { Button, Text } from '@/ui';
 import { AlertCard } from './AlertCard';
@@ -29,6 +30,7 @@ export function OpenAlertCard({ group, patientName }: { group: AlertGroup; patie
       }
     >
       {repeats && <Text variant="detail">{repeats}</Text>}
+      {latest.kind === 'missed_adherence' && <MissedItems alert={latest} />}
       {latest.kind === 'sos' && (
         <Button
           size="small"

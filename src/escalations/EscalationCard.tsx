@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useNow } from '@/api/clock';
 import { useFormat } from '@/i18n/format';
 import { Avatar, Card, Row, Text } from '@/ui';
-import { headlineOf, reasonsOf } from './wording';
+import { headlineOf, reasonOf } from './wording';
 
 interface EscalationCardProps {
   escalation: Escalation;
@@ -26,7 +26,7 @@ export function EscalationCard({ escalation, selected, onPress }: EscalationCard
         trailing={<Text variant="caption">{age}</Text>}
       />
       <Text variant="detail" tone="ink" numberOfLines={2} className="mx-4 mb-3.5">
-        {reasonsOf(t, escalation).join(', ')}
+        {reasonOf(t, escalation)}
       </Text>
     </Card>
   );

@@ -4,9 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useNow } from '@/api/clock';
 import { useFormat } from '@/i18n/format';
-import { Card, Text } from '@/ui';
+import { ITEM_ICONS } from '@/plan/icons';
+import { textOf } from '@/plan/wording';
+import { Card, StatusPill, Text } from '@/ui';
 import { EscalationPill } from './EscalationPill';
-import { headlineOf, reasonsOf } from './wording';
+import { headlineOf } from './wording';
 
 interface EscalationFactsProps extends PropsWithChildren {
   escalation: Escalation;
@@ -18,7 +20,7 @@ export function EscalationFacts({ escalation, onPress, children }: EscalationFac
   const { t } = useTranslation();
   const format = useFormat();
   const now = useNow();
-  const { missed, status, createdAt } = escalation;
+  const { missed, reason, status, createdAt } = escalation;
   const when = missed
     ? t('escalations.notTicked', {
         first: format.date(missed.firstDay),
@@ -34,9 +36,20 @@ export function EscalationFacts({ escalation, onPress, children }: EscalationFac
         </Text>
         <EscalationPill status={status} />
       </View>
-      <Text variant="detail" tone="ink">
-        {reasonsOf(t, escalation).join('\n')}
-      </Text>
+      {missed ? (
+        <View className="flex-row flex-wrap gap-1.5 py-1">
+          {missed.items.map((item) => (
+            <StatusPill
+              key={item.text}
+              tone="accent"
+              icon={ITEM_ICONS[item.kind]}
+              label={textOf(t, item)}
+            />
+          ))}
+        </View>
+      ) : (
+        <Text>{reason}</Text>
+      )}
       <Text variant="detail">{when}</Text>
       {children}
     </Card>

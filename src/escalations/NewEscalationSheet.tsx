@@ -11,7 +11,7 @@ export function NewEscalationSheet(props: Omit<EscalationFormProps, 'patient'>) 
   const [patient, setPatient] = useState<PatientSummary>();
   if (patient) return <EscalationForm patient={patient} {...props} />;
   return (
-    <Sheet title={t('escalations.new.who')} onClose={props.onClose}>
+    <Sheet tall title={t('escalations.new.who')} onClose={props.onClose}>
       <PatientPicker onPick={setPatient} />
     </Sheet>
   );

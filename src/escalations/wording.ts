@@ -8,5 +8,5 @@ export const headlineOf = (t: TFunction, { cause, missed }: Escalation) =>
   t(`escalations.causes.${cause}`, { days: missed && lengthOf(missed) });
 
 /** What was missed, medicines first, or the care manager's own words. */
-export const reasonsOf = (t: TFunction, { missed, reason }: Escalation) =>
-  missed ? missed.items.map((item) => textOf(t, item)) : [reason];
+export const reasonOf = (t: TFunction, { missed, reason }: Escalation) =>
+  missed ? missed.items.map((item) => textOf(t, item)).join(', ') : reason;

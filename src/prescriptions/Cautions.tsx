@@ -7,6 +7,7 @@ import { itemsOf } from '@/api/paging';
 import { useFormat } from '@/i18n/format';
 import { Banner } from '@/ui';
 import { usePrescriptions } from './queries';
+import { keepWithUnit } from './wording';
 
 interface CautionsProps {
   patient: Patient;
@@ -37,7 +38,9 @@ export function Cautions({ patient, drug, id }: CautionsProps) {
         <Banner
           tone="warning"
           icon={Copy}
-          title={t('prescriptions.overlap', { medicines: format.list(repeats.map(medicineName)) })}
+          title={t('prescriptions.overlap', {
+            medicines: format.list(repeats.map(medicineName).map(keepWithUnit)),
+          })}
           message={t('prescriptions.overlapDetail')}
         />
       )}

@@ -6,7 +6,15 @@ import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 import { useToday } from '@/api/clock';
 import { Button, ErrorBanner, Sheet, Text, TextLink } from '@/ui';
-import { ChipField, DayField, Field, showFieldRefusals, TextField, useSchemaForm } from '@/ui/form';
+import {
+  ChipField,
+  DayField,
+  Field,
+  FieldError,
+  showFieldRefusals,
+  TextField,
+  useSchemaForm,
+} from '@/ui/form';
 import { DosesField } from './DosesField';
 
 const formSchema = directionsSchema.extend({ startsOn: daySchema.optional() });
@@ -26,6 +34,7 @@ export function DirectionsForm(props: DirectionsFormProps) {
   const { t } = useTranslation();
   const today = useToday();
   const form = useSchemaForm(formSchema, initial);
+  const { errors, isDirty, isSubmitting } = form.formState;
   const [failure, setFailure] = useState<unknown>();
   const foods = foodNotes.map((value) => ({ value, label: t(`prescriptions.foods.${value}`) }));
 
@@ -39,12 +48,16 @@ export function DirectionsForm(props: DirectionsFormProps) {
     <Sheet
       above={drug.knownAs && <Text variant="eyebrow">{drug.knownAs}</Text>}
       title={drugName(drug)}
-      holdOpen={form.formState.isDirty}
+      holdOpen={isDirty}
       onClose={onClose}
       footer={
         <>
+          {/* The field at fault may have scrolled out of view. */}
+          <FieldError
+            error={Object.keys(errors).length > 0 ? t('errors.call.invalid') : undefined}
+          />
           <ErrorBanner error={failure} />
-          <Button label={submitLabel} busy={form.formState.isSubmitting} onPress={save} />
+          <Button label={submitLabel} busy={isSubmitting} onPress={save} />
         </>
       }
     >

@@ -20,7 +20,7 @@ export function PrescribeSheet({ patient, onClose }: { patient: Patient; onClose
 
   if (!draft) {
     return (
-      <Sheet title={t('prescriptions.choose')} onClose={onClose}>
+      <Sheet tall title={t('prescriptions.choose')} onClose={onClose}>
         <DrugSearch autoFocus onPick={(drug) => setDraft({ id: randomUUID(), drug })} />
       </Sheet>
     );

@@ -22,14 +22,17 @@ export interface SheetProps extends PropsWithChildren {
   footer?: ReactNode;
   /** For a form with something typed in it: a stray tap outside does not close it. */
   holdOpen?: boolean;
+  /** For a search: the field keeps its place while the matches come and go. */
+  tall?: boolean;
 }
 
 const PANEL = { width: '100%', maxWidth: layout.column, flexShrink: 1 } as const;
+const TALL_PANEL = { ...PANEL, height: 720 };
 const CENTRED_FROM = 640;
 
 /** A bottom sheet on a phone, and a centred dialog on a wide window. */
 export function Sheet(props: SheetProps) {
-  const { visible = true, onClose, title, above, footer, holdOpen = false, children } = props;
+  const { visible = true, onClose, title, above, footer, holdOpen = false, tall, children } = props;
   const { t } = useTranslation();
   const scheme = usePreferredScheme();
   const insets = useSafeAreaInsets();
@@ -60,9 +63,9 @@ export function Sheet(props: SheetProps) {
                 onClose();
               }}
             />
-            <Rise distance={32} style={PANEL}>
+            <Rise distance={32} style={tall ? TALL_PANEL : PANEL}>
               <View
-                className={`shrink border-line bg-page ${centred ? 'rounded-sheet border' : 'rounded-t-sheet border-t'}`}
+                className={`shrink grow border-line bg-page ${centred ? 'rounded-sheet border' : 'rounded-t-sheet border-t'}`}
                 style={{ paddingBottom: (centred ? 0 : insets.bottom) + 16 }}
               >
                 <View className="flex-row items-start gap-3 px-gutter pb-2 pt-gutter">

@@ -10,56 +10,63 @@ export interface DrugMatch {
 }
 
 const MAX_MATCHES = 8;
-const MAX_TYPED = 60;
-const WORDS_IN_ANY_ORDER = 2;
-
-const entries = reference.flatMap(([name = '', code, ...otherNames]) =>
-  [null, ...otherNames].map((knownAs) => ({
-    drug: { name, rxcui: code || null, knownAs },
-    otherNames,
-    words: wordsOf(knownAs ?? name),
-  })),
-);
-type Entry = (typeof entries)[number];
-
-const haystack = entries.map(({ words }) => words);
-
-// Each typed word may have one letter wrong, missing, extra or swapped, and must begin a word.
-const matcher = new uFuzzy({ intraMode: 1, intraSlice: [0, Infinity], interLft: 2 });
+const MAX_TYPED = 70;
 
 /** `Tab. Ecosprin-AV 75 mg` gives `ecosprin av`: the reference has no forms or strengths. */
-function wordsOf(text: string) {
-  return toAsciiDigits(text)
+const plain = (text: string) =>
+  toAsciiDigits(text)
     .toLowerCase()
     .replace(/([a-z]{3})(\d)/g, '$1 $2')
     .split(/[^a-z\d]+/)
     .filter((word) => !/^(\d*(mg|mcg|ml|iu)?|tab|tablets?|capsules?|inj)$/.test(word))
     .join(' ');
+
+/** One for each name of each drug. */
+const entries = reference.flatMap(([name = '', code, ...otherNames]) =>
+  [null, ...otherNames].map((knownAs) => ({
+    drug: { name, rxcui: code || null, knownAs },
+    otherNames,
+    text: plain(knownAs ?? name),
+  })),
+);
+type Entry = (typeof entries)[number];
+
+const haystack = entries.map(({ text }) => text);
+
+// A typed word must begin a word of the name, with one letter wrong, missing, extra or swapped.
+const matcher = new uFuzzy({ intraMode: 1, intraSlice: [0, Infinity], interLft: 2 });
+
+/** The names that hold every word, in any order. */
+function entriesWith(words: string[]): Entry[] {
+  let places: number[] | undefined;
+  for (const word of words) places = matcher.filter(haystack, word, places) ?? [];
+  return places?.flatMap((place) => entries[place] ?? []) ?? [];
 }
 
-/** A whole name first, then names that begin so, those of drugs well known in India ahead. */
-function closeness({ words, otherNames }: Entry, needle: string) {
-  if (words === needle) return 0;
-  if (!words.startsWith(needle)) return 3;
-  return otherNames.length > 0 ? 1 : 2;
-}
+/** The first of these on which two names differ decides between them; then the shorter wins. */
+const MERITS: ((entry: Entry, needle: string) => boolean)[] = [
+  ({ text }, needle) => text === needle,
+  ({ text }, needle) => text.startsWith(needle),
+  ({ text }, needle) => text.includes(needle),
+  ({ otherNames }) => otherNames.length > 0,
+  ({ drug }) => drug.knownAs === null,
+];
+
+const bestFirst = (needle: string) => (a: Entry, b: Entry) => {
+  const deciding = MERITS.find((merit) => merit(a, needle) !== merit(b, needle));
+  if (!deciding) return a.text.length - b.text.length;
+  return deciding(a, needle) ? -1 : 1;
+};
 
 /** The best matches among ingredients and brands, each drug once. */
 export function searchDrugs(typed: string): DrugMatch[] {
-  const needle = wordsOf(typed.slice(0, MAX_TYPED));
-  const [, info, order] = matcher.search(haystack, needle, WORDS_IN_ANY_ORDER, Infinity);
-  if (!info) return [];
-
-  const ranked = order
-    .flatMap((place) => entries[info.idx[place] ?? -1] ?? [])
-    .sort((a, b) => closeness(a, needle) - closeness(b, needle));
-
+  const needle = plain(typed.slice(0, MAX_TYPED));
   const matches = new Map<string, DrugMatch>();
-  for (const { drug, otherNames } of ranked) {
+  for (const { drug, otherNames } of entriesWith(needle.split(' ')).sort(bestFirst(needle))) {
     if (matches.size === MAX_MATCHES) break;
     if (matches.has(drug.name)) continue;
     // Halfway through "atorvastatin", nobody has asked for the brand Atorva.
-    const knownAs = wordsOf(drug.name).startsWith(needle) ? null : drug.knownAs;
+    const knownAs = plain(drug.name).startsWith(needle) ? null : drug.knownAs;
     matches.set(drug.name, { drug: { ...drug, knownAs }, otherNames });
   }
   return [...matches.values()];

@@ -31,7 +31,7 @@ export function AdherenceStrip({ patientId }: { patientId: string }) {
             ? t('plan.missedOn', { days: format.list(missed.map(format.date)) })
             : t('plan.noneMissed')
         }
-        className="shrink grow basis-[400px] flex-row gap-[3px]"
+        className="shrink grow basis-[360px] flex-row gap-[3px]"
       >
         {reviews.map(({ day, verdict }) => (
           <DayMark key={day} verdict={verdict} shape="cell" />
