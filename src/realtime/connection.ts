@@ -1,3 +1,4 @@
+import { SECOND } from '@dilasa/core/time';
 import { io, type Socket } from 'socket.io-client';
 import { create } from 'zustand';
 import { backoff } from '@/api/backoff';
@@ -11,6 +12,9 @@ interface Connection {
   status: 'connecting' | 'live' | 'lost';
   socket: Socket | null;
 }
+
+/** Socket.IO also sits this out when a proxy closes the connection before the handshake. */
+const HANDSHAKE_TIMEOUT = 8 * SECOND;
 
 const CLOSED: Connection = { status: 'connecting', socket: null };
 
@@ -26,7 +30,11 @@ export const onLive = (listener: () => void) =>
 
 /** Keeps a socket open for one token. Returns a function that closes it. */
 export function connect(token: string): () => void {
-  const socket = io(SERVER_URL || undefined, { transports: ['websocket'], auth: { token } });
+  const socket = io(SERVER_URL || undefined, {
+    transports: ['websocket'],
+    auth: { token },
+    timeout: HANDSHAKE_TIMEOUT,
+  });
   let refusals = 0;
   let timer: ReturnType<typeof setTimeout> | undefined;
 
