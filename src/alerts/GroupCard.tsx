@@ -17,7 +17,7 @@ interface GroupCardProps extends GroupActionsProps {
 export function GroupCard({ group, selected, onOpenPatient, onResolve }: GroupCardProps) {
   const { t } = useTranslation();
   const wording = useAlertWording();
-  const { patientName, latest, count, waitingCount } = group;
+  const { patientName, latest, waitingCount } = group;
   const cause = useSosCause(latest);
   const summary = wording.summary(group);
   const notes = [wording.repeats(group), wording.seen(latest)].filter(Boolean).join(' ');
