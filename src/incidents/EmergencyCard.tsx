@@ -1,8 +1,7 @@
 import type { Incident } from '@dilasa/core/incidents';
-import { router } from 'expo-router';
 import Lock from 'lucide-react-native/icons/lock';
 import { useTranslation } from 'react-i18next';
-import { patientHref } from '@/notifications/links';
+import { patientHref, openLink } from '@/notifications/links';
 import { useUser } from '@/session/store';
 import { Banner, QueryView, Section } from '@/ui';
 import { AmbulanceFacts } from './AmbulanceFacts';
@@ -15,7 +14,7 @@ export function EmergencyCard({ incident }: { incident: Incident }) {
   const isOnTeam = role !== 'care_manager' || query.data?.careManager.id === id;
   const recordLink = {
     label: t('incidents.card.record'),
-    onPress: () => router.navigate(patientHref(role, incident.patientId)),
+    onPress: () => openLink(patientHref(role, incident.patientId)),
   };
 
   return (

@@ -1,7 +1,7 @@
-import { router, useGlobalSearchParams, usePathname } from 'expo-router';
+import { useGlobalSearchParams, usePathname } from 'expo-router';
 import Siren from 'lucide-react-native/icons/siren';
 import { useTranslation } from 'react-i18next';
-import { incidentHref } from '@/notifications/links';
+import { incidentHref, openLink } from '@/notifications/links';
 import { Strip } from '@/notifications/Strip';
 import { useUser } from '@/session/store';
 import { useLiveIncidents } from './queries';
@@ -22,9 +22,7 @@ export function LiveIncidentStrips() {
   if (role === 'care_manager' && path.startsWith('/incidents')) return null;
   if (live.length > MOST_STRIPS) {
     const title = t('incidents.manyNeedHelp', { count: live.length });
-    return (
-      <Strip tone="emergency" icon={Siren} title={title} onPress={() => router.navigate('/')} />
-    );
+    return <Strip tone="emergency" icon={Siren} title={title} onPress={() => openLink('/')} />;
   }
   return live.map((incident) => (
     <Strip
@@ -33,7 +31,7 @@ export function LiveIncidentStrips() {
       icon={Siren}
       title={`${t('sos.name')} · ${incident.patientName}`}
       detail={wording.standing(incident)}
-      onPress={() => router.navigate(incidentHref(role, incident))}
+      onPress={() => openLink(incidentHref(role, incident))}
     />
   ));
 }

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import Siren from 'lucide-react-native/icons/siren';
 import VolumeX from 'lucide-react-native/icons/volume-x';
 import { useEffect } from 'react';
@@ -9,7 +8,7 @@ import { useIncidentWording } from '@/incidents/wording';
 import { useUser } from '@/session/store';
 import { Button, Icon, Screen, Text } from '@/ui';
 import { followIncident, silenceAlarm, type Alarm } from './alarms';
-import { incidentHref } from './links';
+import { incidentHref, openLink } from './links';
 
 interface AlarmScreenProps {
   alarm: Alarm;
@@ -32,7 +31,7 @@ export function AlarmScreen({ alarm, waiting, onSeen }: AlarmScreenProps) {
 
   function open() {
     onSeen();
-    router.navigate(incidentHref(user.role, alarm));
+    openLink(incidentHref(user.role, alarm));
   }
 
   const lines = incident

@@ -1,16 +1,16 @@
 import { SECOND } from '@dilasa/core/time';
-import { router } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, View } from 'react-native';
 import { Card, IconButton, Row } from '@/ui';
 import { Rise } from '@/ui/Rise';
+import { openLink } from './links';
 import { pulse } from './vibration';
 import type { Notice } from './wording';
 
 const SHOWN_FOR = 8 * SECOND;
-const CRITICAL_SHOWN_FOR = 30 * SECOND;
+const CRITICAL_SHOWN_FOR = 15 * SECOND;
 
 export function NoticeBanner({ notice, onClose }: { notice: Notice; onClose: () => void }) {
   const { t } = useTranslation();
@@ -26,7 +26,7 @@ export function NoticeBanner({ notice, onClose }: { notice: Notice; onClose: () 
 
   function open() {
     onClose();
-    router.navigate(href);
+    openLink(href);
   }
 
   return (

@@ -1,6 +1,5 @@
 import type { Notification } from '@dilasa/core/notifications';
 import { useQueryClient } from '@tanstack/react-query';
-import { router } from 'expo-router';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -10,6 +9,7 @@ import { useUser } from '@/session/store';
 import { ringAlarm } from './alarms';
 import { isInBackground, showIfInBackground } from './background';
 import { onNotification } from './inbox';
+import { openLink } from './links';
 import { NoticeBanner } from './NoticeBanner';
 import { useNoticeWording, type Notice } from './wording';
 
@@ -33,7 +33,7 @@ export function NotificationHost() {
     else setNotices((shown) => [notice, ...shown].slice(0, MOST_BANNERS));
   });
   useEffect(() => onNotification((notification) => present(notification)), []);
-  useEffect(() => systemNotifications.onOpen((href) => router.navigate(href)), []);
+  useEffect(() => systemNotifications.onOpen(openLink), []);
 
   return (
     <View

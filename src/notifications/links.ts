@@ -1,4 +1,5 @@
 import { isStaff, type Role } from '@dilasa/core/people';
+import { router } from 'expo-router';
 
 export const patientHref = (role: Role, patientId: string) =>
   isStaff(role) ? `/patients/${patientId}` : `/?patient=${patientId}`;
@@ -8,3 +9,6 @@ export const planHref = (role: Role, patientId: string) =>
 
 export const incidentHref = (role: Role, { id, patientId }: { id: string; patientId: string }) =>
   isStaff(role) ? `/incidents/${id}` : `/emergency?patient=${patientId}`;
+
+/** Puts a tab's list under its detail, or a tab first reached by a link would have no way to it. */
+export const openLink = (href: string) => router.navigate(href, { withAnchor: true });

@@ -13,11 +13,10 @@ export const sos = {
   },
   hint: {
     title: 'Hold SOS for 3 seconds',
-    message:
-      'Keep your finger on the red button until the ring is full. Then we alert {{people}}.',
+    message: 'Keep your finger on the red button until the ring is full. Then we alert {{people}}.',
     helpNow: 'I need help now',
   },
-  location: { invite: 'Allow location for SOS', why: 'It is shared only when you need help.' },
+  location: { invite: 'Allow location for SOS', why: 'So that help can find you' },
   picker: {
     title: 'What do you feel?',
     hint: 'Choose any, or just send.',

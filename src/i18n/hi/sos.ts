@@ -20,7 +20,7 @@ export const sos: typeof english = {
   },
   location: {
     invite: 'SOS के लिए लोकेशन चालू करें',
-    why: 'यह तभी भेजी जाती है जब आपको मदद चाहिए।',
+    why: 'ताकि मदद आप तक पहुँच सके',
   },
   picker: {
     title: 'क्या तकलीफ़ है?',
