@@ -6,6 +6,13 @@ import { openFrontDoor } from './launcher/front-door';
 import { run, stopAll } from './launcher/processes';
 import { whenReady } from './launcher/readiness';
 
+const METRO_CHATTER = [
+  // Metro's own address serves no API, so it is not offered.
+  /Waiting on|Starting|offline mode|Networking has been disabled|Logs for your project/,
+  // What every page load logs. The browser's warnings and errors still show.
+  /^Web +(INFO|LOG) |"rootTag"|^Development-level|^Performance optimizations/,
+];
+
 function fail(message: string): never {
   console.error(`\n${message}\n`);
   process.exit(1);
@@ -36,9 +43,7 @@ run({
   program: 'expo/bin/cli',
   args: ['start', '--port', String(ports.metro)],
   env: { EXPO_OFFLINE: '1', EXPO_UNSTABLE_HEADLESS: '1', EXPO_NO_TELEMETRY: '1' },
-  // Metro's own address serves no API, so it is not offered.
-  hiddenLines:
-    /Waiting on|Starting|offline mode|Networking has been disabled|Logs for your project/,
+  hiddenLines: METRO_CHATTER,
 });
 
 console.log('Starting Dilasa. The first time, bundling the app takes about a minute.');

@@ -18,11 +18,11 @@ interface Command {
   program: string;
   args: string[];
   env: Record<string, string>;
-  hiddenLines?: RegExp;
+  hiddenLines?: RegExp[];
 }
 
 /** Runs a command in dev/. When one ends, all do. */
-export function run({ program, args, env, hiddenLines }: Command) {
+export function run({ program, args, env, hiddenLines = [] }: Command) {
   const child = spawn(process.execPath, [fileURLToPath(import.meta.resolve(program)), ...args], {
     cwd: new URL('..', import.meta.url),
     env: { ...process.env, ...env },
@@ -30,7 +30,7 @@ export function run({ program, args, env, hiddenLines }: Command) {
   });
   running.add(child);
   createInterface(child.stdout).on('line', (line) => {
-    if (line.trim() && !hiddenLines?.test(line)) console.log(line);
+    if (line.trim() && !hiddenLines.some((hidden) => hidden.test(line))) console.log(line);
   });
   child.once('exit', (code) => {
     running.delete(child);

@@ -2,9 +2,14 @@ import { useSession } from '@/session/store';
 import { deviceSimulator, useBluetooth } from '../stand-ins/device-bridge';
 import { MeasureForm } from './MeasureForm';
 
-export function Devices() {
+export function Devices({ onSend }: { onSend: () => void }) {
   const isPatient = useSession(({ user }) => user?.role === 'patient');
   const isDenied = useBluetooth(({ permission }) => permission === 'denied');
+
+  function send(signal: () => void) {
+    signal();
+    onSend();
+  }
 
   return (
     <>
@@ -12,11 +17,11 @@ export function Devices() {
       <fieldset disabled={!isPatient || isDenied}>
         <h2>Emergency</h2>
         <div className="dev-row">
-          <button onClick={deviceSimulator.fall}>Fall</button>
-          <button onClick={deviceSimulator.erraticRate}>Erratic rate</button>
+          <button onClick={() => send(deviceSimulator.fall)}>Fall</button>
+          <button onClick={() => send(deviceSimulator.erraticRate)}>Erratic rate</button>
         </div>
         <h2>Reading</h2>
-        <MeasureForm />
+        <MeasureForm onSend={onSend} />
       </fieldset>
       <label className="dev-check">
         <input

@@ -40,7 +40,7 @@ const devices: Device[] = [
   },
 ];
 
-export function MeasureForm() {
+export function MeasureForm({ onSend }: { onSend: () => void }) {
   const [device, setDevice] = useState(devices[0]);
 
   function measure(event: SubmitEvent<HTMLFormElement>) {
@@ -48,6 +48,7 @@ export function MeasureForm() {
     const inputs = Array.from(event.currentTarget.querySelectorAll('input'));
     const values = Object.fromEntries(inputs.map((input) => [input.name, input.valueAsNumber]));
     if (device) deviceSimulator.measure(device.kind, values);
+    onSend();
   }
 
   return (

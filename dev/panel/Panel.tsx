@@ -1,16 +1,21 @@
-import { useState } from 'react';
+import { useState, type ComponentType } from 'react';
 import { Devices } from './Devices';
 import { Inbox } from './Inbox';
 import { People } from './People';
 
-const sections = [
+const sections: { title: string; Content: ComponentType<{ onSend: () => void }> }[] = [
   { title: 'People', Content: People },
   { title: 'SMS', Content: Inbox },
   { title: 'Devices', Content: Devices },
 ];
 
-export function Panel({ startsOpen }: { startsOpen: boolean }) {
-  const [open, setOpen] = useState(startsOpen ? sections[0] : undefined);
+/** As in frame.css. Without room, the open panel stands above the app and squeezes it. */
+const hasRoomBeside = () => matchMedia('(min-width: 760px)').matches;
+
+export function Panel({ startsSignedOut }: { startsSignedOut: boolean }) {
+  const [open, setOpen] = useState(startsSignedOut && hasRoomBeside() ? sections[0] : undefined);
+  const fold = () => setOpen(undefined);
+
   return (
     <aside className="dev-panel" aria-label="Dev panel" lang="en" data-open={open !== undefined}>
       <div className="dev-strip">
@@ -25,18 +30,14 @@ export function Panel({ startsOpen }: { startsOpen: boolean }) {
           </button>
         ))}
         {open && (
-          <button
-            className="dev-fold"
-            aria-label="Fold the panel"
-            onClick={() => setOpen(undefined)}
-          >
+          <button className="dev-fold" aria-label="Fold the panel" onClick={fold}>
             ×
           </button>
         )}
       </div>
       {open && (
         <div key={open.title} className="dev-content">
-          <open.Content />
+          <open.Content onSend={() => hasRoomBeside() || fold()} />
         </div>
       )}
     </aside>

@@ -5,13 +5,10 @@ import { Panel } from './Panel';
 import './frame.css';
 import './panel.css';
 
-/** As in frame.css. */
-const HAS_ROOM_BESIDE = '(min-width: 760px)';
-
 /** The panel is a React root of its own, so that it outlives a crash of the app. */
 export async function mountPanel() {
   if (localStorage.getItem('dev-panel') === 'hidden') return;
-  const startsOpen = matchMedia(HAS_ROOM_BESIDE).matches && !(await tokenStore.get());
+  const startsSignedOut = !(await tokenStore.get());
 
   const container = document.createElement('div');
   document.body.append(container);
@@ -24,7 +21,7 @@ export async function mountPanel() {
 
   createRoot(container).render(
     <QueryClientProvider client={new QueryClient()}>
-      <Panel startsOpen={startsOpen} />
+      <Panel startsSignedOut={startsSignedOut} />
     </QueryClientProvider>,
   );
 }
