@@ -4,4 +4,5 @@ import { fileURLToPath } from 'node:url';
 const inServerFolder = (path: string) => fileURLToPath(new URL(`../${path}`, import.meta.url));
 
 export const MIGRATIONS_FOLDER = inServerFolder('migrations');
+export const CONTENT_FOLDER = inServerFolder('content');
 export const WEB_APP_FOLDER = inServerFolder('../dist/web');

@@ -10,6 +10,7 @@ import { planRoutes } from './plan/routes';
 import { prescriptionRoutes } from './prescriptions/routes';
 import { programmeRoutes } from './programme/routes';
 import { readingRoutes } from './readings/routes';
+import { trainingRoutes } from './training/routes';
 
 export const apiRoutes: Route[] = [
   ...programmeRoutes,
@@ -23,4 +24,5 @@ export const apiRoutes: Route[] = [
   ...prescriptionRoutes,
   ...planRoutes,
   ...escalationRoutes,
+  ...trainingRoutes,
 ];

@@ -15,6 +15,7 @@ import { apiRoutes } from './routes';
 import type { Services } from './services';
 import type { Settings } from './settings';
 import type { SmsSender } from './sms/sms-sender';
+import { readCatalogue } from './training/catalogue';
 
 export interface ServerOptions {
   settings: Settings;
@@ -26,6 +27,7 @@ export interface ServerOptions {
 
 /** Migrates, then serves the API, the sockets and the web app on one port. */
 export async function startServer({ settings, smsSender, clock, extend }: ServerOptions) {
+  const catalogue = readCatalogue(settings);
   const log = createLog(settings.logLevel);
   const database = openDatabase(settings.databaseUrl, log);
   await migrate(database);
@@ -47,6 +49,7 @@ export async function startServer({ settings, smsSender, clock, extend }: Server
     smsSender,
     live: sockets.live,
     jobPulse: createPulse(),
+    catalogue,
   };
   admitSockets(io, services);
 

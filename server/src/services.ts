@@ -5,6 +5,7 @@ import type { Log } from './log';
 import type { Live } from './realtime/live';
 import type { Settings } from './settings';
 import type { SmsSender } from './sms/sms-sender';
+import type { Catalogue } from './training/catalogue';
 
 /** What one running server is made of. */
 export interface Services {
@@ -15,4 +16,5 @@ export interface Services {
   smsSender: SmsSender;
   live: Live;
   jobPulse: Pulse;
+  catalogue: Catalogue;
 }

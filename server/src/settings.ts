@@ -1,6 +1,6 @@
 import { DEFAULT_AMBULANCE_NUMBER } from '@dilasa/core/programme';
 import { z } from 'zod';
-import { WEB_APP_FOLDER } from './paths';
+import { CONTENT_FOLDER, WEB_APP_FOLDER } from './paths';
 
 export interface Settings {
   databaseUrl: string;
@@ -15,6 +15,8 @@ export interface Settings {
   logLevel: string;
   /** The exported web app, or null to serve none. */
   webRoot: string | null;
+  /** The training modules and their media. */
+  contentRoot: string;
 }
 
 export const environmentSchema = z.object({
@@ -54,4 +56,5 @@ export const settingsFrom = (environment: z.output<typeof environmentSchema>): S
   signInCallsPerMinute: environment.SIGN_IN_CALLS_PER_MINUTE,
   logLevel: environment.LOG_LEVEL,
   webRoot: WEB_APP_FOLDER,
+  contentRoot: CONTENT_FOLDER,
 });

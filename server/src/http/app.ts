@@ -5,6 +5,7 @@ import rateLimit from '@fastify/rate-limit';
 import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { findSession } from '../auth/sessions';
 import type { Services } from '../services';
+import { serveMedia } from '../training/media';
 import { withoutTransaction } from '../work';
 import { answerError } from './errors';
 import type { Route } from './route';
@@ -44,7 +45,7 @@ function serveApi(app: FastifyInstance, services: Services, routes: readonly Rou
 }
 
 export async function createApp(services: Services, routes: readonly Route[]) {
-  const { proxyHops, webRoot } = services.settings;
+  const { proxyHops, webRoot, contentRoot } = services.settings;
   const loggerInstance: FastifyBaseLogger = services.log;
   const app = Fastify({
     loggerInstance,
@@ -60,6 +61,7 @@ export async function createApp(services: Services, routes: readonly Route[]) {
   await app.register(helmet, { contentSecurityPolicy: { directives: CONTENT_POLICY } });
   await app.register(rateLimit, { global: false });
   serveApi(app, services, routes);
+  await serveMedia(app, contentRoot);
   await serveWebApp(app, webRoot);
   return app;
 }

@@ -1,0 +1,1 @@
+export { CourseCompleteScreen as default } from '@/training/CourseCompleteScreen';

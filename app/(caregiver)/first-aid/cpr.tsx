@@ -1,0 +1,1 @@
+export { CprScreen as default } from '@/first-aid/CprScreen';

@@ -1,0 +1,15 @@
+import { useTranslation } from 'react-i18next';
+import { CallAmbulanceButton, Screen, ScreenHeader } from '@/ui';
+import { FirstAidList } from './FirstAidList';
+
+export function FirstAidScreen() {
+  const { t } = useTranslation();
+  return (
+    <Screen
+      header={<ScreenHeader back eyebrow={t('firstAid.eyebrow')} title={t('firstAid.title')} />}
+      footer={<CallAmbulanceButton />}
+    >
+      <FirstAidList />
+    </Screen>
+  );
+}

@@ -1,0 +1,41 @@
+import { BEAT_INTERVAL } from '@dilasa/core/training';
+import { startMetronome } from './metronome';
+
+const TEN_MINUTES = 600_000;
+const silence = () => 0;
+
+let beats;
+const noteBeat = () => beats.push(performance.now());
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  beats = [];
+});
+afterEach(() => {
+  jest.restoreAllMocks();
+  jest.useRealTimers();
+});
+
+test('keeps 110 a minute for ten minutes, though every timer fires 40 ms late', () => {
+  const onTime = setTimeout;
+  jest.spyOn(globalThis, 'setTimeout').mockImplementation((run, wait) => onTime(run, wait + 40));
+  startMetronome(noteBeat, silence);
+  jest.advanceTimersByTime(TEN_MINUTES);
+  expect(beats).toHaveLength(1100);
+});
+
+test('falls into step with a sound that starts late and loops', () => {
+  const soundStart = performance.now() + 200;
+  startMetronome(noteBeat, () => Math.max(0, performance.now() - soundStart) % 6000);
+  jest.advanceTimersByTime(20_000);
+
+  const beatsOfSound = beats.slice(2).map((time) => (time - soundStart) / BEAT_INTERVAL);
+  expect(beatsOfSound).toHaveLength(35);
+  beatsOfSound.forEach((beat, index) => expect(beat).toBeCloseTo(index + 2, 2));
+});
+
+test('stops when told to', () => {
+  startMetronome(noteBeat, silence)();
+  jest.advanceTimersByTime(5000);
+  expect(beats).toHaveLength(1);
+});

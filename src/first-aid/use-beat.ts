@@ -1,0 +1,44 @@
+import { SECOND } from '@dilasa/core/time';
+import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
+import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
+import { useKeepAwake } from 'expo-keep-awake';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useState } from 'react';
+import { BEAT_SOUND } from './media';
+import { startMetronome } from './metronome';
+
+function startBeat(onBeat: () => void) {
+  // It must be heard with the ringer off, and beside a call to the ambulance on speaker.
+  void setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'mixWithOthers' });
+  const sound = createAudioPlayer(BEAT_SOUND);
+  sound.loop = true;
+  sound.play();
+
+  const stopMetronome = startMetronome(
+    () => {
+      void impactAsync(ImpactFeedbackStyle.Heavy);
+      onBeat();
+    },
+    () => sound.currentTime * SECOND,
+  );
+
+  return () => {
+    stopMetronome();
+    sound.pause();
+    sound.release();
+  };
+}
+
+/** The CPR beat, from the moment its screen opens: sound, vibration, and a count to pulse by. */
+export function useBeat() {
+  const [isOn, setIsOn] = useState(true);
+  const [count, setCount] = useState(0);
+
+  // A browser may refuse the lock, and then has none to release.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  useFocusEffect(
+    useCallback(() => (isOn ? startBeat(() => setCount((beats) => beats + 1)) : undefined), [isOn]),
+  );
+
+  return { isOn, count, toggle: () => setIsOn(!isOn) };
+}

@@ -1,0 +1,39 @@
+import type { Lesson } from '@dilasa/core/training';
+import { openBrowserAsync } from 'expo-web-browser';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import ExternalLink from 'lucide-react-native/icons/external-link';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card, Icon, Row, RowGroup, Sheet, Text } from '@/ui';
+
+export function Sources({ lesson: { sources } }: { lesson: Lesson }) {
+  const { t } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <Card flush>
+        <Row
+          icon={BookOpen}
+          tone="muted"
+          title={t('training.sources.title')}
+          detail={t('training.sources.count', { count: sources.length })}
+          onPress={() => setIsOpen(true)}
+        />
+      </Card>
+      <Sheet visible={isOpen} title={t('training.sources.title')} onClose={() => setIsOpen(false)}>
+        <Text variant="detail">{t('training.sources.note')}</Text>
+        <RowGroup>
+          {sources.map(({ title, url }) => (
+            <Row
+              key={url}
+              title={title}
+              detail={new URL(url).hostname}
+              trailing={<Icon icon={ExternalLink} tone="muted" size={18} />}
+              onPress={() => void openBrowserAsync(url)}
+            />
+          ))}
+        </RowGroup>
+      </Sheet>
+    </>
+  );
+}
