@@ -9,6 +9,7 @@ import { seedPeople } from './people';
 import { seedPlan } from './plan';
 import { seedReadings } from './readings';
 import type { Seed } from './seed';
+import { seedTraining } from './training';
 
 /** In order. Each runs once per database, so a new one reaches an existing database too. */
 const seeds: Record<string, Seed> = {
@@ -18,6 +19,7 @@ const seeds: Record<string, Seed> = {
   incidents: seedIncidents,
   plan: seedPlan,
   escalations: seedEscalations,
+  training: seedTraining,
 };
 
 /** One transaction, so that the server's timers never meet a past emergency half told. */
@@ -32,7 +34,7 @@ export const seedOnce = (services: Services) =>
     }
     for (const [name, seed] of Object.entries(seeds)) {
       if (done.some((row) => row.name === name)) continue;
-      await seed(work);
+      await seed(work, services);
       await db.execute(sql`insert into dev_seeds values (${name})`);
     }
   });

@@ -3,11 +3,12 @@ import type { Moment } from '@dilasa/core/time';
 import { circleOf } from '@dilasa/server/access/circle';
 import type { InCircle } from '@dilasa/server/access/policy';
 import { findUserByPhone } from '@dilasa/server/people/users';
+import type { Services } from '@dilasa/server/services';
 import type { Work } from '@dilasa/server/work';
 import { samplePeople, type PatientKey, type SampleKey } from '../samples/people';
 
 /** Adds one feature's sample data through the server's own functions. */
-export type Seed = (work: Work) => Promise<void>;
+export type Seed = (work: Work, services: Services) => Promise<void>;
 
 /** The same work, done at another moment. */
 export const at = (work: Work, moment: Moment): Work => ({

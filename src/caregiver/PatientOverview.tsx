@@ -11,6 +11,7 @@ import { usePatient } from '@/patients/patient-query';
 import { CaregiverPlan } from '@/plan/CaregiverPlan';
 import { dial } from '@/platform/dialler';
 import { NotificationsBanner } from '@/settings/NotificationsBanner';
+import { TrainingSummary } from '@/training/TrainingSummary';
 import { Button, ErrorBanner } from '@/ui';
 import { headlineOf } from './headline';
 import { HomeHeader } from './HomeHeader';
@@ -52,6 +53,7 @@ export function PatientOverview({ current, patients }: PatientOverviewProps) {
       <NotificationsBanner />
       <PatientReadings patient={current} ranges={record?.ranges} />
       <CaregiverPlan patientId={current.id} />
+      <TrainingSummary />
       <LinkedPatients patients={patients} />
       {record && <CareTeam patient={record} />}
     </>

@@ -1,4 +1,5 @@
 import Bell from 'lucide-react-native/icons/bell';
+import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import House from 'lucide-react-native/icons/house';
 import { useTranslation } from 'react-i18next';
 import { useWaitingAlertCount } from '@/alerts/queries';
@@ -9,6 +10,7 @@ export default function CaregiverTabs() {
   const tabs = [
     { name: 'index', label: t('caregiver.home'), icon: House },
     { name: 'alerts', label: t('alerts.title'), icon: Bell, badge: useWaitingAlertCount() },
+    { name: 'learn', label: t('training.tab'), icon: GraduationCap },
   ];
   return <RoleTabs tabs={tabs} />;
 }
