@@ -5,6 +5,7 @@ import { urgencyOfGroup } from '@/alerts/look';
 import { useAlertWording } from '@/alerts/wording';
 import { MissedItems } from '@/escalations/MissedItems';
 import { StandingPill } from '@/readings/StandingPill';
+import { AlertLessonLink } from '@/training/AlertLessonLink';
 import { Button, Text } from '@/ui';
 import { AlertCard } from './AlertCard';
 import { openEmergency } from './open-emergency';
@@ -31,7 +32,7 @@ export function OpenAlertCard({ group, patientName }: { group: AlertGroup; patie
     >
       {repeats && <Text variant="detail">{repeats}</Text>}
       {latest.kind === 'missed_adherence' && <MissedItems alert={latest} />}
-      {latest.kind === 'sos' && (
+      {latest.kind === 'sos' ? (
         <Button
           size="small"
           variant="dangerOutline"
@@ -39,6 +40,8 @@ export function OpenAlertCard({ group, patientName }: { group: AlertGroup; patie
           label={t('caregiver.whatToDo')}
           onPress={() => openEmergency(patientId)}
         />
+      ) : (
+        <AlertLessonLink alert={latest} />
       )}
     </AlertCard>
   );

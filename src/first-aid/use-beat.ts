@@ -1,31 +1,27 @@
 import { SECOND } from '@dilasa/core/time';
-import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { useKeepAwake } from 'expo-keep-awake';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useState } from 'react';
+import { loopSound } from '@/platform/loop-sound';
 import { BEAT_SOUND } from './media';
 import { startMetronome } from './metronome';
 
 function startBeat(onBeat: () => void) {
-  // It must be heard with the ringer off, and beside a call to the ambulance on speaker.
-  void setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'mixWithOthers' });
-  const sound = createAudioPlayer(BEAT_SOUND);
-  sound.loop = true;
-  sound.play();
+  // Mixed, so that it can be heard beside a call to the ambulance on speaker.
+  const sound = loopSound(BEAT_SOUND, 'mixWithOthers');
 
   const stopMetronome = startMetronome(
     () => {
       void impactAsync(ImpactFeedbackStyle.Heavy);
       onBeat();
     },
-    () => sound.currentTime * SECOND,
+    () => sound.secondsIntoLoop() * SECOND,
   );
 
   return () => {
     stopMetronome();
-    sound.pause();
-    sound.release();
+    sound.stop();
   };
 }
 

@@ -2,6 +2,7 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useTranslation } from 'react-i18next';
 import { PatientSwitch } from '@/caregiver/PatientSwitch';
 import { useCaredFor } from '@/caregiver/use-cared-for';
+import { WhatToDoNow } from '@/first-aid/WhatToDoNow';
 import { useTodaysMedicines } from '@/prescriptions/queries';
 import { useLiveStatus } from '@/realtime/connection';
 import { Banner, ErrorBanner, Screen, ScreenHeader, Section } from '@/ui';
@@ -38,6 +39,7 @@ export function CaregiverEmergencyScreen() {
       ) : (
         <ErrorBanner error={query.error} onRetry={() => void query.refetch()} />
       )}
+      <WhatToDoNow />
     </Screen>
   );
 }

@@ -1,5 +1,6 @@
 import type { Patient } from '@dilasa/core/patients';
 import { useTranslation } from 'react-i18next';
+import { CaregiverTraining } from '@/training/CaregiverTraining';
 import { RowGroup, Section } from '@/ui';
 import { CareTeam } from '../CareTeam';
 import { ContactRow } from '../ContactRow';
@@ -16,6 +17,7 @@ export function PeopleSection({ patient }: { patient: Patient }) {
           {patient.caregiver ? <ContactRow contact={patient.caregiver} /> : <NoCaregiverRow />}
         </RowGroup>
       </Section>
+      <CaregiverTraining patient={patient} />
       <CareTeam patient={patient} link={editLink} />
     </>
   );
