@@ -43,7 +43,7 @@ export function CprScreen() {
   );
 
   return (
-    <Screen scheme="dark" header={header} footer={<CallAmbulanceButton />}>
+    <Screen scheme="dark" header={header} footer={<CallAmbulanceButton variant="danger" />}>
       <Text className="text-center">{t('firstAid.cpr.when', { ambulance })}</Text>
       <View className="items-center gap-2">
         <View className="w-3/5">

@@ -7,12 +7,11 @@ import {
   NumberedSteps,
   Picture,
   Points,
-  RowGroup,
   Screen,
   ScreenHeader,
 } from '@/ui';
 import { FIRST_AID_CARDS } from './cards';
-import { CprRow } from './CprRow';
+import { CprCard } from './CprCard';
 import { FirstAidScreen } from './FirstAidScreen';
 
 export function FirstAidCardScreen({ name }: { name: string }) {
@@ -25,15 +24,13 @@ export function FirstAidCardScreen({ name }: { name: string }) {
   return (
     <Screen
       header={<ScreenHeader back eyebrow={t('firstAid.title')} title={words.title} />}
-      footer={<CallAmbulanceButton />}
+      footer={<CallAmbulanceButton variant="danger" />}
     >
       <NumberedSteps steps={words.steps} />
       <Banner tone="warning" icon={TriangleAlert} title={t('firstAid.takeCare')}>
         <Points points={words.warnings} />
       </Banner>
-      <RowGroup>
-        <CprRow title={t('firstAid.worse')} />
-      </RowGroup>
+      <CprCard />
       <Picture source={card.picture} className="rounded-card" />
     </Screen>
   );

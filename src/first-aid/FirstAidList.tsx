@@ -2,13 +2,11 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { Row, RowGroup } from '@/ui';
 import { FIRST_AID_CARDS } from './cards';
-import { CprRow } from './CprRow';
 
 export function FirstAidList() {
   const { t } = useTranslation();
   return (
     <RowGroup>
-      <CprRow title={t('firstAid.cpr.title')} />
       {FIRST_AID_CARDS.map(({ name, icon }) => (
         <Row
           key={name}

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { CallAmbulanceButton, Screen, ScreenHeader } from '@/ui';
+import { CprCard } from './CprCard';
 import { FirstAidList } from './FirstAidList';
 
 export function FirstAidScreen() {
@@ -7,8 +8,9 @@ export function FirstAidScreen() {
   return (
     <Screen
       header={<ScreenHeader back eyebrow={t('firstAid.eyebrow')} title={t('firstAid.title')} />}
-      footer={<CallAmbulanceButton />}
+      footer={<CallAmbulanceButton variant="danger" />}
     >
+      <CprCard />
       <FirstAidList />
     </Screen>
   );

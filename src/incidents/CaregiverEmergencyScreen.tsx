@@ -2,6 +2,7 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useTranslation } from 'react-i18next';
 import { PatientSwitch } from '@/caregiver/PatientSwitch';
 import { useCaredFor } from '@/caregiver/use-cared-for';
+import { CprCard } from '@/first-aid/CprCard';
 import { WhatToDoNow } from '@/first-aid/WhatToDoNow';
 import { useTodaysMedicines } from '@/prescriptions/queries';
 import { useLiveStatus } from '@/realtime/connection';
@@ -28,6 +29,7 @@ export function CaregiverEmergencyScreen() {
       )}
       {ended && <OutcomeBanner incident={ended} />}
       <CallForHelp incident={live} />
+      <CprCard />
       {live && isCutOff && <Banner tone="warning" icon={CloudOff} title={t('incidents.cutOff')} />}
       {current ? (
         <>

@@ -21,7 +21,7 @@ const complete = (person, body?) => inBpLesson(person, trainingApi.complete, bod
 
 test("modules come in the caller's language, with the same progress in each", async ({ team }) => {
   expect(await bpLesson(team.caregiver)).toMatchObject({
-    title: 'Measuring blood pressure',
+    title: 'Measuring BP',
     completedAt: null,
   });
   const { completedAt } = (await complete(team.caregiver)).body;
@@ -122,7 +122,7 @@ test('editing a lesson keeps progress, and only changed media gets a new address
   const { progress, completedAt, videoUrl, posterUrl } = (await complete(team.caregiver)).body;
 
   const { contentRoot, edit } = copyOfContent();
-  edit('modules/measuring-bp/en.yaml', 'Measuring blood pressure', 'Taking BP at home');
+  edit('modules/measuring-bp/en.yaml', 'Measuring BP', 'Taking BP at home');
   edit('modules/measuring-bp/module.yaml', 'sit, cuff', 'cuff, sit');
   edit('media/measuring-bp/video.en.mp4', /$/, 'new frames');
   const edited = await startTestServer({

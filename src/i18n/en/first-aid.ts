@@ -2,9 +2,8 @@ export const firstAid = {
   title: 'What to do now',
   eyebrow: 'First aid',
   takeCare: 'Take care',
-  worse: 'Not responding, and not breathing normally?',
   cpr: {
-    title: 'Not responding',
+    title: 'Not responding?',
     detail: 'Start CPR with the beat',
     heading: 'Start CPR',
     when: 'No response and no normal breathing? Call {{ambulance}} on speaker, then start.',

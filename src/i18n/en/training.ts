@@ -5,7 +5,7 @@ export const training = {
   titleForAll: 'Caring at home',
   groups: { emergency: 'In an emergency', everyday: 'Every day', recovery: 'Getting stronger' },
   beReady: 'Be ready',
-  firstAidDetail: 'Short cards that work with no network',
+  firstAidDetail: 'First aid, even with no network',
 
   start: 'Start, {{count}} min',
   continue: 'Continue, {{count}} min left',
@@ -28,6 +28,7 @@ export const training = {
     eyebrow: 'Lesson {{number}} · {{minutes}} min',
     missing: { title: 'This lesson is not in the course', detail: 'It may have been replaced.' },
     read: 'How far you have read',
+    continueReading: 'Continue reading',
     goals: 'What you will learn',
     step: 'Step {{number}} of {{total}}',
     advice: "Do and don't",

@@ -4,9 +4,8 @@ export const firstAid: typeof english = {
   title: 'अभी क्या करें',
   eyebrow: 'फ़र्स्ट एड',
   takeCare: 'ध्यान रखें',
-  worse: 'न जवाब, न ठीक से साँस?',
   cpr: {
-    title: 'कोई जवाब नहीं',
+    title: 'पुकारने पर जवाब नहीं?',
     detail: 'ताल के साथ CPR शुरू करें',
     heading: 'CPR शुरू करें',
     when: 'न जवाब, न ठीक से साँस? स्पीकर पर {{ambulance}} मिलाएँ और शुरू करें।',

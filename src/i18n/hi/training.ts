@@ -7,7 +7,7 @@ export const training: typeof english = {
   titleForAll: 'घर पर देखभाल',
   groups: { emergency: 'इमरजेंसी में', everyday: 'हर दिन', recovery: 'सेहत की ओर' },
   beReady: 'तैयार रहें',
-  firstAidDetail: 'छोटे कार्ड, जो बिना नेटवर्क भी खुलते हैं',
+  firstAidDetail: 'फ़र्स्ट एड, बिना नेटवर्क के भी',
 
   start: 'शुरू करें, {{count}} मिनट',
   continue: 'जारी रखें, {{count}} मिनट बाक़ी',
@@ -30,6 +30,7 @@ export const training: typeof english = {
     eyebrow: 'पाठ {{number}} · {{minutes}} मिनट',
     missing: { title: 'यह पाठ कोर्स में नहीं है', detail: 'हो सकता है इसकी जगह नया पाठ आ गया हो।' },
     read: 'आपने कितना पढ़ लिया',
+    continueReading: 'जहाँ छोड़ा था, वहीं से पढ़ें',
     goals: 'इस पाठ में',
     step: 'क़दम {{number}} / {{total}}',
     advice: 'क्या करें, क्या नहीं',

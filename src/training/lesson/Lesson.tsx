@@ -5,9 +5,10 @@ import {
   shareReadAt,
   type TrainingModule,
 } from '@dilasa/core/training';
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { ProgressBar, Screen, ScreenHeader } from '@/ui';
+import { Button, ProgressBar, Screen, ScreenHeader } from '@/ui';
 import { Advice } from './Advice';
 import { Check } from './Check';
 import { LessonFooter } from './LessonFooter';
@@ -37,6 +38,8 @@ export function Lesson({ module, course, step }: LessonProps) {
     onReach: (place) => record({ place }),
   });
 
+  const leftAt = module.completedAt ? undefined : module.progress.place?.value;
+
   const header = (
     <>
       <ScreenHeader
@@ -48,7 +51,10 @@ export function Lesson({ module, course, step }: LessonProps) {
         title={module.title}
         action={<ListenButton lesson={module} from={section} onReach={scrollTo} />}
       />
-      <ProgressBar value={shareReadAt(module, section)} label={t('training.lesson.read')} />
+      <ProgressBar
+        value={shareReadAt(module, section ?? leftAt)}
+        label={t('training.lesson.read')}
+      />
     </>
   );
 
@@ -69,6 +75,14 @@ export function Lesson({ module, course, step }: LessonProps) {
       <View>
         <View className="gap-4 pb-6" onLayout={measure(undefined)}>
           <LessonVideo module={module} onWatch={(videoSeconds) => record({ videoSeconds })} />
+          {leftAt && (
+            <Button
+              variant="outline"
+              icon={ArrowDown}
+              label={t('training.lesson.continueReading')}
+              onPress={() => scrollTo(leftAt)}
+            />
+          )}
           <Opening lesson={module} />
         </View>
         {module.steps.map((each, index) => (

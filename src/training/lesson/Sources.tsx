@@ -1,10 +1,9 @@
 import type { Lesson } from '@dilasa/core/training';
 import { openBrowserAsync } from 'expo-web-browser';
 import BookOpen from 'lucide-react-native/icons/book-open';
-import ExternalLink from 'lucide-react-native/icons/external-link';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, Icon, Row, RowGroup, Sheet, Text } from '@/ui';
+import { Card, Row, Sheet, Text, TextLink } from '@/ui';
 
 export function Sources({ lesson: { sources } }: { lesson: Lesson }) {
   const { t } = useTranslation();
@@ -22,17 +21,11 @@ export function Sources({ lesson: { sources } }: { lesson: Lesson }) {
       </Card>
       <Sheet visible={isOpen} title={t('training.sources.title')} onClose={() => setIsOpen(false)}>
         <Text variant="detail">{t('training.sources.note')}</Text>
-        <RowGroup>
+        <Card className="gap-2">
           {sources.map(({ title, url }) => (
-            <Row
-              key={url}
-              title={title}
-              detail={new URL(url).hostname}
-              trailing={<Icon icon={ExternalLink} tone="muted" size={18} />}
-              onPress={() => void openBrowserAsync(url)}
-            />
+            <TextLink key={url} label={title} onPress={() => void openBrowserAsync(url)} />
           ))}
-        </RowGroup>
+        </Card>
       </Sheet>
     </>
   );

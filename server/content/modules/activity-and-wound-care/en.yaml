@@ -1,4 +1,4 @@
-title: Safe activity and wound care
+title: Activity and wound care
 body: It is natural to want them to stay in bed, but a healing heart gets stronger with gentle movement. Your part is to walk beside them, carry the heavy things and look at the wound each day. The hospital's own instructions come first.
 goals:
   - Build up walking at a safe pace

@@ -1,4 +1,4 @@
-title: Measuring blood pressure
+title: Measuring BP
 body: The doctor adjusts medicines by the numbers that you take at home. A cup of chai or a hanging arm can make a good BP look bad. A few small habits give a reading that everyone can trust.
 goals:
   - Seat the person and place the cuff correctly
