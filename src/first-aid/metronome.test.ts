@@ -1,4 +1,5 @@
 import { BEAT_INTERVAL } from '@dilasa/core/training';
+import { afterEach, beforeEach, expect, jest, test } from '@jest/globals';
 import { startMetronome } from './metronome';
 
 const TEN_MINUTES = 600_000;
@@ -8,12 +9,10 @@ let beats;
 const noteBeat = () => beats.push(performance.now());
 
 beforeEach(() => {
-  jest.useFakeTimers();
   beats = [];
 });
 afterEach(() => {
   jest.restoreAllMocks();
-  jest.useRealTimers();
 });
 
 test('keeps 110 a minute for ten minutes, though every timer fires 40 ms late', () => {

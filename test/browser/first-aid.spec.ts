@@ -26,7 +26,9 @@ test('with no network, the emergency screen opens the CPR beat and a card in one
   team,
 }) => {
   const page = await open(team.caregiver, '/emergency');
-  await page.waitForLoadState('networkidle');
+  await page.waitForFunction(() =>
+    performance.getEntriesByType('resource').some(({ name }) => name.includes('cpr-beat')),
+  );
   await page.evaluate(watchDevice);
   await page.context().setOffline(true);
 

@@ -5,7 +5,7 @@ import { DESK, expect, expectAccessible, test } from './support';
 
 const WORDS = {
   en: { watch: 'Watch the video', resume: 'Resume from', complete: 'Mark complete' },
-  hi: { watch: 'वीडियो देखें', resume: 'से आगे देखें', complete: 'पाठ पूरा करें' },
+  hi: { watch: 'वीडियो देखें', resume: 'से आगे देखें', complete: 'पाठ पूरा कर लिया' },
 };
 
 const modulesOf = async (person) => (await person.call(trainingApi.list)).items;

@@ -6,6 +6,7 @@ import type { Role, User } from '@dilasa/core/people';
 import type { Diary } from '@dilasa/core/plan';
 import type { Prescription } from '@dilasa/core/prescriptions';
 import { DEFAULT_RANGES, type Reading } from '@dilasa/core/readings';
+import { shortModule } from './module';
 
 const person = (role: Role, name: string, phone: string): User & { token: string } => ({
   id: randomUUID(),
@@ -36,4 +37,5 @@ export const emptyRecord = () => ({
   incidents: [] as Incident[],
   prescriptions: [] as Prescription[],
   diary: { items: [], ticks: [], pauses: [] } as Diary,
+  modules: [shortModule('Measuring BP'), shortModule('Heart medicines')],
 });

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { BEAT_INTERVAL, paceOf, tapRate, withTap } from './cpr';
+import { BEAT_INTERVAL, isTimeToSwap, paceOf, tapRate, withTap } from './cpr';
 
 const tapping = (count, interval, from = 0) =>
   Array.from({ length: count }, (_, tap) => from + tap * interval);
@@ -19,6 +19,11 @@ test('the rate follows a change of pace', () => {
 
 test('a rest does not count as slow tapping', () => {
   expect(rateOf([...tapping(5, 400), ...tapping(4, 600, 9000)])).toBe(100);
+});
+
+test('a swap is suggested briefly, every two minutes', () => {
+  const beats = [0, 219, 220, 250, 440];
+  expect(beats.filter(isTimeToSwap)).toEqual([220, 440]);
 });
 
 test('100 and 120 are both a good pace', () => {

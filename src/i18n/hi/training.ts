@@ -32,7 +32,7 @@ export const training: typeof english = {
     read: 'आपने कितना पढ़ लिया',
     continueReading: 'जहाँ छोड़ा था, वहीं से पढ़ें',
     goals: 'इस पाठ में',
-    step: 'क़दम {{number}} / {{total}}',
+    step: 'चरण {{number}} / {{total}}',
     advice: 'क्या करें, क्या नहीं',
     dos: 'यह करें',
     donts: 'यह न करें',
@@ -42,7 +42,7 @@ export const training: typeof english = {
     recap: 'याद रखें',
     listen: 'सुनें',
     stopListening: 'सुनना बंद करें',
-    markComplete: 'पाठ पूरा करें',
+    markComplete: 'पाठ पूरा कर लिया',
     completed: 'पाठ पूरा हुआ',
     next: 'अगला पाठ',
   },
@@ -73,7 +73,7 @@ export const training: typeof english = {
 
   finished: {
     eyebrow: 'कोर्स पूरा हुआ',
-    title: 'बहुत बढ़िया, {{name}}।',
+    title: 'बहुत बढ़िया, {{name}}!',
     card: 'आपने कोर्स पूरा कर लिया',
     cardDetail: 'दोहराने के लिए कभी भी लौटें',
     body: 'आपने सभी {{count}} पाठ पूरे कर लिए। अब आपको पता है कि ख़तरे के लक्षण क्या हैं, फ़ोन कब करना है, और मदद आने तक क्या करना है।',

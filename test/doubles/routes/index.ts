@@ -4,6 +4,7 @@ import { patientRoutes } from './patients';
 import { peopleRoutes } from './people';
 import { planRoutes } from './plan';
 import { readingRoutes } from './readings';
+import { trainingRoutes } from './training';
 
 export const routes = [
   ...peopleRoutes,
@@ -12,4 +13,5 @@ export const routes = [
   ...alertRoutes,
   ...incidentRoutes,
   ...planRoutes,
+  ...trainingRoutes,
 ];

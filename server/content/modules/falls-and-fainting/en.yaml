@@ -18,6 +18,13 @@ steps:
       - If they are breathing normally, lay them on their back and raise their legs.
       - Call $ambulance even if they wake quickly. In a heart patient, a faint can mean a dangerous heart rhythm.
       - Keep them lying down, and keep watching their breathing.
+  on-side:
+    title: Breathing, but not waking? Roll them over
+    points:
+      - On their side they will not choke. Do this only if their breathing is normal, and the neck and back are not hurt.
+      - Kneel beside them. Put the near arm out to the side, and hold the back of the far hand against their cheek.
+      - Bend the far knee and pull it towards you, so that they roll onto their side.
+      - Lift the chin gently. If their breathing stops being normal, roll them back and start CPR.
   check-injury:
     title: After a fall, check first
     points:

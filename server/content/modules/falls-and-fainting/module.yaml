@@ -3,7 +3,7 @@ order: 3
 group: emergency
 icon: person
 minutes: 5
-steps: [warning, legs-up, check-injury, get-up, head-injury, safe-home]
+steps: [warning, legs-up, on-side, check-injury, get-up, head-injury, safe-home]
 questions:
   - { id: woke, options: [tea, call, wait], right: call }
   - { id: bump, options: [hospital, ice, skip], right: hospital }
@@ -28,6 +28,8 @@ sources:
     url: https://www.carepartnersct.com/wellness/how-prevent-falls-home
   - title: MedlinePlus, Falls (archived text)
     url: https://www.nlm.nih.gov/medlineplus/falls.html
+  - title: NHS, The recovery position (2016 copy)
+    url: https://zana.com/a/cpr-recovery-position.1341
 unsourced:
   - Any faint in a heart patient is an ambulance call. Start CPR if breathing is not normal, and pour no water into the mouth.
   - Antiplatelets count as blood thinners after a head injury.

@@ -11,6 +11,12 @@ questions:
 offersCprPractice: true
 alerts: []
 sources:
+  - title: British Heart Foundation, Hands-only CPR FAQs
+    url: http://www.bhf.org.uk/heart-health/nation-of-lifesavers/hands-only-cpr/hands-only-cpr-faqs.aspx
+  - title: Buffalo News, How to perform hands-only CPR (report of AHA advice)
+    url: https://buffalonews.com/2018/03/15/how-to-perform-hands-only-cpr/
+  - title: The Defib Store, Hands-only CPR (copy of British Heart Foundation advice)
+    url: https://www.thedefibstore.co.nz/blogs/news/hand-only-cpr-hard-fast-no-kissing
   - title: NHLBI, Sudden Cardiac Arrest (archived text)
     url: http://www.nhlbi.nih.gov/health/health-topics/topics/scda
   - title: MedlinePlus, CPR (archived text)
@@ -24,8 +30,8 @@ sources:
   - title: AED Superstore, Where do I place AED electrode pads?
     url: https://www.aedsuperstore.com/resources/aed-electrode-pads-placed-body/
 unsourced:
-  - Start when unsure. Use the floor, the heel of the hand and the speakerphone, and do not look for a pulse.
+  - Start when unsure. Use the floor and the speakerphone, and do not look for a pulse.
   - Brief jerking is not recovery. Put nothing in the mouth. Never practise on a person.
-  - Carry on despite a cracked rib or a recent bypass (the SoCal page lists broken ribs as a reason to stop; the lesson does not follow it).
+  - Carry on despite a recent bypass. (On cracked ribs the lesson follows the British Heart Foundation, not the SoCal page, which lists them as a reason to stop.)
   - When to stop, and that someone who comes round still needs a hospital.
   - Do not leave to find an AED, stand clear while it checks, and restart at once after it.
