@@ -29,6 +29,8 @@ function incidentId() {
 const filled = (path: string) =>
   path
     .replace('[vital]', 'blood_pressure')
+    .replace('[card]', 'chest-pain')
+    .replace(/(?<=lessons\/)\[id]/, server.modules[0].id)
     .replace(/(?<=incidents\/)\[id]/, incidentId)
     .replace(/\[\w+]/g, server.team.patient.id);
 

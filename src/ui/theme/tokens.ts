@@ -18,7 +18,7 @@ const light = {
   warningWash: '#FCEFD2',
   critical: '#B4231C',
   criticalWash: '#FCE6E2',
-  /** The heart in the logo, and nothing else. */
+  /** For the logo and pictures, never for a status. */
   marigold: '#F0A030',
   sos: '#C62A20',
   emergency: '#A81F17',
