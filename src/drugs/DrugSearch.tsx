@@ -1,6 +1,5 @@
 import { drugName, drugSchema, type Drug } from '@dilasa/core/prescriptions';
 import PenLine from 'lucide-react-native/icons/pen-line';
-import Pill from 'lucide-react-native/icons/pill';
 import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ErrorBanner, LoadingState, Row, RowGroup, Text } from '@/ui';
@@ -40,7 +39,6 @@ export function DrugSearch({ onPick, autoFocus, children }: DrugSearchProps) {
           {matches.map(({ drug, otherNames }) => (
             <Row
               key={drug.name}
-              icon={Pill}
               title={drugName(drug)}
               detail={drug.knownAs ?? otherNames.join(', ')}
               onPress={() => onPick(drug)}

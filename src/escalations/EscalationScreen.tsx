@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { QueryView, Screen, ScreenHeader, useWide } from '@/ui';
 import { EscalationView } from './EscalationView';
 import { FamilyContacts } from './FamilyContacts';
+import { NoteForm } from './NoteForm';
 import { useEscalation } from './queries';
 
 export function EscalationScreen() {
@@ -21,9 +22,12 @@ export function EscalationScreen() {
       />
       <QueryView query={{ ...query, data }}>
         {(escalation) => (
-          <EscalationView escalation={escalation}>
-            <FamilyContacts escalation={escalation} />
-          </EscalationView>
+          <>
+            <EscalationView escalation={escalation}>
+              <FamilyContacts escalation={escalation} />
+            </EscalationView>
+            <NoteForm key={id} escalation={escalation} />
+          </>
         )}
       </QueryView>
     </Screen>

@@ -6,7 +6,7 @@ import { useEscalation } from './queries';
 export function EscalationSheet({ id, onClose }: { id: string; onClose: () => void }) {
   const { t } = useTranslation();
   return (
-    <Sheet holdOpen title={t('escalations.one')} onClose={onClose}>
+    <Sheet title={t('escalations.one')} onClose={onClose}>
       <QueryView query={useEscalation(id)}>
         {(escalation) => <EscalationView escalation={escalation} />}
       </QueryView>

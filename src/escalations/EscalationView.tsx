@@ -4,10 +4,8 @@ import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNow } from '@/api/clock';
 import { useFormat } from '@/i18n/format';
-import { useUser } from '@/session/store';
 import { Avatar, Row, RowGroup, Section, Text } from '@/ui';
 import { EscalationFacts } from './EscalationFacts';
-import { NoteForm } from './NoteForm';
 
 /** An escalation with its notes. Children stand between the two. */
 export function EscalationView({
@@ -17,7 +15,6 @@ export function EscalationView({
   const { t } = useTranslation();
   const format = useFormat();
   const now = useNow();
-  const canWrite = useUser().role === 'care_manager';
   const { notified, notes } = escalation;
 
   return (
@@ -46,8 +43,7 @@ export function EscalationView({
             ))}
           </RowGroup>
         )}
-        {canWrite && <NoteForm key={escalation.id} escalation={escalation} />}
-        {!canWrite && notes.length === 0 && <Text tone="muted">{t('escalations.notes.none')}</Text>}
+        {notes.length === 0 && <Text tone="muted">{t('escalations.notes.none')}</Text>}
       </Section>
     </>
   );

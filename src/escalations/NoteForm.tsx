@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, ErrorBanner, showToast } from '@/ui';
-import { Field, TextField, useSchemaForm } from '@/ui/form';
+import { DiscardGuard, Field, TextField, useSchemaForm } from '@/ui/form';
 import { useFollowUp } from './queries';
 
 const blankNote = () => ({ id: randomUUID(), text: '' });
@@ -45,6 +45,7 @@ export function NoteForm({ escalation }: { escalation: Escalation }) {
         <Button variant="outline" className="grow" {...buttonFor('addNote')} />
         {escalation.status === 'open' && <Button className="grow" {...buttonFor('close')} />}
       </View>
+      <DiscardGuard unsaved={form.formState.isDirty} />
     </>
   );
 }

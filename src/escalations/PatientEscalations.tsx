@@ -1,7 +1,9 @@
 import type { Escalation } from '@dilasa/core/escalations';
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { itemsOf } from '@/api/paging';
+import { useUser } from '@/session/store';
 import { Section, ShowMore } from '@/ui';
 import { EscalationFacts } from './EscalationFacts';
 import { EscalationSheet } from './EscalationSheet';
@@ -16,6 +18,10 @@ export function PatientEscalations({
   const query = useEscalations(status, patientId);
   const escalations = itemsOf(query.data);
   const [shownId, setShownId] = useState<string>();
+  // A clinician reads it in place. The care manager works on it in their queue.
+  const openInQueue = (id: string) =>
+    router.navigate(`/queues/escalations/${id}`, { withAnchor: true });
+  const show = useUser().role === 'care_manager' ? openInQueue : setShownId;
 
   return (
     <>
@@ -25,7 +31,7 @@ export function PatientEscalations({
             <EscalationFacts
               key={escalation.id}
               escalation={escalation}
-              onPress={() => setShownId(escalation.id)}
+              onPress={() => show(escalation.id)}
             />
           ))}
           <ShowMore query={query} />

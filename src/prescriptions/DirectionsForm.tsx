@@ -3,6 +3,7 @@ import { directionsSchema, drugName, foodNotes, type Drug } from '@dilasa/core/p
 import X from 'lucide-react-native/icons/x';
 import { useState, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import type { z } from 'zod';
 import { useToday } from '@/api/clock';
 import { Button, ErrorBanner, Sheet, Text, TextLink } from '@/ui';
@@ -20,6 +21,7 @@ import { DosesField } from './DosesField';
 const formSchema = directionsSchema.extend({ startsOn: daySchema.optional() });
 
 interface DirectionsFormProps extends PropsWithChildren {
+  title: string;
   drug: Drug;
   /** With a `startsOn`, the form asks for the first day too. */
   initial: z.input<typeof formSchema>;
@@ -30,7 +32,7 @@ interface DirectionsFormProps extends PropsWithChildren {
 
 /** A sheet with a prescription's fields. Children stand above them. */
 export function DirectionsForm(props: DirectionsFormProps) {
-  const { drug, initial, submitLabel, onSave, onClose, children } = props;
+  const { title, drug, initial, submitLabel, onSave, onClose, children } = props;
   const { t } = useTranslation();
   const today = useToday();
   const form = useSchemaForm(formSchema, initial);
@@ -46,8 +48,7 @@ export function DirectionsForm(props: DirectionsFormProps) {
 
   return (
     <Sheet
-      above={drug.knownAs && <Text variant="eyebrow">{drug.knownAs}</Text>}
-      title={drugName(drug)}
+      title={title}
       holdOpen={isDirty}
       onClose={onClose}
       footer={
@@ -61,6 +62,10 @@ export function DirectionsForm(props: DirectionsFormProps) {
         </>
       }
     >
+      <View>
+        <Text variant="subheading">{drugName(drug)}</Text>
+        {drug.knownAs && <Text tone="muted">{drug.knownAs}</Text>}
+      </View>
       {children}
       <Field form={form} name="strength">
         {(field) => (

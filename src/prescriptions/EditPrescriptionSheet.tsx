@@ -27,6 +27,7 @@ export function EditPrescriptionSheet({ prescription, onClose }: EditPrescriptio
 
   return (
     <DirectionsForm
+      title={t('prescriptions.edit')}
       drug={drug}
       initial={{ strength, doses, food, note, endsOn }}
       submitLabel={t('common.save')}

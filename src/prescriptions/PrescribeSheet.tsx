@@ -28,6 +28,7 @@ export function PrescribeSheet({ patient, onClose }: { patient: Patient; onClose
 
   return (
     <DirectionsForm
+      title={t('prescriptions.new')}
       drug={draft.drug}
       initial={{
         strength: '',

@@ -24,7 +24,7 @@ export const escalations = {
     hint: 'Whom you spoke to, and what was agreed. The family does not see notes.',
     addNote: 'Add note',
     close: 'Close with this note',
-    none: 'The care manager has not written a note yet.',
+    none: 'No notes yet.',
     lateTicks: 'Closed, because late ticks showed that the days were not all missed.',
   },
   new: {

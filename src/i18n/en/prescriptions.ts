@@ -3,6 +3,8 @@ export const prescriptions = {
   current: 'Current medicines',
   ended: 'Earlier medicines',
   prescribe: 'Prescribe',
+  new: 'New prescription',
+  edit: 'Edit prescription',
   choose: 'Which medicine?',
   another: 'Choose another medicine',
   none: {

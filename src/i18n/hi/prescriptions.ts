@@ -5,6 +5,8 @@ export const prescriptions: typeof english = {
   current: 'चल रही दवाएँ',
   ended: 'पहले की दवाएँ',
   prescribe: 'दवा लिखें',
+  new: 'नई दवा',
+  edit: 'दवा में बदलाव',
   choose: 'कौन-सी दवा?',
   another: 'दूसरी दवा चुनें',
   none: {
