@@ -11,7 +11,9 @@ const UNTRANSPILED = [
   '@shopify/flash-list',
 ];
 
-function projectOf({ watchPlugins, ...preset }) {
+function projectOf(platform) {
+  // Jest takes watch plugins only at the top level.
+  const { watchPlugins, ...preset } = platform;
   const [babelJest, options] = preset.transform[SOURCE];
   const babel = [babelJest, { ...options, plugins: ['./test/app/support/metro-syntax.cjs'] }];
   return {

@@ -1,8 +1,11 @@
+const { getConfig } = require('expo/config');
 const { getDefaultConfig } = require('expo/metro-config');
 const { withNativeWind } = require('nativewind/metro');
 
 const config = getDefaultConfig(__dirname);
 config.resolver.assetExts.push('woff2');
+// The app's config is written into a cached module, which would otherwise outlive a change.
+config.cacheVersion += JSON.stringify(getConfig(__dirname, { isPublicConfig: true }).exp);
 
 module.exports = withNativeWind(config, {
   input: './global.css',
