@@ -1,9 +1,9 @@
 import { systemClock } from './clock';
 import { startServer } from './server';
-import { environmentSchema, readEnvironment, settingsFrom } from './settings';
+import { readEnvironment, serverEnvironmentSchema, settingsFrom } from './settings';
 import { gatewaySender } from './sms/gateway';
 
-const environment = readEnvironment(environmentSchema);
+const environment = readEnvironment(serverEnvironmentSchema);
 
 const server = await startServer({
   settings: settingsFrom(environment),

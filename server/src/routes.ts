@@ -1,4 +1,5 @@
 import { alertRoutes } from './alerts/routes';
+import { appointmentRoutes } from './appointments/routes';
 import { authRoutes } from './auth/routes';
 import { deviceRoutes } from './devices/routes';
 import { escalationRoutes } from './escalations/routes';
@@ -11,6 +12,7 @@ import { prescriptionRoutes } from './prescriptions/routes';
 import { programmeRoutes } from './programme/routes';
 import { readingRoutes } from './readings/routes';
 import { trainingRoutes } from './training/routes';
+import { videoRoutes } from './video/routes';
 
 export const apiRoutes: Route[] = [
   ...programmeRoutes,
@@ -25,4 +27,6 @@ export const apiRoutes: Route[] = [
   ...planRoutes,
   ...escalationRoutes,
   ...trainingRoutes,
+  ...appointmentRoutes,
+  ...videoRoutes,
 ];

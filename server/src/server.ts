@@ -16,6 +16,7 @@ import type { Services } from './services';
 import type { Settings } from './settings';
 import type { SmsSender } from './sms/sms-sender';
 import { readCatalogue } from './training/catalogue';
+import { serveRooms } from './video/signalling';
 
 export interface ServerOptions {
   settings: Settings;
@@ -52,6 +53,7 @@ export async function startServer({ settings, smsSender, clock, extend }: Server
     catalogue,
   };
   admitSockets(io, services);
+  serveRooms(io, services);
 
   const stopJobs = await startJobRunner(services);
   const app = await createApp(services, apiRoutes);

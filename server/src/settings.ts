@@ -12,12 +12,19 @@ export interface Settings {
   proxyHops: number;
   /** Per address. Loose, because a whole hospital shares one. */
   signInCallsPerMinute: number;
+  /** The STUN and TURN servers of video calls. With none, only a direct path works. */
+  relay: { urls: string[]; secret?: string };
   logLevel: string;
   /** The exported web app, or null to serve none. */
   webRoot: string | null;
   /** The training modules and their media. */
   contentRoot: string;
 }
+
+const relayUrl = z
+  .string()
+  .trim()
+  .regex(/^(stun|turn)s?:[^\s/]+$/, 'must look like turn:host:3478');
 
 export const environmentSchema = z.object({
   DATABASE_URL: z.string(),
@@ -33,7 +40,20 @@ export const environmentSchema = z.object({
   PROXY_HOPS: z.coerce.number().int().min(0).default(0),
   SIGN_IN_CALLS_PER_MINUTE: z.coerce.number().int().min(1).default(1200),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info']).default('info'),
+  RELAY_URLS: z
+    .string()
+    .transform((list) => list.split(','))
+    .pipe(z.array(relayUrl))
+    .default([]),
+  RELAY_SECRET: z.string().optional(),
 });
+
+/** A browser refuses a TURN server that comes with no password, and so would refuse every call. */
+export const serverEnvironmentSchema = environmentSchema.refine(
+  ({ RELAY_URLS, RELAY_SECRET }) =>
+    RELAY_SECRET || RELAY_URLS.every((url) => url.startsWith('stun')),
+  { path: ['RELAY_SECRET'], error: 'not set, though RELAY_URLS names a TURN server' },
+);
 
 /** Reads the environment, or ends the process with a line for each variable that is wrong. */
 export function readEnvironment<S extends z.ZodType>(schema: S): z.output<S> {
@@ -54,6 +74,7 @@ export const settingsFrom = (environment: z.output<typeof environmentSchema>): S
   ambulanceNumber: environment.AMBULANCE_NUMBER,
   proxyHops: environment.PROXY_HOPS,
   signInCallsPerMinute: environment.SIGN_IN_CALLS_PER_MINUTE,
+  relay: { urls: environment.RELAY_URLS, secret: environment.RELAY_SECRET },
   logLevel: environment.LOG_LEVEL,
   webRoot: WEB_APP_FOLDER,
   contentRoot: CONTENT_FOLDER,

@@ -12,3 +12,8 @@ export const incidentHref = (role: Role, { id, patientId }: { id: string; patien
 
 /** Puts a tab's list under its detail, or a tab first reached by a link would have no way to it. */
 export const openLink = (href: string) => router.navigate(href, { withAnchor: true });
+
+export const appointmentHref = (role: Role, id: string) =>
+  isStaff(role) ? `/schedule/${id}` : '/care/appointments';
+
+export const callHref = (roomName: string) => `/call/${roomName}`;

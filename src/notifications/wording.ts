@@ -1,13 +1,16 @@
 import type { NotificationPayload } from '@dilasa/core/notifications';
 import Bell from 'lucide-react-native/icons/bell';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Flag from 'lucide-react-native/icons/flag';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
+import { serverNow } from '@/api/clock';
+import { useFormat } from '@/i18n/format';
 import type { SystemNotification } from '@/platform/notifier';
 import { useVitalWording } from '@/readings/wording';
 import { useUser } from '@/session/store';
 import type { Glyph, Tone } from '@/ui';
-import { patientHref, planHref } from './links';
+import { appointmentHref, callHref, patientHref, planHref } from './links';
 
 /** A notification in words, for a banner or for the system. */
 export interface Notice extends SystemNotification {
@@ -22,6 +25,7 @@ type PayloadOf<Kind> = Extract<NotificationPayload, { kind: Kind }>;
 export function useNoticeWording() {
   const { t } = useTranslation();
   const { role } = useUser();
+  const format = useFormat();
   const vitals = useVitalWording();
 
   function offRange(payload: PayloadOf<'off_range'>): Wording {
@@ -51,10 +55,24 @@ export function useNoticeWording() {
     icon: Flag,
   });
 
+  function appointment(payload: PayloadOf<'appointment'>): Wording {
+    const { id, kind, startAt } = payload.appointment;
+    const event = t(`appointments.event.${payload.event}`);
+    return {
+      title: role === 'patient' ? event : `${payload.patientName} · ${event}`,
+      body: `${t(`appointments.kind.${kind}`)} · ${format.dayTime(startAt, serverNow())}`,
+      href: payload.event === 'join_open' ? callHref(id) : appointmentHref(role, id),
+      tone: role === 'care_manager' ? 'warning' : 'accent',
+      icon: CalendarClock,
+    };
+  }
+
   return (id: string, payload: Exclude<NotificationPayload, { kind: 'sos' }>): Notice => {
     switch (payload.kind) {
       case 'off_range':
         return { id, ...offRange(payload) };
+      case 'appointment':
+        return { id, ...appointment(payload) };
       case 'escalation':
         return { id, ...escalation(payload) };
     }

@@ -18,6 +18,9 @@ export const refusalCodes = [
   'wrong_status',
   'not_editable',
   'plan_full',
+  'slot_taken',
+  'room_closed',
+  'ticket_expired',
   'unavailable',
   'server_error',
 ] as const;
@@ -38,6 +41,8 @@ export const fieldProblems = [
   'repeated',
   'in_future',
   'too_old',
+  'in_past',
+  'over_a_year_away',
   'invalid_phone',
   'invalid_code',
   'phone_in_use',

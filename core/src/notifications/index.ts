@@ -1,3 +1,4 @@
+import type { Appointment, AppointmentEvent } from '../appointments';
 import type { Escalation } from '../escalations';
 import type { IncidentTrigger } from '../incidents';
 import type { Direction, Severity, Vital } from '../readings';
@@ -35,8 +36,14 @@ interface EscalationNotice extends AboutPatient {
   cause: Escalation['cause'];
 }
 
+interface AppointmentNotice extends AboutPatient {
+  kind: 'appointment';
+  event: AppointmentEvent;
+  appointment: Pick<Appointment, 'id' | 'kind' | 'startAt'>;
+}
+
 /** Facts, not sentences: the app and the SMS each word them in the recipient's language. */
-export type NotificationPayload = OffRangeNotice | SosNotice | EscalationNotice;
+export type NotificationPayload = OffRangeNotice | SosNotice | EscalationNotice | AppointmentNotice;
 
 export interface Notification {
   id: string;

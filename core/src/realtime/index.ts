@@ -4,7 +4,14 @@ import type { Notification } from '../notifications';
 
 /** A part of a patient's record that open screens refetch when it changes. */
 export type Topic =
-  'patient' | 'readings' | 'alerts' | 'training' | 'plan' | 'prescriptions' | 'escalations';
+  | 'patient'
+  | 'readings'
+  | 'alerts'
+  | 'training'
+  | 'plan'
+  | 'prescriptions'
+  | 'escalations'
+  | 'appointments';
 
 /** What the server emits over Socket.IO. */
 export interface ServerEvents {

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { alertSchema } from '@dilasa/core/alerts';
 import { staffRoles } from '@dilasa/core/people';
 import { membersOf, type Circle } from '../access/circle';
+import { askForConsult } from '../appointments/after-alert';
 import { rowInserter } from '../db/insert-rows';
 import type { Work } from '../work';
 import { alerts, type AlertRow } from './tables';
@@ -38,8 +39,10 @@ export const draftAlert = (
 });
 
 /** Stores alerts and shows them, live, to the care team and the caregiver. */
-export async function openAlerts({ db, live }: Work, circle: Circle, drafts: AlertRow[]) {
+export async function openAlerts(work: Work, circle: Circle, drafts: AlertRow[]) {
+  const { db, live } = work;
   await insertAlerts(db, drafts);
+  await askForConsult(work, circle, drafts);
   const watchers = membersOf(circle, ['caregiver', ...staffRoles]);
   for (const draft of drafts) live.emit(watchers, 'alert:new', alertSchema.parse(draft));
 }

@@ -1,4 +1,3 @@
-import { createHash, randomBytes } from 'node:crypto';
 import { isStaff, type User } from '@dilasa/core/people';
 import { before, DAY, elapsed, HOUR } from '@dilasa/core/time';
 import { and, eq, lt, sql } from 'drizzle-orm';
@@ -6,6 +5,7 @@ import { prepared } from '../db/database';
 import { isActiveUser, users } from '../people/tables';
 import type { Work } from '../work';
 import { sessions } from './tables';
+import { hashToken, newToken } from './tokens';
 
 const IDLE_LIFETIME = { family: 90 * DAY, staff: 14 * DAY };
 
@@ -18,8 +18,6 @@ export interface Session {
   user: User | null;
 }
 
-const hashToken = (token: string) => createHash('sha256').update(token).digest('base64url');
-
 const sessionByHash = prepared('session_by_hash', (db) =>
   db
     .select({ lastUsedAt: sessions.lastUsedAt, user: users })
@@ -30,7 +28,7 @@ const sessionByHash = prepared('session_by_hash', (db) =>
 
 /** Answers with the token, which is stored only as a hash. */
 export async function openSession({ db, now }: Work, phone: string): Promise<string> {
-  const token = randomBytes(32).toString('base64url');
+  const token = newToken();
   await db.insert(sessions).values({ tokenHash: hashToken(token), phone, lastUsedAt: now });
   return token;
 }

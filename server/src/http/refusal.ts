@@ -17,6 +17,9 @@ const REFUSALS: Record<RefusalCode, [status: number, message: string]> = {
   wrong_status: [409, 'That is not possible in the present status.'],
   not_editable: [403, 'Only a typed reading can be changed, and only for 24 hours.'],
   plan_full: [409, 'A plan holds at most 100 tasks. Stop one first.'],
+  slot_taken: [409, 'The patient or the host already has an appointment at that time.'],
+  room_closed: [409, 'A call is open from 10 minutes before its start to 15 after its end.'],
+  ticket_expired: [403, 'That ticket no longer works. Ask for a new one.'],
   unavailable: [503, 'The server cannot work right now.'],
   server_error: [500, 'Something went wrong on the server.'],
 };

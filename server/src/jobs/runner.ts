@@ -1,5 +1,6 @@
 import { SECOND } from '@dilasa/core/time';
 import { Logger, parseCronItems, run, type RunnerOptions, type Task } from 'graphile-worker';
+import { bookAlertConsult } from '../appointments/after-alert';
 import { openPool } from '../db/pool';
 import { pushNotifications } from '../notifications/push';
 import { runSmsJob } from '../notifications/send-sms';
@@ -34,6 +35,7 @@ export async function startJobRunner(services: Services): Promise<() => Promise<
     concurrency: 4,
     taskList: {
       ...task('push_notifications', ({ ids }) => pushNotifications(services, ids)),
+      ...task('book_alert_consult', (cause) => bookAlertConsult(services, cause)),
       ...Object.fromEntries(SWEEPS.map(({ name, sweep }) => [name, () => sweep(services)])),
     },
     parsedCronItems: parseCronItems(SWEEPS.map(({ name, cron }) => ({ task: name, match: cron }))),

@@ -1,5 +1,7 @@
 import { checkAdherence } from '../adherence/check';
 import { remindOfCriticalAlerts } from '../alerts/reminders';
+import { bookRoutineConsults } from '../appointments/routine';
+import { keepAppointmentTimes } from '../appointments/timekeeping';
 import { forgetExpiredCodes } from '../auth/codes';
 import { forgetExpiredSessions } from '../auth/sessions';
 import { pageUnanswered } from '../incidents/paging';
@@ -20,6 +22,8 @@ export const WATCHES: Sweep[] = [
 /** One server runs each of these, by a cron line in UTC. */
 export const SWEEPS: { name: string; cron: string; sweep: Sweep }[] = [
   { name: 'check_adherence', cron: '* * * * *', sweep: checkAdherence },
+  { name: 'keep_appointment_times', cron: '* * * * *', sweep: keepAppointmentTimes },
+  { name: 'book_routine_consults', cron: '* * * * *', sweep: bookRoutineConsults },
   {
     name: 'forget_expired_sign_ins',
     cron: '17 * * * *',

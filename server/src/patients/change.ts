@@ -2,6 +2,7 @@ import type { Patient, PatientChange } from '@dilasa/core/patients';
 import { eq } from 'drizzle-orm';
 import type { User } from '@dilasa/core/people';
 import { circleOf, membersOf } from '../access/circle';
+import { realignAppointments } from '../appointments/realign';
 import { audit } from '../audit/audit';
 import { signOutEverywhere } from '../auth/sessions';
 import { changeUser } from '../people/users';
@@ -50,6 +51,7 @@ export async function changePatient(
   await audit(work, { action: 'patient_changed', actorId: actor.id, patientId: id, detail });
   const circle = await circleOf(work, id);
   if (detail.status) await pausePlanWithStatus(work, circle);
+  await realignAppointments(work, formerCircle, circle);
   // Those who left the circle hear too, so that the patient leaves their open screens.
   const concerned = [...membersOf(formerCircle), ...membersOf(circle)];
   work.live.emit(concerned, 'record:change', { patientId: id, topic: 'patient' });

@@ -2,6 +2,7 @@ import type { Enrolment, Patient, PatientChange } from '@dilasa/core/patients';
 import type { User } from '@dilasa/core/people';
 import { dayOf } from '@dilasa/core/time';
 import { announceChange, circleOf } from '../access/circle';
+import { ensureRoutineConsult } from '../appointments/routine';
 import { audit } from '../audit/audit';
 import { invalid } from '../http/refusal';
 import { createUser } from '../people/users';
@@ -31,6 +32,8 @@ export async function enrolPatient(
 
   const detail = { ...row, consent };
   await audit(work, { action: 'patient_enrolled', actorId: manager.id, patientId: id, detail });
-  announceChange(work, await circleOf(work, id), 'patient');
+  const circle = await circleOf(work, id);
+  announceChange(work, circle, 'patient');
+  await ensureRoutineConsult(work, circle);
   return loadPatient(work.db, id);
 }

@@ -1,3 +1,4 @@
+import { ROOM_NAMESPACE } from '@dilasa/core/video';
 import { createAdapter } from '@socket.io/postgres-adapter';
 import type pg from 'pg';
 import type { Server } from 'socket.io';
@@ -42,7 +43,10 @@ export function fanOut(io: Server, databaseUrl: string, log: Log) {
       deliver(delivery);
       if (waiting.push(delivery) === 1) setTimeout(relay, RELAY_WINDOW_MS);
     },
-    disconnect: (room) => io.in(room).disconnectSockets(true),
+    disconnect(room) {
+      for (const namespace of ['/', ROOM_NAMESPACE])
+        io.of(namespace).in(room).disconnectSockets(true);
+    },
   };
 
   async function close() {

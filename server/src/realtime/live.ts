@@ -8,6 +8,6 @@ export interface Live {
     ...payload: Parameters<ServerEvents[Name]>
   ): void;
 
-  /** Closes the sockets of a user, or of one session. */
-  disconnect(userOrSessionId: string): void;
+  /** Closes the sockets of a user, of one session or of one call. */
+  disconnect(id: string): void;
 }

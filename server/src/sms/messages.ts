@@ -26,6 +26,8 @@ function templateFor(payload: NotificationPayload): SmsTemplate {
       return payload.reminder ? 'sos_unanswered' : 'sos';
     case 'escalation':
       return payload.cause === 'by_hand' ? 'escalation' : 'plan_missed';
+    case 'appointment':
+      return payload.event === 'join_open' ? 'call_starting' : 'appointments_changed';
     case 'off_range':
       return payload.reminder ? 'critical_alert_reminder' : 'critical_alert';
   }

@@ -31,6 +31,14 @@ export const SMS_TEMPLATES = {
     en: 'Dilasa, {time}: the care manager has raised a concern about {name}. Please open Dilasa.',
     hi: 'दिलासा, {time}: केयर मैनेजर ने {name} के बारे में एक ज़रूरी बात बताई है। कृपया दिलासा खोलें।',
   },
+  call_starting: {
+    en: 'Dilasa, {time}: your video call is about to start. Open Dilasa and press Join.',
+    hi: 'दिलासा, {time}: आपकी वीडियो कॉल शुरू होने वाली है। दिलासा खोलकर “जुड़ें” दबाएँ।',
+  },
+  appointments_changed: {
+    en: 'Dilasa, {time}: your care manager has updated your appointments. Open Dilasa to see them.',
+    hi: 'दिलासा, {time}: केयर मैनेजर ने आपके अपॉइंटमेंट में बदलाव किया है। देखने के लिए दिलासा खोलें।',
+  },
 } satisfies Record<string, Record<Language, string>>;
 
 export type SmsTemplate = keyof typeof SMS_TEMPLATES;

@@ -1,5 +1,6 @@
 export { advice } from './advice';
 export { alerts } from './alerts';
+export { appointments } from './appointments';
 export { care } from './care';
 export { caregiver } from './caregiver';
 export { common } from './common';
@@ -24,3 +25,4 @@ export { staff } from './staff';
 export { today } from './today';
 export { training } from './training';
 export { ui } from './ui';
+export { video } from './video';

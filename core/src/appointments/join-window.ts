@@ -1,0 +1,21 @@
+import { addMinutes } from 'date-fns/addMinutes';
+import { isWithinInterval } from 'date-fns/isWithinInterval';
+import { subMinutes } from 'date-fns/subMinutes';
+import type { Moment } from '../time';
+import { isCall, isPending, type Appointment } from './appointment';
+import type { Slot } from './slots';
+
+export const JOIN_MINUTES = { beforeStart: 10, afterEnd: 15 };
+
+export const joinWindow = ({ startAt, endAt }: Slot) => ({
+  start: subMinutes(startAt, JOIN_MINUTES.beforeStart),
+  end: addMinutes(endAt, JOIN_MINUTES.afterEnd),
+});
+
+export const isJoinable = (call: Slot & Pick<Appointment, 'kind' | 'status'>, now: Moment) =>
+  isCall(call) && isPending(call) && isWithinInterval(now, joinWindow(call));
+
+export const takesPartIn = (
+  { patientId, hostId }: Pick<Appointment, 'patientId' | 'hostId'>,
+  userId: string,
+) => userId === patientId || userId === hostId;
