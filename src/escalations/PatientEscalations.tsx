@@ -1,8 +1,8 @@
 import type { Escalation } from '@dilasa/core/escalations';
-import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { itemsOf } from '@/api/paging';
+import { openLink } from '@/notifications/links';
 import { useUser } from '@/session/store';
 import { Section, ShowMore } from '@/ui';
 import { EscalationFacts } from './EscalationFacts';
@@ -19,8 +19,7 @@ export function PatientEscalations({
   const escalations = itemsOf(query.data);
   const [shownId, setShownId] = useState<string>();
   // A clinician reads it in place. The care manager works on it in their queue.
-  const openInQueue = (id: string) =>
-    router.navigate(`/queues/escalations/${id}`, { withAnchor: true });
+  const openInQueue = (id: string) => openLink(`/queues/escalations/${id}`);
   const show = useUser().role === 'care_manager' ? openInQueue : setShownId;
 
   return (

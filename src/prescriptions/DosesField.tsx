@@ -42,7 +42,7 @@ export function DosesField({ value: doses, onChange, error }: DosesFieldProps) {
       {doses &&
         doseTimes.map((time) => (
           <View key={time} className="flex-row flex-wrap items-center justify-between gap-1">
-            <Text>{t(`prescriptions.times.${time}`)}</Text>
+            <Text className="min-w-24">{t(`prescriptions.times.${time}`)}</Text>
             <ChipGroup
               label={t(`prescriptions.times.${time}`)}
               options={AMOUNTS}
