@@ -2,7 +2,9 @@ import { alertRoutes } from './alerts/routes';
 import { appointmentRoutes } from './appointments/routes';
 import { authRoutes } from './auth/routes';
 import { deviceRoutes } from './devices/routes';
+import { ecgRoutes } from './ecg/routes';
 import { escalationRoutes } from './escalations/routes';
+import { historyRoutes } from './history/routes';
 import type { Route } from './http/route';
 import { incidentRoutes } from './incidents/routes';
 import { patientRoutes } from './patients/routes';
@@ -10,6 +12,7 @@ import { peopleRoutes } from './people/routes';
 import { planRoutes } from './plan/routes';
 import { prescriptionRoutes } from './prescriptions/routes';
 import { programmeRoutes } from './programme/routes';
+import { rangeRoutes } from './ranges/routes';
 import { readingRoutes } from './readings/routes';
 import { trainingRoutes } from './training/routes';
 import { videoRoutes } from './video/routes';
@@ -21,6 +24,9 @@ export const apiRoutes: Route[] = [
   ...patientRoutes,
   ...deviceRoutes,
   ...readingRoutes,
+  ...historyRoutes,
+  ...rangeRoutes,
+  ...ecgRoutes,
   ...alertRoutes,
   ...incidentRoutes,
   ...prescriptionRoutes,

@@ -42,13 +42,15 @@ export function useAlertWording() {
     `${vitals[naming](shown.vital)} ${figure(shown)}`;
 
   function subject(alert: Alert, naming: Naming = 'shortName') {
-    const { kind, vital, direction, value, diastolic } = alert;
+    const { kind, vital, direction, value, diastolic, gain } = alert;
+    if (gain) return vitals.gain(gain);
     if (!vital || !direction) return t(`alerts.kinds.${kind}`);
     if (value !== null) return reading({ vital, value, diastolic }, naming);
     return t(`alerts.offScale.${direction}`, { vital: vitals[naming](vital) });
   }
 
-  function summary({ latest: { kind, vital, direction }, count, since }: AlertGroup) {
+  function summary({ latest: { kind, vital, direction, gain }, count, since }: AlertGroup) {
+    if (gain) return vitals.gain(gain);
     if (!vital || !direction) return t(`alerts.kinds.${kind}`);
     const values = { count, vital: vitals.name(vital), since: timeOrDate(since) };
     return t(`alerts.summary.${direction}`, values);
@@ -62,7 +64,7 @@ export function useAlertWording() {
   function facts({ latest, count }: AlertGroup) {
     if (!latest.vital) return t('alerts.raised', { when: when(latest.takenAt) });
     const told = t('alerts.latest', { count, ...valueAndTime(latest) });
-    if (Object.keys(latest.target).length === 0) return told;
+    if (latest.gain || Object.keys(latest.target).length === 0) return told;
     const target = vitals.target(latest.vital, latest.target, latest.direction);
     return `${told} ${t('alerts.target', { target })}`;
   }

@@ -30,7 +30,7 @@ export function useNoticeWording() {
 
   function offRange(payload: PayloadOf<'off_range'>): Wording {
     const { patientId, patientName, vital, value, direction, severity, reminder } = payload;
-    const reading = t('notifications.offRange', {
+    const measured = t('notifications.offRange', {
       vital: vitals.shortName(vital),
       value:
         value === null
@@ -38,6 +38,7 @@ export function useNoticeWording() {
           : vitals.withUnit({ ...payload, value }),
       standing: vitals.standing(payload),
     });
+    const reading = payload.gain ? vitals.gain(payload.gain) : measured;
     return {
       title: patientName,
       body: reminder ? t('notifications.reminder', { reading }) : reading,

@@ -12,6 +12,7 @@ const LOOKS = {
   in_range: { tone: 'good', icon: Check },
   stale: { tone: 'muted', icon: Clock },
   no_target: { tone: 'muted', icon: Minus },
+  before_target: { tone: 'muted', icon: Minus },
   day_unfinished: { tone: 'muted', icon: Hourglass },
 } as const;
 

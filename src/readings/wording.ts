@@ -1,6 +1,7 @@
 import {
   typesOf,
   VALID_VALUES,
+  WEIGHT_GAIN,
   type Direction,
   type Measurement,
   type Ranges,
@@ -39,6 +40,12 @@ export function useVitalWording() {
     return t('readings.target.between', { min, max });
   }
 
+  function standing(of: Standing) {
+    if (typeof of === 'string') return t(`readings.standing.${of}`);
+    if (of.gain) return t('readings.standing.gain', { gain: of.gain });
+    return t(`readings.standing.${of.severity}.${of.direction}`);
+  }
+
   return {
     /** `Blood pressure` */
     name: (vital: Vital) => t(`readings.vitals.${vital}`),
@@ -53,10 +60,9 @@ export function useVitalWording() {
     withUnit: (shown: Shown) => addUnit(shown.vital, value(shown)),
     /** `90/60 to 140/90`, `no target set`, or for one side `up to 140/90` */
     target,
-    /** `In range`, `Very high` */
-    standing: (standing: Standing) =>
-      typeof standing === 'string'
-        ? t(`readings.standing.${standing}`)
-        : t(`readings.standing.${standing.severity}.${standing.direction}`),
+    /** `In range`, `Very high`, `Up 2.4 kg` */
+    standing,
+    /** `Weight up 2.4 kg within 3 days` */
+    gain: (gain: number) => t('alerts.gain', { gain, days: WEIGHT_GAIN.days }),
   };
 }

@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { readFileSync } from 'node:fs';
 import { alertsApi } from '@dilasa/core/alerts';
 import { patientsApi } from '@dilasa/core/patients';
 import { meApi } from '@dilasa/core/people';
@@ -8,6 +7,7 @@ import { expect } from 'vitest';
 import { enrol } from '../support/people';
 import { bloodPressure, reading, saveReadings } from '../support/readings';
 import { sendSos } from '../support/sos';
+import { realData } from '../support/real-data';
 import { test } from './fixtures';
 
 const groupsOf = async (person) => (await person.call(alertsApi.groups)).items;
@@ -57,10 +57,9 @@ test('typed readings always notify, once for each group in a request', async ({ 
 });
 
 test('a real day of a tracker is one group and few notifications', async ({ server, team }) => {
-  const [, ...lines] = readFileSync('test/data/tracker-day.csv', 'utf8').trim().split('\n');
-  const rows = lines.map((line) => line.split(','));
-  const day = rows.map(([time, rate]) =>
-    streamed('heart_rate', Number(rate), elapsed(time, rows.at(-1)[0]) / MINUTE),
+  const rows = realData('tracker-day');
+  const day = rows.map(({ taken_at, heart_rate }) =>
+    streamed('heart_rate', Number(heart_rate), elapsed(taken_at, rows.at(-1).taken_at) / MINUTE),
   );
   while (day.length > 0) await saveReadings(team.patient, day.splice(0, 100));
 

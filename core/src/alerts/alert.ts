@@ -7,7 +7,9 @@ export const alertKinds = ['off_range', 'missed_adherence', 'sos'] as const;
 export const alertStatuses = ['open', 'acknowledged', 'resolved'] as const;
 export const alertResolutions = [
   'by_staff',
+  'reading_edited',
   'reading_deleted',
+  'late_steps',
   'incident_closed',
   'late_ticks',
 ] as const;
@@ -32,6 +34,8 @@ export const alertSchema = z.object({
   /** The systolic, for a blood pressure. Null when the device was off its scale. */
   value: z.number().nullable(),
   diastolic: z.number().nullable(),
+  /** Kilograms, when the cause is a rapid gain of weight. */
+  gain: z.number().nullable(),
   /** The ranges that the measurement was judged by. */
   target: rangesSchema,
   /** When the cause happened, which is earlier than `createdAt` for a reading taken offline. */

@@ -38,6 +38,8 @@ export const fieldProblems = [
   'not_whole',
   'systolic_not_above_diastolic',
   'incomplete_blood_pressure',
+  'not_above_lowest',
+  'not_in_mg_dl',
   'repeated',
   'in_future',
   'too_old',

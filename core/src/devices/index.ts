@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idSchema, instantSchema, pageOf, patientQuery, type Endpoints } from '../api';
+import { idParams, idSchema, instantSchema, pageOf, patientQuery, type Endpoints } from '../api';
 import { line } from '../input';
 
 export const deviceKinds = ['bp', 'tracker', 'glucometer', 'scale', 'ecg', 'oximeter'] as const;
@@ -27,6 +27,13 @@ export const devicesApi = {
     method: 'POST',
     path: '/devices',
     body: z.object({ kind: z.enum(deviceKinds), serial: line(64).min(1) }),
+    response: deviceSchema,
+  },
+  unpair: {
+    summary: 'Unpair a device. Its readings stay',
+    method: 'DELETE',
+    path: '/devices/:id',
+    params: idParams,
     response: deviceSchema,
   },
 } satisfies Endpoints;

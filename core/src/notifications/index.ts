@@ -17,6 +17,8 @@ interface OffRangeNotice extends AboutPatient {
   /** Null when the device was off its scale. */
   value: number | null;
   diastolic: number | null;
+  /** Kilograms, when the cause is a rapid gain of weight. */
+  gain: number | null;
   /** A critical alert that is still unacknowledged. */
   reminder: boolean;
 }

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { idParams, idSchema, pageOf, pageQuery, patientQuery, type Endpoints } from '../api';
 import { readingBatchSchema } from './batch';
-import { readingSchema } from './reading';
+import { correctionSchema, readingSchema } from './reading';
 import { readingTypes } from './vitals';
 
 export const readingsApi = {
@@ -26,6 +26,14 @@ export const readingsApi = {
       days: z.coerce.number<number>().int().min(1).max(3660).default(30),
     }),
     response: pageOf(readingSchema),
+  },
+  edit: {
+    summary: 'Correct your own typed reading within 24 hours. It is judged again',
+    method: 'PATCH',
+    path: '/readings/:id',
+    params: idParams,
+    body: correctionSchema,
+    response: readingSchema.extend({ notifiedIds: z.array(idSchema) }),
   },
   remove: {
     summary: 'Delete your own typed reading within 24 hours; both halves of a blood pressure go',

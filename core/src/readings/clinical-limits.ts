@@ -32,6 +32,9 @@ export const IS_CRITICAL: Partial<Record<ReadingType, (value: number) => boolean
   glucose: (value) => value < 54 || value >= 300,
 };
 
+/** Gaining more than this can mean that fluid is building up. */
+export const WEIGHT_GAIN = { kilograms: 2, days: 3 } as const;
+
 export const ERRATIC_RATE = {
   steady: { min: 40, max: 150 },
   readings: 3,

@@ -47,7 +47,7 @@ export const listValues = (values: EntryValues) =>
   });
 
 /** What the server would refuse in these values, asked of the schema that it uses. */
-function problemsOf(values: EntryValues): Partial<Record<ReadingType, FieldProblem>> {
+export function problemsOf(values: EntryValues): Partial<Record<ReadingType, FieldProblem>> {
   const readings = listValues(values).map((value, index) => ({
     ...value,
     id: `00000000-0000-0000-0000-00000000000${index}`,

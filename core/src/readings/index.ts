@@ -9,3 +9,4 @@ export * from './range';
 export * from './reading';
 export * from './standing';
 export * from './vitals';
+export * from './weight-gain';

@@ -7,8 +7,12 @@ import { directions, severities, type ReadingType } from './vitals';
 export const findingSchema = z.object({
   direction: z.enum(directions),
   severity: z.enum(severities),
+  /** Kilograms, for a weight that rose too fast. That needs no range. */
+  gain: z.number().nullish(),
 });
 export type Finding = z.infer<typeof findingSchema>;
+
+export const TOO_FEW_STEPS: Finding = { direction: 'low', severity: 'warning' };
 
 interface Value {
   type: ReadingType;

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { idSchema, instantInput, instantSchema, problem } from '../api';
 import { elapsed, HOUR, MINUTE, type Moment } from '../time';
 import { STALE_AFTER, VALID_VALUES } from './clinical-limits';
+import { findingSchema } from './judge';
 import { sideOf } from './range';
 import { readingTypes } from './vitals';
 
@@ -37,11 +38,19 @@ export const readingSchema = z.object({
   unit: z.string(),
   source: z.enum(readingSources),
   deviceId: idSchema.nullable(),
+  /** The id of the ECG strip that came with a heart rate. */
+  ecgStripRef: idSchema.nullable(),
   takenAt: instantSchema,
   receivedAt: instantSchema,
   outOfRange: z.boolean(),
+  /** Of the whole measurement. */
+  finding: findingSchema.nullable(),
 });
 export type Reading = z.infer<typeof readingSchema>;
+
+/** A measurement's new numbers. A blood pressure needs both, with the systolic as `value`. */
+export const correctionSchema = z.object({ value: z.number(), diastolic: z.number().optional() });
+export type Correction = z.infer<typeof correctionSchema>;
 
 export const isInFuture = (takenAt: Moment, now: Moment) => elapsed(now, takenAt) > CLOCK_TOLERANCE;
 

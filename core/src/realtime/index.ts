@@ -6,6 +6,7 @@ import type { Notification } from '../notifications';
 export type Topic =
   | 'patient'
   | 'readings'
+  | 'ecg'
   | 'alerts'
   | 'training'
   | 'plan'

@@ -10,12 +10,12 @@ export const recipientsOf = (circle: Circle, severity: Severity) =>
 export async function notifyOffRange(
   work: Work,
   circle: Circle,
-  { id, vital, direction, severity, value, diastolic }: Alert,
+  { id, vital, direction, severity, value, diastolic, gain }: Alert,
   { reminder }: { reminder: boolean },
 ): Promise<void> {
   if (!vital || !direction) throw new Error('An off-range alert names its vital and direction');
   const { patientId, patientName } = circle;
-  const facts = { alertId: id, vital, direction, severity, value, diastolic, reminder };
+  const facts = { alertId: id, vital, direction, severity, value, diastolic, gain, reminder };
   await notify(
     work,
     recipientsOf(circle, severity),

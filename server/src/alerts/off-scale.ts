@@ -5,7 +5,7 @@ import type { Circle } from '../access/circle';
 import type { Db } from '../db/database';
 import { only } from '../db/rows';
 import { invalid, Refused } from '../http/refusal';
-import { rangesInForce } from '../readings/ranges';
+import { rangesInForce } from '../ranges/in-force';
 import type { Work } from '../work';
 import { raiseOffRange } from './off-range';
 import { alerts, isUnresolved } from './tables';

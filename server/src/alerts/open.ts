@@ -26,6 +26,7 @@ export const draftAlert = (
   direction: null,
   value: null,
   diastolic: null,
+  gain: null,
   target: {},
   notifiedIds: [],
   ackBy: null,

@@ -23,6 +23,7 @@ export const alerts = pgTable(
     direction: text({ enum: directions }),
     value: doublePrecision(),
     diastolic: doublePrecision(),
+    gain: doublePrecision(),
     target: jsonb().$type<Ranges>().notNull(),
     takenAt: instant().notNull(),
     notifiedIds: uuid().array().notNull(),

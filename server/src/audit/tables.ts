@@ -8,6 +8,8 @@ export type AuditAction =
   | 'staff_deactivated'
   | 'patient_enrolled'
   | 'patient_changed'
+  | 'ranges_changed'
+  | 'reading_edited'
   | 'reading_deleted'
   | 'alerts_acknowledged'
   | 'alerts_resolved'

@@ -1,30 +1,21 @@
 import { devicesApi } from '@dilasa/core/devices';
 import { roles } from '@dilasa/core/people';
-import { desc, eq } from 'drizzle-orm';
-import { inCircle } from '../access/policy';
-import { only } from '../db/rows';
+import { inCircle, ownerOf } from '../access/policy';
 import { route } from '../http/route';
+import { pairDevice, pairedDevices, unpairDevice } from './pairing';
 import { devices } from './tables';
 
 export const deviceRoutes = [
   route(devicesApi.list, inCircle(roles), async ({ db }, { circle }) => ({
-    items: await db
-      .selectDistinctOn([devices.kind])
-      .from(devices)
-      .where(eq(devices.patientId, circle.patientId))
-      .orderBy(devices.kind, desc(devices.pairedAt)),
+    items: await pairedDevices(db, circle.patientId),
     nextCursor: null,
   })),
 
-  route(devicesApi.pair, inCircle(['patient']), ({ db, now }, { circle, body }) =>
-    db
-      .insert(devices)
-      .values({ ...body, patientId: circle.patientId, pairedAt: now })
-      .onConflictDoUpdate({
-        target: [devices.patientId, devices.kind, devices.serial],
-        set: { pairedAt: now },
-      })
-      .returning()
-      .then(only),
+  route(devicesApi.pair, inCircle(['patient']), (work, { circle, body }) =>
+    pairDevice(work, circle, body),
+  ),
+
+  route(devicesApi.unpair, inCircle(['patient'], ownerOf(devices)), (work, { circle, params }) =>
+    unpairDevice(work, circle, params.id),
   ),
 ];

@@ -11,6 +11,7 @@ export const devices = pgTable(
     kind: text({ enum: deviceKinds }).notNull(),
     serial: text().notNull(),
     pairedAt: instant().notNull(),
+    unpairedAt: instant(),
   },
   (device) => [
     unique('devices_one_a_serial').on(device.patientId, device.kind, device.serial),

@@ -7,6 +7,7 @@ import { forgetExpiredSessions } from '../auth/sessions';
 import { pageUnanswered } from '../incidents/paging';
 import { raiseOverdueCountdowns } from '../incidents/raise';
 import { pushStrandedSos, sendStrandedSosSms } from '../notifications/stranded-sos';
+import { judgeStepDays } from '../readings/step-days';
 import { withoutTransaction } from '../work';
 import type { Sweep } from './sweep';
 
@@ -22,6 +23,7 @@ export const WATCHES: Sweep[] = [
 /** One server runs each of these, by a cron line in UTC. */
 export const SWEEPS: { name: string; cron: string; sweep: Sweep }[] = [
   { name: 'check_adherence', cron: '* * * * *', sweep: checkAdherence },
+  { name: 'judge_step_days', cron: '* * * * *', sweep: judgeStepDays },
   { name: 'keep_appointment_times', cron: '* * * * *', sweep: keepAppointmentTimes },
   { name: 'book_routine_consults', cron: '* * * * *', sweep: bookRoutineConsults },
   {

@@ -5,7 +5,7 @@ import type { Db } from '../db/database';
 import { only } from '../db/rows';
 import { users } from '../people/tables';
 import { latestVitals } from '../readings/latest';
-import { rangesInForce } from '../readings/ranges';
+import { rangesInForce } from '../ranges/in-force';
 import { patients } from './tables';
 
 /** The columns of a profile, from `patients` joined with `users`. */

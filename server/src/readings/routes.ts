@@ -2,8 +2,8 @@ import { roles } from '@dilasa/core/people';
 import { readingsApi } from '@dilasa/core/readings';
 import { inCircle, ownerOf } from '../access/policy';
 import { route } from '../http/route';
+import { editReading, removeReading } from './correct';
 import { listReadings } from './list';
-import { removeReading } from './remove';
 import { saveReadings } from './save';
 import { readings } from './tables';
 
@@ -14,6 +14,12 @@ export const readingRoutes = [
 
   route(readingsApi.list, inCircle(roles), (work, { circle, query }) =>
     listReadings(work, circle.patientId, query),
+  ),
+
+  route(
+    readingsApi.edit,
+    inCircle(['patient'], ownerOf(readings)),
+    (work, { params, body, ...access }) => editReading(work, access, params.id, body),
   ),
 
   route(

@@ -15,10 +15,12 @@ import { rowInserter } from '../db/insert-rows';
 import { onViolating } from '../db/rows';
 import { invalid, Refused } from '../http/refusal';
 import { watchHeartRate } from '../incidents/erratic-rate';
+import { rangesInForce } from '../ranges/in-force';
 import type { Work } from '../work';
 import { toReading } from './list';
-import { rangesInForce } from './ranges';
+import { reopenStepDays } from './step-days';
 import { FROM_OWN_DEVICE, readings, type ReadingRow } from './tables';
+import { reviewWeights } from './weight-gain';
 
 const insertReadings = rowInserter(readings);
 
@@ -29,6 +31,7 @@ function judgedRows({ now }: Work, patientId: string, halves: Halves<NewReading>
     patientId,
     measurementId: halves[0].id,
     deviceId: half.deviceId ?? null,
+    ecgStripRef: null,
     receivedAt: now,
     outOfRange: judgeReading(half, ranges) !== null,
     finding,
@@ -75,11 +78,13 @@ export async function saveReadings(work: Work, circle: Circle, sent: NewReading[
   const replayed = rows.filter(({ id }) => !freshIds.has(id));
   const earlier = await recall(work, patientId, replayed, fresh);
 
-  const newAlerts = await alertOnReadings(work, circle, fresh, ranges);
+  const { judged } = await reviewWeights(work.db, fresh, ranges);
+  const newAlerts = await alertOnReadings(work, circle, judged, ranges);
+  await reopenStepDays(work, circle, fresh);
   await watchHeartRate(work, circle, fresh);
   if (fresh.length > 0) announceChange(work, circle, 'readings');
 
-  const stored = new Map([...fresh, ...earlier.rows].map((row) => [row.id, toReading(row)]));
+  const stored = new Map([...judged, ...earlier.rows].map((row) => [row.id, toReading(row)]));
   const notifiedIds = [...newAlerts, ...earlier.alerts].flatMap((alert) => alert.notifiedIds);
   return {
     items: sent.flatMap(({ id }) => stored.get(id) ?? []),

@@ -1,5 +1,10 @@
-import { readingSources, readingTypes, type Finding } from '@dilasa/core/readings';
-import { isNull } from 'drizzle-orm';
+import {
+  readingSources,
+  readingTypes,
+  type Finding,
+  type ReadingType,
+} from '@dilasa/core/readings';
+import { and, eq, inArray, isNull } from 'drizzle-orm';
 import {
   boolean,
   doublePrecision,
@@ -7,14 +12,12 @@ import {
   index,
   jsonb,
   pgTable,
-  primaryKey,
   text,
   uuid,
 } from 'drizzle-orm/pg-core';
 import { instant } from '../db/columns';
 import { devices } from '../devices/tables';
 import { patientId } from '../patients/tables';
-import { userId } from '../people/tables';
 
 export const FROM_OWN_DEVICE = 'readings_from_own_device';
 
@@ -28,6 +31,7 @@ export const readings = pgTable(
     value: doublePrecision().notNull(),
     source: text({ enum: readingSources }).notNull(),
     deviceId: uuid(),
+    ecgStripRef: uuid(),
     takenAt: instant().notNull(),
     receivedAt: instant().notNull(),
     outOfRange: boolean().notNull(),
@@ -36,8 +40,9 @@ export const readings = pgTable(
     deletedAt: instant(),
   },
   (reading) => [
+    // The last two columns let a chart sum up months of a tracker without visiting the table.
     index('readings_in_time_order')
-      .on(reading.patientId, reading.type, reading.takenAt)
+      .on(reading.patientId, reading.type, reading.takenAt, reading.value, reading.finding)
       .where(isNull(reading.deletedAt)),
     foreignKey({
       name: FROM_OWN_DEVICE,
@@ -50,14 +55,6 @@ export type ReadingRow = typeof readings.$inferSelect;
 
 export const isKeptReading = isNull(readings.deletedAt);
 
-export const vitalRanges = pgTable(
-  'vital_ranges',
-  {
-    patientId: patientId(),
-    type: text({ enum: readingTypes }).notNull(),
-    min: doublePrecision().notNull(),
-    max: doublePrecision().notNull(),
-    setBy: userId().notNull(),
-  },
-  (range) => [primaryKey({ columns: [range.patientId, range.type] })],
-);
+/** The start of every search that runs along `readings_in_time_order`. */
+export const keptReadingsOf = (patientId: string, types: ReadingType[]) =>
+  and(eq(readings.patientId, patientId), inArray(readings.type, types), isKeptReading);

@@ -18,6 +18,7 @@ export const alerts = {
     sos: 'SOS raised',
   },
   offScale: { high: '{{vital}} too high to measure', low: '{{vital}} too low to measure' },
+  gain: 'Weight up {{gain}} kg within {{days}} days',
   summary: {
     high_one: '{{vital}} above range',
     high_other: '{{vital}} above range {{count}} times since {{since}}',

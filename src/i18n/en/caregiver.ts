@@ -27,6 +27,8 @@ export const caregiver = {
   views: { open: 'Open', resolved: 'Resolved' },
   resolutions: {
     by_staff: 'The care team dealt with it.',
+    reading_edited: 'The reading was corrected.',
+    late_steps: 'Enough steps for that day arrived later.',
     reading_deleted: 'The reading was deleted.',
     late_ticks: 'The tasks were done, and ticked later.',
     incident_closed: 'The care manager closed the emergency.',

@@ -39,6 +39,8 @@ export const errors = {
     not_whole: 'Enter a whole number, with no decimal point.',
     systolic_not_above_diastolic: 'The upper number must be greater than the lower number.',
     incomplete_blood_pressure: 'A blood pressure needs both its numbers.',
+    not_above_lowest: 'This must be above the lowest value.',
+    not_in_mg_dl: 'Enter it in mg/dL, from 20 up. Multiply mmol/L by 18.',
     repeated: 'This appears twice.',
     in_future: 'This cannot be in the future.',
     too_old: 'This is too long ago.',

@@ -15,6 +15,8 @@ export const readings = {
     in_range: 'In range',
     stale: 'Old',
     no_target: 'No target set',
+    before_target: 'Before this target',
+    gain: 'Up {{gain}} kg',
     day_unfinished: 'So far today',
     warning: { high: 'High', low: 'Low' },
     critical: { high: 'Very high', low: 'Very low' },
@@ -79,6 +81,7 @@ export const readings = {
     warning: { high: 'Above your range', low: 'Below your range' },
     critical: { high: 'Very high', low: 'Very low' },
     target: 'Your target is {{target}}.',
+    gain: 'That is {{gain}} kg more within {{days}} days, which can mean that your body is holding water.',
   },
   delivery: {
     sending: 'Sending',

@@ -20,6 +20,7 @@ export const alerts: typeof english = {
     sos: 'SOS आया',
   },
   offScale: { high: '{{vital}} मशीन की हद से ऊपर', low: '{{vital}} मशीन की हद से नीचे' },
+  gain: 'वज़न {{days}} दिन के अंदर {{gain}} kg बढ़ा',
   summary: {
     high_one: '{{vital}} सीमा से ऊपर',
     high_other: '{{vital}} {{since}} से {{count}} बार सीमा से ऊपर',

@@ -28,6 +28,8 @@ export const caregiver: typeof english = {
   views: { open: 'खुले', resolved: 'निपट गए' },
   resolutions: {
     by_staff: 'केयर टीम ने इसे निपटा दिया।',
+    reading_edited: 'रीडिंग सुधार दी गई।',
+    late_steps: 'उस दिन के पूरे कदम बाद में दर्ज हुए।',
     reading_deleted: 'रीडिंग हटा दी गई।',
     late_ticks: 'काम हो गए थे, टिक बाद में लगे।',
     incident_closed: 'केयर मैनेजर ने इमरजेंसी बंद कर दी।',

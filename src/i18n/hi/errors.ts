@@ -38,6 +38,8 @@ export const errors: typeof english = {
     not_whole: 'बिना दशमलव के पूरी संख्या लिखें।',
     systolic_not_above_diastolic: 'ऊपर वाला नंबर नीचे वाले से बड़ा होना चाहिए।',
     incomplete_blood_pressure: 'बीपी के दोनों नंबर ज़रूरी हैं।',
+    not_above_lowest: 'यह निचली सीमा से ज़्यादा होना चाहिए।',
+    not_in_mg_dl: 'mg/dL में लिखें, 20 या ज़्यादा। mmol/L को 18 से गुणा करें।',
     repeated: 'यह दो बार आया है।',
     in_future: 'यह आने वाले समय का नहीं हो सकता।',
     too_old: 'यह बहुत पुराना है।',

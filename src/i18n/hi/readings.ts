@@ -16,6 +16,8 @@ export const readings: typeof english = {
     in_range: 'ठीक',
     stale: 'पुरानी',
     no_target: 'लक्ष्य तय नहीं',
+    before_target: 'इस लक्ष्य से पहले',
+    gain: '{{gain}} kg बढ़ा',
     day_unfinished: 'आज अब तक',
     warning: { high: 'ज़्यादा', low: 'कम' },
     critical: { high: 'बहुत ज़्यादा', low: 'बहुत कम' },
@@ -79,6 +81,7 @@ export const readings: typeof english = {
     warning: { high: 'आपकी सीमा से ज़्यादा', low: 'आपकी सीमा से कम' },
     critical: { high: 'बहुत ज़्यादा', low: 'बहुत कम' },
     target: 'आपका लक्ष्य {{target}} है।',
+    gain: '{{days}} दिन के अंदर वज़न {{gain}} kg बढ़ा है। यह शरीर में पानी जमा होने का संकेत हो सकता है।',
   },
   delivery: {
     sending: 'भेजी जा रही है',

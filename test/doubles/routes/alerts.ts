@@ -18,6 +18,7 @@ export function openAlert({ alerts, ranges, team, emit }: ServerState, cause: Pa
     incidentId: null,
     value: null,
     diastolic: null,
+    gain: null,
     ackBy: null,
     ackByName: null,
     ackAt: null,

@@ -21,6 +21,8 @@ function store(server: ServerState, halves: Halves<NewReading>) {
   for (const half of halves) {
     readings.push({
       deviceId: null,
+      ecgStripRef: null,
+      finding,
       ...half,
       patientId: team.patient.id,
       measurementId: id,

@@ -1,0 +1,78 @@
+import type { Period, VitalHistory } from '@dilasa/core/history';
+import {
+  takesDecimals,
+  targetOf,
+  typesOf,
+  verdictOf,
+  type Ranges,
+  type ReadingType,
+  type Vital,
+} from '@dilasa/core/readings';
+import { dayOf, eachDay, momentOn, shiftDay } from '@dilasa/core/time';
+import type { Db } from '../db/database';
+import { only } from '../db/rows';
+import { rangesInForce } from '../ranges/in-force';
+import { dayTotals } from '../readings/step-days';
+import type { Work } from '../work';
+import { everyPoint, MOST_SHOWN_WHOLE, thinnedPoints, toPoints } from './points';
+import { slicesOf, type Span } from './slices';
+
+type Frame = Pick<VitalHistory, 'vital' | 'firstDay' | 'lastDay' | 'target'>;
+type Content = Omit<VitalHistory, keyof Frame>;
+
+const total = <Key extends string>(items: Record<Key, number>[], key: Key) =>
+  items.reduce((sum, item) => sum + item[key], 0);
+
+async function stepsByDay({ db, now }: Work, patientId: string, frame: Frame): Promise<Content> {
+  const points = toPoints(await dayTotals(db, patientId, eachDay(frame.firstDay, frame.lastDay)));
+  const finished = points.filter(({ takenAt }) => dayOf(takenAt) < frame.lastDay);
+  const count = finished.length;
+  return {
+    points,
+    thinned: false,
+    count,
+    inRange: finished.filter((day) => verdictOf(day, frame.target, now) === 'in_range').length,
+    average: count
+      ? { value: Math.round(total(finished, 'value') / count), diastolic: null }
+      : null,
+  };
+}
+
+async function survey(db: Db, span: Span, type: ReadingType, target: Ranges) {
+  // A weight may have arrived before any target, so having no finding does not put it in range.
+  const slices = await slicesOf(db, span, type, target.weight);
+  const count = total(slices, 'count');
+  const mean = Number((total(slices, 'sum') / count).toFixed(takesDecimals(type) ? 1 : 0));
+  return { slices, count, inRange: count - total(slices, 'outside'), mean };
+}
+
+async function measurements({ db }: Work, patientId: string, frame: Frame): Promise<Content> {
+  const { vital, firstDay, lastDay, target } = frame;
+  const from = momentOn(firstDay).toISOString();
+  const span = { patientId, from, to: momentOn(shiftDay(lastDay, 1)).toISOString() };
+
+  const halves = await Promise.all(typesOf(vital).map((type) => survey(db, span, type, target)));
+  const { count, inRange, mean } = only(halves);
+  const thinned = count > MOST_SHOWN_WHOLE;
+  const slices = halves.flatMap((half) => half.slices);
+  return {
+    points: await (thinned ? thinnedPoints(db, span, vital, slices) : everyPoint(db, span, vital)),
+    thinned,
+    count,
+    inRange,
+    average: count ? { value: mean, diastolic: halves[1]?.mean ?? null } : null,
+  };
+}
+
+export async function loadHistory(
+  work: Work,
+  patientId: string,
+  vital: Vital,
+  days: Period,
+): Promise<VitalHistory> {
+  const lastDay = dayOf(work.now);
+  const target = targetOf(vital, await rangesInForce(work.db, patientId));
+  const frame = { vital, firstDay: shiftDay(lastDay, 1 - days), lastDay, target };
+  const load = vital === 'steps' ? stepsByDay : measurements;
+  return { ...frame, ...(await load(work, patientId, frame)) };
+}

@@ -1,0 +1,71 @@
+import type { Point } from '@dilasa/core/history';
+import { toMeasurement, typesOf, type Vital } from '@dilasa/core/readings';
+import { before, DAY, elapsed } from '@dilasa/core/time';
+import { and, desc, eq, gte, lt, sql, type SQL } from 'drizzle-orm';
+import type { Db } from '../db/database';
+import { keptReadingsOf, readings, type ReadingRow } from '../readings/tables';
+import { SLICES, type Slice, type Span } from './slices';
+
+/** With more measurements than this, a chart shows each slice's trough and peak. */
+export const MOST_SHOWN_WHOLE = 2 * SLICES;
+
+const RECENT = 3 * DAY;
+
+/** Oldest first. A row may be given twice. */
+export function toPoints(rows: ReadingRow[]): Point[] {
+  const byMeasurement = (some: ReadingRow[]) =>
+    new Map(some.map((row) => [row.measurementId, row]));
+  const firstHalves = byMeasurement(rows.filter(({ type }) => type !== 'diastolic'));
+  const diastolics = byMeasurement(rows.filter(({ type }) => type === 'diastolic'));
+  return [...firstHalves.values()]
+    .sort((a, b) => elapsed(b.takenAt, a.takenAt) || elapsed(b.receivedAt, a.receivedAt))
+    .map((first) => {
+      const second = diastolics.get(first.measurementId);
+      const flagged = second
+        ? [first, second].filter(({ outOfRange }) => outOfRange)
+        : [first].filter(({ finding }) => finding);
+      return {
+        ...toMeasurement(second ? [first, second] : [first], first.finding),
+        receivedAt: first.receivedAt,
+        flagged: flagged.map(({ type }) => type),
+      };
+    });
+}
+
+const newestFirst = (db: Db, { patientId, from, to }: Span, vital: Vital, which?: SQL) =>
+  db
+    .select()
+    .from(readings)
+    .where(
+      and(
+        keptReadingsOf(patientId, typesOf(vital)),
+        gte(readings.takenAt, from),
+        lt(readings.takenAt, to),
+        which,
+      ),
+    )
+    .orderBy(desc(readings.takenAt), desc(readings.receivedAt), readings.measurementId);
+
+export const everyPoint = (db: Db, span: Span, vital: Vital) =>
+  newestFirst(db, span, vital).then(toPoints);
+
+/** The extremes, with the latest measurement and those lately typed, which may need correcting. */
+export async function thinnedPoints(db: Db, span: Span, vital: Vital, slices: Slice[]) {
+  const types = typesOf(vital);
+  const extremes = slices.flatMap(({ trough, peak }) => [trough, peak]);
+  const isAmong = (key: keyof Slice['peak']) =>
+    sql`${readings[key]} = any(${sql.param(extremes.map((extreme) => extreme[key]))})`;
+  const lately = { ...span, from: before(span.to, RECENT) };
+
+  const rows = await Promise.all([
+    db
+      .select()
+      .from(readings)
+      .where(
+        and(keptReadingsOf(span.patientId, types), isAmong('takenAt'), isAmong('measurementId')),
+      ),
+    newestFirst(db, span, vital).limit(types.length),
+    newestFirst(db, lately, vital, eq(readings.source, 'manual')).limit(SLICES * types.length),
+  ]);
+  return toPoints(rows.flat());
+}

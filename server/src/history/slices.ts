@@ -1,0 +1,73 @@
+import type { Range, ReadingType } from '@dilasa/core/readings';
+import { after, elapsed } from '@dilasa/core/time';
+import { and, count, desc, eq, gte, lt, sql, type SQLWrapper } from 'drizzle-orm';
+import type { Db } from '../db/database';
+import { keptReadingsOf, readings } from '../readings/tables';
+
+/** About one for every two points of a phone's chart. */
+export const SLICES = 150;
+
+export interface Span {
+  patientId: string;
+  from: string;
+  to: string;
+}
+
+const { takenAt, value, finding, measurementId } = readings;
+
+/**
+ * Cuts a span into equal slices, and gives the totals, the trough and the peak of each that holds a
+ * reading. All but those two rows are read from the index alone.
+ */
+export function slicesOf(db: Db, span: Span, type: ReadingType, mustLieIn?: Range) {
+  const length = elapsed(span.from, span.to) / SLICES;
+  const edges = Array.from({ length: SLICES + 1 }, (_, index) => after(span.from, index * length));
+  const slices = sql`unnest(
+    ${sql.param(edges.slice(0, -1))}::timestamptz[], ${sql.param(edges.slice(1))}::timestamptz[]
+  ) as slice (starts, ends)`;
+  const inSlice = and(
+    keptReadingsOf(span.patientId, [type]),
+    gte(takenAt, sql`slice.starts`),
+    lt(takenAt, sql`slice.ends`),
+  );
+
+  const outside = mustLieIn
+    ? sql`count(*) filter (where ${finding} is not null or ${value} not between ${mustLieIn.min} and ${mustLieIn.max})`
+    : count(finding);
+  const totals = db
+    .select({
+      count: count().as('count'),
+      outside: outside.mapWith(Number).as('outside'),
+      sum: sql<number>`sum(${value})`.as('sum'),
+      lowest: sql`min(${value})`.as('lowest'),
+      highest: sql`max(${value})`.as('highest'),
+    })
+    .from(readings)
+    .where(inSlice)
+    .as('totals');
+
+  const readingOf = (extreme: SQLWrapper) =>
+    db
+      .select({ takenAt, measurementId })
+      .from(readings)
+      .where(and(inSlice, eq(value, extreme)))
+      .orderBy(desc(takenAt))
+      .limit(1);
+  const trough = readingOf(totals.lowest).as('trough');
+  const peak = readingOf(totals.highest).as('peak');
+
+  return db
+    .select({
+      count: totals.count,
+      outside: totals.outside,
+      sum: totals.sum,
+      trough: { takenAt: trough.takenAt, measurementId: trough.measurementId },
+      peak: { takenAt: peak.takenAt, measurementId: peak.measurementId },
+    })
+    .from(slices)
+    .crossJoinLateral(totals)
+    .crossJoinLateral(trough)
+    .crossJoinLateral(peak);
+}
+
+export type Slice = Awaited<ReturnType<typeof slicesOf>>[number];
