@@ -11,9 +11,9 @@ const UNTRANSPILED = [
   '@shopify/flash-list',
 ];
 
-function projectOf(platform) {
+function projectOf(preset) {
   // Jest takes watch plugins only at the top level.
-  const { watchPlugins, ...preset } = platform;
+  delete preset.watchPlugins;
   const [babelJest, options] = preset.transform[SOURCE];
   const babel = [babelJest, { ...options, plugins: ['./test/app/support/metro-syntax.cjs'] }];
   return {

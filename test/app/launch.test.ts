@@ -1,6 +1,15 @@
 import { expect, test } from '@jest/globals';
 import { screen, userEvent } from '@testing-library/react-native';
-import { openApp, pass, phone, restartApp, server, setNetwork } from './support';
+import {
+  deviceSimulator,
+  meanwhile,
+  openApp,
+  pass,
+  phone,
+  restartApp,
+  server,
+  setNetwork,
+} from './support';
 
 test.each([
   ['patient', /Ramesh/],
@@ -16,13 +25,15 @@ test.each([
 
 test('a patient’s app opens offline on its last data', async () => {
   await openApp(server.team.patient);
-  await screen.findByText('Dr. Meera Iyer');
-  await pass(2000);
+  await screen.findByText('Latest readings');
+  await meanwhile(() => deviceSimulator.measure('bp', { systolic: 128, diastolic: 82 }));
+  await pass(3000);
+  expect(server.readings).toHaveLength(2);
 
   await setNetwork('offline');
   await restartApp();
 
-  expect(await screen.findByText('Dr. Meera Iyer')).toBeOnTheScreen();
+  expect(await screen.findByText(/128\/82/)).toBeOnTheScreen();
 });
 
 test('the ambulance can be called without signing in', async () => {
