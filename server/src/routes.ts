@@ -7,6 +7,7 @@ import { escalationRoutes } from './escalations/routes';
 import { historyRoutes } from './history/routes';
 import type { Route } from './http/route';
 import { incidentRoutes } from './incidents/routes';
+import { orderRoutes } from './orders/routes';
 import { patientRoutes } from './patients/routes';
 import { peopleRoutes } from './people/routes';
 import { planRoutes } from './plan/routes';
@@ -30,6 +31,7 @@ export const apiRoutes: Route[] = [
   ...alertRoutes,
   ...incidentRoutes,
   ...prescriptionRoutes,
+  ...orderRoutes,
   ...planRoutes,
   ...escalationRoutes,
   ...trainingRoutes,

@@ -11,6 +11,7 @@ export type Topic =
   | 'training'
   | 'plan'
   | 'prescriptions'
+  | 'orders'
   | 'escalations'
   | 'appointments';
 

@@ -7,6 +7,7 @@ import { forgetExpiredSessions } from '../auth/sessions';
 import { pageUnanswered } from '../incidents/paging';
 import { raiseOverdueCountdowns } from '../incidents/raise';
 import { pushStrandedSos, sendStrandedSosSms } from '../notifications/stranded-sos';
+import { orderRefills } from '../orders/refills';
 import { judgeStepDays } from '../readings/step-days';
 import { withoutTransaction } from '../work';
 import type { Sweep } from './sweep';
@@ -26,6 +27,7 @@ export const SWEEPS: { name: string; cron: string; sweep: Sweep }[] = [
   { name: 'judge_step_days', cron: '* * * * *', sweep: judgeStepDays },
   { name: 'keep_appointment_times', cron: '* * * * *', sweep: keepAppointmentTimes },
   { name: 'book_routine_consults', cron: '* * * * *', sweep: bookRoutineConsults },
+  { name: 'order_refills', cron: '* * * * *', sweep: orderRefills },
   {
     name: 'forget_expired_sign_ins',
     cron: '17 * * * *',

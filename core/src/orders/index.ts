@@ -1,0 +1,6 @@
+export * from './api';
+export * from './item';
+export * from './lab-tests';
+export * from './order';
+export * from './refill';
+export * from './status';

@@ -1,0 +1,76 @@
+import { z } from 'zod';
+import { idSchema } from '../api';
+import { line } from '../input';
+import {
+  doseTimes,
+  drugSchema,
+  hasEnded,
+  medicineName,
+  type Drug,
+  type Prescription,
+} from '../prescriptions';
+import { daysBetween, type Day } from '../time';
+
+export const MAX_QTY = 999;
+export const SUPPLY_DAYS = 30;
+
+/** One strip, for a medicine whose daily amount is not known. */
+export const DEFAULT_QTY = 10;
+
+export const orderItemSchema = z.object({
+  name: line(210).min(1),
+  rxcui: drugSchema.shape.rxcui,
+  qty: z.int().min(1).max(MAX_QTY),
+  /** The prescription that it was ordered from, which then gives its name. */
+  prescriptionId: idSchema.nullable().default(null),
+});
+export type OrderItem = z.infer<typeof orderItemSchema>;
+
+/** An item held against the patient's prescriptions as they stand today. */
+export const checkedItemSchema = orderItemSchema.extend({
+  /** The name and strength on its current prescription. Null when it has none. */
+  prescribedAs: z.string().nullable(),
+  /** It was prescribed, and no longer is. */
+  discontinued: z.boolean(),
+});
+export type CheckedItem = z.infer<typeof checkedItemSchema>;
+
+export const itemFrom = (prescription: Prescription, qty: number): OrderItem => ({
+  name: medicineName(prescription),
+  rxcui: prescription.drug.rxcui,
+  qty,
+  prescriptionId: prescription.id,
+});
+
+/** Enough for `SUPPLY_DAYS`, or for what is left of a shorter course. */
+export function supplyOf({ doses, startsOn, endsOn }: Prescription, today: Day): number {
+  if (!doses) return DEFAULT_QTY;
+  const daysLeft = endsOn ? daysBetween(startsOn > today ? startsOn : today, endsOn) + 1 : Infinity;
+  const daily = doseTimes.reduce((sum: number, time) => sum + doses[time], 0);
+  return Math.ceil(daily * Math.min(SUPPLY_DAYS, daysLeft));
+}
+
+/** `Aspirin (Ecosprin) 75 mg` gives `aspirin`. */
+const bare = (name: string) => name.toLowerCase().replace(/ [\d(].*/, '');
+
+/** By code, ingredient or brand: `Ecosprin 75` is aspirin known as Ecosprin, `Ecosprin AV` is not. */
+export const isSameDrug = (item: Pick<OrderItem, 'name' | 'rxcui'>, drug: Drug) =>
+  (item.rxcui !== null && item.rxcui === drug.rxcui) ||
+  [drug.name, drug.knownAs].some((name) => name !== null && bare(name) === bare(item.name));
+
+/** `prescriptions` are all of the patient's, ended ones included. */
+export function checkItem(
+  item: OrderItem,
+  prescriptions: readonly Prescription[],
+  today: Day,
+): CheckedItem {
+  const its = prescriptions.filter(({ id, drug }) =>
+    item.prescriptionId ? id === item.prescriptionId : isSameDrug(item, drug),
+  );
+  const current = its.find((prescription) => !hasEnded(prescription, today));
+  return {
+    ...item,
+    prescribedAs: current ? medicineName(current) : null,
+    discontinued: !current && its.length > 0,
+  };
+}
