@@ -19,10 +19,11 @@ export function GroupActions({ group, onResolve }: GroupActionsProps) {
   const { t } = useTranslation();
   const errorText = useErrorText();
   const mayResolve = reviewsAlerts(useUser().role);
-  const acknowledge = useSettleGroup('acknowledge');
+  const acknowledge = useSettleGroup('acknowledge', (error) =>
+    showToast(errorText(error), 'failed'),
+  );
   const isAcknowledging = useIsAcknowledging();
   const { incidentId } = group.latest;
-  const onError = (error: unknown) => showToast(errorText(error), 'failed');
 
   return (
     <View className="max-w-full grow flex-row flex-wrap gap-2">
@@ -41,7 +42,7 @@ export function GroupActions({ group, onResolve }: GroupActionsProps) {
           label={t('alerts.acknowledge', { count: group.waitingCount })}
           busy={acknowledge.isPending}
           disabled={isAcknowledging && !acknowledge.isPending}
-          onPress={() => acknowledge.mutate(group, { onError })}
+          onPress={() => acknowledge.mutate(group)}
         />
       )}
       {mayResolve && !incidentId && (

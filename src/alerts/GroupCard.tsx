@@ -17,7 +17,7 @@ interface GroupCardProps extends GroupActionsProps {
 export function GroupCard({ group, selected, onOpenPatient, onResolve }: GroupCardProps) {
   const { t } = useTranslation();
   const wording = useAlertWording();
-  const { patientName, latest, waitingCount } = group;
+  const { patientName, latest, severity, waitingCount } = group;
   const cause = useSosCause(latest);
   const summary = wording.summary(group);
   const notes = [wording.repeats(group), wording.seen(latest)].filter(Boolean).join(' ');
@@ -30,7 +30,11 @@ export function GroupCard({ group, selected, onOpenPatient, onResolve }: GroupCa
         detail={wording.withAge(latest, cause)}
         trailing={
           isQuiet(group) ? (
-            <StatusPill tone="muted" icon={Eye} label={t('alerts.seen')} />
+            <StatusPill
+              tone={severity === 'critical' ? 'critical' : 'muted'}
+              icon={Eye}
+              label={t('alerts.seen')}
+            />
           ) : (
             <AlertPill urgency={urgencyOfGroup(group)} count={waitingCount} />
           )

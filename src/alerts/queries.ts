@@ -41,11 +41,15 @@ export const useResolvedAlerts = () =>
   });
 
 /** Acts on the alerts that a group held when it was shown, so that a newer one stays open. */
-export function useSettleGroup(action: 'acknowledge' | 'resolve') {
+export function useSettleGroup(
+  action: 'acknowledge' | 'resolve',
+  onError?: (error: unknown) => void,
+) {
   const client = useQueryClient();
   return useMutation({
     mutationKey: ['alerts', action],
     mutationFn: ({ alertIds }: AlertGroup) => call(alertsApi[action], { body: { ids: alertIds } }),
+    onError,
     async onSettled(_changed, _error, { latest }) {
       refreshRecord(client, { patientId: latest.patientId, topic: 'alerts' });
       if (action === 'acknowledge') await new Promise((resolve) => setTimeout(resolve, DOUBLE_TAP));

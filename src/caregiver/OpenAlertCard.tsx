@@ -6,17 +6,18 @@ import { useAlertWording } from '@/alerts/wording';
 import { MissedItems } from '@/escalations/MissedItems';
 import { StandingPill } from '@/readings/StandingPill';
 import { AlertLessonLink } from '@/training/AlertLessonLink';
-import { Button, Text } from '@/ui';
+import { Text } from '@/ui';
 import { AlertCard } from './AlertCard';
-import { openEmergency } from './open-emergency';
+import { SosCard } from './SosCard';
 
 export function OpenAlertCard({ group, patientName }: { group: AlertGroup; patientName?: string }) {
   const { t } = useTranslation();
   const wording = useAlertWording();
   const { latest, count } = group;
-  const { direction, severity, patientId } = latest;
+  const { direction, severity } = latest;
   const repeats = wording.repeats(group);
 
+  if (latest.kind === 'sos') return <SosCard alert={latest} patientName={patientName} />;
   return (
     <AlertCard
       alert={latest}
@@ -32,17 +33,7 @@ export function OpenAlertCard({ group, patientName }: { group: AlertGroup; patie
     >
       {repeats && <Text variant="detail">{repeats}</Text>}
       {latest.kind === 'missed_adherence' && <MissedItems alert={latest} />}
-      {latest.kind === 'sos' ? (
-        <Button
-          size="small"
-          variant="dangerOutline"
-          className="mt-1"
-          label={t('caregiver.whatToDo')}
-          onPress={() => openEmergency(patientId)}
-        />
-      ) : (
-        <AlertLessonLink alert={latest} />
-      )}
+      <AlertLessonLink alert={latest} />
     </AlertCard>
   );
 }

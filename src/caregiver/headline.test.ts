@@ -9,9 +9,9 @@ const sugar = (age, finding = null) => ({
   glucose: { vital: 'glucose', value: 120, finding, takenAt: before(now, age) },
 });
 
-const headline = (changes, groups = []) => {
+const headline = (changes) => {
   const patient = { id: 'ramesh', name: 'Ramesh Sharma', status: 'active', latest: sugar(HOUR) };
-  return headlineOf(i18n.t, { ...patient, ...changes }, groups, now);
+  return headlineOf(i18n.t, { ...patient, ...changes }, [], now);
 };
 
 it.each([
@@ -26,8 +26,7 @@ it.each([
 });
 
 it('does not reassure after a meter showed HI, until a newer reading does', () => {
-  const report = { patientId: 'ramesh', vital: 'glucose', value: null, severity: 'critical' };
-  const acknowledged = [{ waitingCount: 0, latest: { ...report, takenAt: before(now, HOUR) } }];
-  expect(headline({ latest: sugar(2 * HOUR) }, acknowledged)).toBe('Please check on Ramesh now.');
-  expect(headline({ latest: sugar(0) }, acknowledged)).toBe("Ramesh's readings are in range.");
+  const offScaleAlert = { vital: 'glucose', severity: 'critical', takenAt: before(now, HOUR) };
+  expect(headline({ offScaleAlert, latest: sugar(2 * HOUR) })).toBe('Please check on Ramesh now.');
+  expect(headline({ offScaleAlert, latest: sugar(0) })).toBe("Ramesh's readings are in range.");
 });

@@ -19,7 +19,7 @@ export function headlineOf(
   const outside = overview.state === 'out_of_range' ? overview : undefined;
 
   if (topAlert?.kind === 'sos') return t('caregiver.headline.sos', { name });
-  const signs = [topAlert, outside?.finding, standingOffScale(patient, groups)];
+  const signs = [topAlert, outside?.finding, standingOffScale(patient)];
   if (signs.some((sign) => sign?.severity === 'critical')) {
     return t('caregiver.headline.critical', { name });
   }

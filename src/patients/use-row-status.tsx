@@ -5,11 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { AlertPill } from '@/alerts/AlertPill';
 import { urgencyOf } from '@/alerts/look';
 import { standingOffScale } from '@/alerts/off-scale';
-import { useAlertGroups } from '@/alerts/queries';
 import { useSosCause } from '@/alerts/use-sos-cause';
 import { useAlertWording } from '@/alerts/wording';
 import { useNow } from '@/api/clock';
-import { itemsOf } from '@/api/paging';
 import { useFormat } from '@/i18n/format';
 import { StandingPill } from '@/readings/StandingPill';
 import { StatusPill } from '@/ui';
@@ -28,7 +26,7 @@ export function useRowStatus(patient: PatientSummary): RowStatus {
   const wording = useAlertWording();
   const now = useNow();
   const cause = useSosCause(topAlert);
-  const offScale = standingOffScale(patient, itemsOf(useAlertGroups().data));
+  const offScale = standingOffScale(patient);
 
   const acknowledged = (reading: string, finding: Finding): RowStatus => ({
     detail: t('patients.row.acknowledged', { reading }),

@@ -5,14 +5,6 @@ import { bloodPressure, saveReadings } from '../support/readings';
 import { sendSos } from '../support/sos';
 import { DESK, expect, expectAccessible, test } from './support';
 
-/** A list reuses its cells, so only the screen tells which row is first. */
-const topmost = (rows) =>
-  rows.evaluateAll(
-    (found) =>
-      found.sort((a, b) => a.getBoundingClientRect().y - b.getBoundingClientRect().y)[0]
-        ?.textContent,
-  );
-
 test('alerts arrive live, are grouped, acknowledged and resolved', async ({
   server,
   team,
@@ -27,7 +19,7 @@ test('alerts arrive live, are grouped, acknowledged and resolved', async ({
 
   await saveReadings(patient, bloodPressure(176, 98));
   await saveReadings(patient, bloodPressure(170, 95));
-  await expect.poll(() => topmost(rows)).toMatch(/Ramesh.*BP 170\/95.*2 alerts/);
+  await expect(rows).toHaveText([/Ramesh.*BP 170\/95.*2 alerts/, /Anil/]);
   await expect(page.getByText('1 of 2 needs you')).toBeVisible();
   await expect(page.getByRole('tab', { name: 'Alerts, 1 waiting' })).toBeVisible();
 
@@ -90,8 +82,8 @@ test('a critical alert waits for the care manager after a coach has seen it', as
     const incident = await sendSos(team.patient, { trigger: 'fall', status: 'raised' });
     await manager.getByRole('button', { name: 'Silence' }).click();
     const groups = manager.getByRole('group', { name: /^Ramesh Sharma:/ });
-    await expect.poll(() => topmost(groups)).toMatch(/Fall, .*SOS/);
-    await expect(groups.filter({ hasText: 'SOS' })).not.toContainText('Resolve');
+    await expect(groups).toHaveText([/Fall, .*SOS/, /Sugar/]);
+    await expect(groups.first()).not.toContainText('Resolve');
     await groups.getByRole('button', { name: 'Open incident' }).click();
     await expect(manager).toHaveURL(`/incidents/${incident.id}`);
   });

@@ -2,6 +2,7 @@ import { alertsApi } from '@dilasa/core/alerts';
 import { patientsApi } from '@dilasa/core/patients';
 import { enrol } from '../support/people';
 import { bloodPressure, saveReadings } from '../support/readings';
+import { changeIncident, sendSos } from '../support/sos';
 import { expect, expectAccessible, test } from './support';
 
 test('acceptance check 10: a caregiver sees only the linked patient', async ({
@@ -65,4 +66,14 @@ test('a caregiver follows an alert until it is resolved', async ({ team, open })
   await expect(page.getByText('No open alerts')).toBeVisible();
   await page.getByRole('tab', { name: 'Resolved' }).click();
   await expect(card).toContainText('The care team dealt with it.');
+
+  await test.step('an SOS names who is responding', async () => {
+    await page.getByRole('tab', { name: 'Open' }).click();
+    const incident = await sendSos(patient);
+    await page.getByRole('button', { name: 'Silence' }).click();
+    await changeIncident(team.careManager, incident, { status: 'responding' });
+    await expect(page.getByRole('group', { name: 'SOS raised' })).toContainText(
+      'Anita Rao is responding',
+    );
+  });
 });

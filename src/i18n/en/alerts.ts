@@ -41,5 +41,5 @@ export const alerts = {
   resolveTitle_one: 'Resolve this alert?',
   resolveTitle_other: 'Resolve these {{count}} alerts?',
   resolveDetail:
-    'This tells the care team and the family that it is dealt with. A newer reading out of range makes a new alert.',
+    'The care team and the family will see this as dealt with. A newer reading out of range makes a new alert.',
 };

@@ -22,7 +22,7 @@ export const caregiver = {
   unlinked: {
     title: 'Nobody is linked to you',
     detail:
-      "Ask the patient's care manager to add you as their caregiver, with your number {{phone}}.",
+      "Ask the patient's care manager to add you as their caregiver. Give them this number:\n{{phone}}",
   },
   views: { open: 'Open', resolved: 'Resolved' },
   resolutions: {

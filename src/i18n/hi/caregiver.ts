@@ -23,7 +23,7 @@ export const caregiver: typeof english = {
   notSeen: 'केयर टीम ने अभी नहीं देखा।',
   unlinked: {
     title: 'आपसे अभी कोई मरीज़ नहीं जुड़ा',
-    detail: 'मरीज़ के केयर मैनेजर से कहें कि देखभाल के लिए आपका नंबर {{phone}} जोड़ दें।',
+    detail: 'मरीज़ के केयर मैनेजर से कहें कि देखभाल के लिए आपका यह नंबर जोड़ दें:\n{{phone}}',
   },
   views: { open: 'खुले', resolved: 'निपट गए' },
   resolutions: {
