@@ -3,10 +3,11 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { registerRootComponent } from 'expo';
 import { tokenStore } from '@/platform/token-store';
 import { Root } from '@/root/Root';
+import { videoRoom } from '@/video/video-room';
 
 // This release has no Bluetooth module and no push vendor, so no DeviceBridge and no PushGateway.
 function App() {
-  return <Root tokenStore={tokenStore} storage={AsyncStorage} />;
+  return <Root tokenStore={tokenStore} storage={AsyncStorage} videoRoom={videoRoom} />;
 }
 
 registerRootComponent(App);

@@ -1,5 +1,6 @@
 import { useSession } from '@/session/store';
 import { deviceSimulator, useBluetooth } from '../stand-ins/device-bridge';
+import { realCamera } from '../stand-ins/video-room.web';
 import { MeasureForm } from './MeasureForm';
 
 export function Devices({ onSend }: { onSend: () => void }) {
@@ -32,6 +33,14 @@ export function Devices({ onSend }: { onSend: () => void }) {
           }
         />
         Bluetooth denied
+      </label>
+      <label className="dev-check">
+        <input
+          type="checkbox"
+          defaultChecked={realCamera.isChosen()}
+          onChange={({ target }) => realCamera.choose(target.checked)}
+        />
+        Real camera in calls
       </label>
     </>
   );

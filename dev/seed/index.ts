@@ -2,9 +2,11 @@ import { users } from '@dilasa/server/people/tables';
 import type { Services } from '@dilasa/server/services';
 import { transact } from '@dilasa/server/work';
 import { sql } from 'drizzle-orm';
+import { seedAppointments } from './appointments';
 import { seedDevices } from './devices';
 import { seedEscalations } from './escalations';
 import { seedIncidents } from './incidents';
+import { openSampleConsult } from './open-consult';
 import { seedPeople } from './people';
 import { seedPlan } from './plan';
 import { seedReadings } from './readings';
@@ -20,6 +22,7 @@ const seeds: Record<string, Seed> = {
   plan: seedPlan,
   escalations: seedEscalations,
   training: seedTraining,
+  appointments: seedAppointments,
 };
 
 /** One transaction, so that the server's timers never meet a past emergency half told. */
@@ -37,4 +40,6 @@ export const seedOnce = (services: Services) =>
       await seed(work, services);
       await db.execute(sql`insert into dev_seeds values (${name})`);
     }
+    // At every start, since a call is open for only an hour.
+    await openSampleConsult(work);
   });

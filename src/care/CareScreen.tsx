@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { NextAppointments } from '@/appointments/NextAppointments';
 import { usePatient } from '@/patients/patient-query';
 import { useUser } from '@/session/store';
 import { QueryView, Screen, ScreenHeader } from '@/ui';
@@ -12,6 +13,7 @@ export function CareScreen() {
       <QueryView query={usePatient(useUser().id)}>
         {(patient) => (
           <>
+            <NextAppointments patientId={patient.id} count={3} />
             <MyCareTeam patient={patient} />
           </>
         )}

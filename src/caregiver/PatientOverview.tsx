@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useAlertGroups } from '@/alerts/queries';
 import { useNow } from '@/api/clock';
 import { itemsOf } from '@/api/paging';
+import { NextAppointments } from '@/appointments/NextAppointments';
 import { CaregiverEscalations } from '@/escalations/CaregiverEscalations';
 import { shortName } from '@/i18n/names';
 import { CareTeam } from '@/patients/CareTeam';
@@ -54,6 +55,7 @@ export function PatientOverview({ current, patients }: PatientOverviewProps) {
       <PatientReadings patient={current} ranges={record?.ranges} />
       <CaregiverPlan patientId={current.id} />
       <TrainingSummary />
+      <NextAppointments patientId={current.id} count={1} />
       <LinkedPatients patients={patients} />
       {record && <CareTeam patient={record} />}
     </>

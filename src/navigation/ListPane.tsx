@@ -8,12 +8,13 @@ interface ListPaneProps extends PropsWithChildren {
   title: string;
   /** A count, which the user's role stands in for until it is known. */
   eyebrow: string | undefined;
+  action?: ReactNode;
   /** Stays in view under the title. */
   controls?: ReactNode;
 }
 
 /** The first screen of a staff tab, around its `PagedList`. */
-export function ListPane({ title, eyebrow, controls, children }: ListPaneProps) {
+export function ListPane({ title, eyebrow, action, controls, children }: ListPaneProps) {
   const { t } = useTranslation();
   const { role } = useUser();
   const hasSidebar = useWide();
@@ -26,7 +27,12 @@ export function ListPane({ title, eyebrow, controls, children }: ListPaneProps) 
           <ScreenHeader
             eyebrow={eyebrow ?? t(`common.roles.${role}`)}
             title={title}
-            action={!hasSidebar && <SettingsButton />}
+            action={
+              <>
+                {action}
+                {!hasSidebar && <SettingsButton />}
+              </>
+            }
           />
           {controls}
         </>

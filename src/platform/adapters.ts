@@ -1,11 +1,13 @@
 import type { DeviceBridge } from './device-bridge';
 import type { PushGateway } from './push-gateway';
 import type { KeyValueStorage, TokenStore } from './storage';
+import type { VideoRoom } from './video-room';
 
 /** What an entry point hands to the app. */
 export interface Adapters {
   tokenStore: TokenStore;
   storage: KeyValueStorage;
+  videoRoom: VideoRoom;
   deviceBridge?: DeviceBridge;
   pushGateway?: PushGateway;
 }

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { createQueryClient } from '@/api/query-client';
 import { LookProvider } from '@/ui/theme/LookProvider';
+import { InvitationGate } from '@/video/InvitationGate';
 import { SessionGate } from './SessionGate';
 
 export function RootLayout() {
@@ -11,7 +12,9 @@ export function RootLayout() {
     <GestureHandlerRootView>
       <QueryClientProvider client={signedOutClient}>
         <LookProvider>
-          <SessionGate />
+          <InvitationGate>
+            <SessionGate />
+          </InvitationGate>
         </LookProvider>
       </QueryClientProvider>
     </GestureHandlerRootView>

@@ -1,3 +1,5 @@
+import { NextAppointments } from '@/appointments/NextAppointments';
+import { OpenCallBanner } from '@/appointments/OpenCallBanner';
 import { usePatient } from '@/patients/patient-query';
 import { TodayTasks } from '@/plan/tasks/TodayTasks';
 import { FallDetectionNote } from '@/readings/devices/FallDetectionNote';
@@ -16,10 +18,12 @@ export function TodayScreen() {
   return (
     <Screen>
       <Greeting enrolledAt={patient?.enrolledAt} />
+      <OpenCallBanner />
       <NotificationsBanner />
       <UnsentReadings />
       <LatestReadings />
       <TodayTasks />
+      <NextAppointments patientId={id} count={1} />
       <LocationInvitation />
       <FallDetectionNote patientId={id} />
     </Screen>

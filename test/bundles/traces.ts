@@ -10,6 +10,7 @@ export const TRACES = {
   'dev/server/sms-inbox.ts': 'Sign-in code for',
   'dev/stand-ins/device-bridge.ts': 'setBluetooth',
   'dev/stand-ins/push-gateway.ts': 'Push: registered',
+  'dev/stand-ins/video-room.web.ts': 'dev-camera',
   'test/doubles/record.ts': 'Ramesh Sharma',
   'test/support/server.ts': 'for tests alone',
 };

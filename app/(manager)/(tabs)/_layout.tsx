@@ -1,7 +1,9 @@
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Inbox from 'lucide-react-native/icons/inbox';
 import Siren from 'lucide-react-native/icons/siren';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { useTranslation } from 'react-i18next';
+import { useFollowUpCount } from '@/appointments/queries';
 import { useLiveIncidents } from '@/incidents/queries';
 import { RoleTabs } from '@/navigation/RoleTabs';
 import { useQueuedCount } from '@/queues/use-queues';
@@ -14,6 +16,12 @@ export default function ManagerTabs() {
     { name: 'incidents', label: t('incidents.board.title'), icon: Siren, badge: liveCount },
     { name: 'queues', label: t('alerts.queues'), icon: Inbox, badge: useQueuedCount() },
     { name: 'patients', label: t('patients.title'), icon: UsersRound },
+    {
+      name: 'schedule',
+      label: t('appointments.schedule.title'),
+      icon: CalendarDays,
+      badge: useFollowUpCount(),
+    },
   ];
   return <RoleTabs tabs={tabs} sidebarUser={useUser().name} />;
 }

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { idSchema, instantInput, type FieldProblem } from '../api';
 import { paragraph } from '../input';
-import { dayOf, elapsed, MINUTE, shiftDay, type Moment } from '../time';
+import { dayOf, elapsed, MINUTE, momentOn, shiftDay, type Moment } from '../time';
 import { appointmentKinds, type AppointmentKind } from './appointment';
 import { CONSULT_MINUTES } from './automatic';
 import { WAKING_HOURS, WORKING_HOURS, type Hours } from './slots';
@@ -16,6 +16,12 @@ export const USUAL: Record<AppointmentKind, { minutes: number; hours: Hours }> =
 
 /** A slot that was picked as it began is still taken. */
 const GRACE = 5 * MINUTE;
+
+/** Today, until its working hours are over. */
+export function firstDayToOffer(now: Moment) {
+  const today = dayOf(now);
+  return elapsed(now, momentOn(today, WORKING_HOURS.to)) > 0 ? today : shiftDay(today, 1);
+}
 
 export const lastBookableDay = (now: Moment) => shiftDay(dayOf(now), 365);
 

@@ -15,7 +15,8 @@ export const joinWindow = ({ startAt, endAt }: Slot) => ({
 export const isJoinable = (call: Slot & Pick<Appointment, 'kind' | 'status'>, now: Moment) =>
   isCall(call) && isPending(call) && isWithinInterval(now, joinWindow(call));
 
-export const takesPartIn = (
-  { patientId, hostId }: Pick<Appointment, 'patientId' | 'hostId'>,
-  userId: string,
-) => userId === patientId || userId === hostId;
+/** Whom this person meets in it. Null for anyone but its patient and its host. */
+export function otherSideOf({ patient, host }: Appointment, userId: string) {
+  if (userId === patient.id) return host;
+  return userId === host?.id ? patient : null;
+}

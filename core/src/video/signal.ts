@@ -14,10 +14,10 @@ export type Candidate = z.infer<typeof candidateSchema>;
 
 /** What one side of a call says to the other. */
 export const signalSchema = z.discriminatedUnion('type', [
-  /** Whoever enters says `arrived`, and whoever is there answers `present`. */
-  z.object({ type: z.enum(['arrived', 'present', 'left']) }),
+  /** Said on entering, in answer to a newcomer, and at each change of microphone or camera. */
+  z.object({ type: z.literal('present'), isMuted: z.boolean(), hasCamera: z.boolean() }),
   z.object({ type: z.enum(['offer', 'answer']), linkId, sdp: z.string().max(30_000) }),
   z.object({ type: z.literal('candidate'), linkId, candidate: candidateSchema }),
-  z.object({ type: z.literal('devices'), isMuted: z.boolean(), hasCamera: z.boolean() }),
+  z.object({ type: z.literal('left') }),
 ]);
 export type Signal = z.infer<typeof signalSchema>;

@@ -1,6 +1,6 @@
 // A phone's browser has no session, so it gets a ticket in its address. An address is kept in the
 // browser's history, so the ticket is traded at once for a pass that only that page holds.
-import { isJoinable, joinWindow, takesPartIn } from '@dilasa/core/appointments';
+import { isJoinable, joinWindow, otherSideOf } from '@dilasa/core/appointments';
 import { before, MINUTE } from '@dilasa/core/time';
 import type { Admission } from '@dilasa/core/video';
 import { and, eq, gt } from 'drizzle-orm';
@@ -21,9 +21,10 @@ type Holder = Pick<RoomKey, 'userId' | 'sessionId' | 'appointmentId'>;
 /** Checked at every step, as the call may since have been moved or handed to another host. */
 async function openCallOf({ db, now }: Work, { userId, appointmentId }: Holder) {
   const call = await loadAppointment(db, appointmentId);
-  if (!takesPartIn(call, userId)) throw new Refused('forbidden');
+  const other = otherSideOf(call, userId);
+  if (!other) throw new Refused('forbidden');
   if (!isJoinable(call, now)) throw new Refused('room_closed');
-  return call;
+  return { call, other };
 }
 
 export async function issueTicket(work: Work, holder: Holder) {
@@ -51,10 +52,8 @@ export async function redeemTicket(
     .returning();
   if (!key) throw new Refused('ticket_expired');
 
-  const call = await openCallOf(work, key);
+  const { call, other } = await openCallOf(work, key);
   const isHost = key.userId === call.hostId;
-  const other = isHost ? call.patient : call.host;
-  if (!other) throw new Error('Every call has a host');
   return { pass, isHost, other, iceServers: iceServersUntil(joinWindow(call).end, relay) };
 }
 
@@ -69,7 +68,7 @@ export async function enterRoom(work: Work, pass: unknown) {
 
   const { patientId } = await appointmentRow(work, key.appointmentId);
   const circle = await circleOf(work, patientId);
-  const call = await openCallOf(work, key);
+  const { call } = await openCallOf(work, key);
   const joinedAt = key.userId === patientId ? 'patientJoinedAt' : 'hostJoinedAt';
   if (!call[joinedAt]) {
     await updateAppointment(work, circle, call.id, { status: 'live', [joinedAt]: work.now });

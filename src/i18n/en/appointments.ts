@@ -53,22 +53,25 @@ export const appointments = {
     toFollowUp: 'To follow up',
     count_one: '{{count}} appointment',
     count_other: '{{count}} appointments',
-    freeDay: { title: 'Nothing on this day', detail: 'Days with appointments show their number.' },
-    noFollowUps: {
-      title: 'Nothing to follow up',
-      detail: 'Missed calls, calls outside usual hours and unmarked visits appear here.',
+    none: {
+      calendar: {
+        title: 'Nothing on this day',
+        detail: 'Days with appointments show their number.',
+      },
+      toFollowUp: {
+        title: 'Nothing to follow up',
+        detail: 'Missed calls, calls outside usual hours and unmarked visits appear here.',
+      },
     },
     placeholder: { title: 'Choose an appointment', detail: 'Its details open here.' },
     openPatient: 'Open patient',
-    vitals: 'Latest readings',
   },
-  week: { previous: 'Previous week', next: 'Next week', pickDay: '{{month}}. Choose a day' },
   booking: {
     book: 'Book',
     title: 'Book an appointment',
     who: 'Who is it for?',
     kind: 'What for',
-    length: 'Length',
+    length: 'Length in minutes',
     note: 'Note for the patient (optional)',
     noteHint: 'The place, or how to prepare.',
     time: 'Free times',

@@ -3,15 +3,20 @@ export const video = {
   self: 'Your own picture',
   pictureOf: 'Video of {{name}}',
   phase: {
-    entering: 'Connecting…',
-    waiting: 'Waiting for {{name}}',
-    linking: 'Connecting to {{name}}…',
-    stalled: 'No sound or picture is getting through',
+    asking: { title: 'Getting ready…', detail: 'If asked, allow the camera and the microphone.' },
+    entering: { title: 'Connecting…', detail: 'This takes a few seconds.' },
+    waiting: {
+      title: 'Waiting for {{name}}',
+      detail: 'Stay on this screen. The call starts by itself.',
+    },
+    linking: { title: 'Connecting to {{name}}…', detail: 'This takes a few seconds.' },
+    talking: { title: '{{name}} is in the call', detail: 'Their camera is off.' },
+    stalled: {
+      title: 'No sound or picture is getting through',
+      detail: 'The connection may be weak. Try again, or talk by phone.',
+    },
   },
-  asking: 'If asked, allow the camera and the microphone.',
-  waiting: 'Stay on this screen. The call starts by itself.',
-  stalled: 'The connection may be weak. Try again, or talk by phone.',
-  theirCameraOff: 'Their camera is off',
+  vitals: 'Latest readings',
   theyAreMuted: 'Muted',
   mute: 'Mute',
   unmute: 'Unmute',
@@ -22,7 +27,8 @@ export const video = {
   tryAgain: 'Try again',
   byPhone: 'Call by phone',
   left: { title: 'You have left the call', detail: 'You can rejoin while the call is open.' },
-  ended: 'The call has ended here',
+  notOpen: 'You are not in the call',
+  notYours: 'Only the patient and the host can join this call.',
   closePage: 'Close this page to go back to Dilasa.',
   microphone: {
     refused: {

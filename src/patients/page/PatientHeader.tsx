@@ -5,6 +5,7 @@ import Phone from 'lucide-react-native/icons/phone';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useNow } from '@/api/clock';
+import { TodaysCallButton } from '@/appointments/TodaysCallButton';
 import { dial } from '@/platform/dialler';
 import { Button, goBack, IconButton, ScreenHeader, useWide } from '@/ui';
 
@@ -22,15 +23,19 @@ export function PatientHeader({ patient }: { patient: Patient }) {
     .filter(Boolean)
     .join(' · ');
 
-  const call = (
-    <Button
-      size="small"
-      variant="outline"
-      icon={Phone}
-      label={t('common.call')}
-      accessibilityLabel={t('common.callPerson', { name })}
-      onPress={() => dial(phone)}
-    />
+  const calls = (
+    <View className="shrink flex-row flex-wrap justify-end gap-2">
+      {' '}
+      <Button
+        size="small"
+        variant="outline"
+        icon={Phone}
+        label={t('common.call')}
+        accessibilityLabel={t('common.callPerson', { name })}
+        onPress={() => dial(phone)}
+      />
+      <TodaysCallButton patientId={patient.id} />
+    </View>
   );
 
   // On a phone the buttons stand above, which leaves the name a whole line.
@@ -39,10 +44,10 @@ export function PatientHeader({ patient }: { patient: Patient }) {
       {!wide && (
         <View className="flex-row justify-between">
           <IconButton icon={ChevronLeft} label={t('common.back')} onPress={goBack} />
-          {call}
+          {calls}
         </View>
       )}
-      <ScreenHeader eyebrow={eyebrow} title={name} action={wide && call} />
+      <ScreenHeader eyebrow={eyebrow} title={name} action={wide && calls} />
     </>
   );
 }

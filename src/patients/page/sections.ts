@@ -1,3 +1,4 @@
+import { AppointmentsSection } from '@/appointments/AppointmentsSection';
 import { PlanSection } from '@/plan/staff/PlanSection';
 import { PrescriptionsSection } from '@/prescriptions/PrescriptionsSection';
 import { PeopleSection } from './PeopleSection';
@@ -9,6 +10,7 @@ export const SECTIONS = [
   { name: 'vitals', label: 'patients.sections.vitals', Content: VitalsSection },
   { name: 'prescriptions', label: 'prescriptions.title', Content: PrescriptionsSection },
   { name: 'plan', label: 'plan.tab', Content: PlanSection },
+  { name: 'appointments', label: 'appointments.title', Content: AppointmentsSection },
   { name: 'profile', label: 'patients.sections.profile', Content: ProfileSection },
   { name: 'people', label: 'patients.sections.people', Content: PeopleSection },
 ] as const;

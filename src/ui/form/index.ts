@@ -14,3 +14,4 @@ export { TextField } from './TextField';
 export { TimeField } from './TimeField';
 export type { TimeOfDay } from './TimePicker';
 export { showFieldRefusals, useSchemaForm } from './use-schema-form';
+export { WeekStrip } from './WeekStrip';

@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import type { Adapters } from '@/platform/adapters';
 import { tokenStore } from '@/platform/token-store';
 import { Root } from '@/root/Root';
+import { videoRoom } from '@/video/video-room';
 import { localDeviceBridge } from '../../../dev/stand-ins/device-bridge';
 import { phone } from './phone';
 import { server } from './server';
@@ -37,6 +38,7 @@ export async function openApp(
     <Root
       tokenStore={tokenStore}
       storage={storage}
+      videoRoom={videoRoom}
       deviceBridge={localDeviceBridge}
       {...adapters}
     />,

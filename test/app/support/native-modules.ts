@@ -74,3 +74,8 @@ jest.mock('expo-video', () => ({
   VideoView: jest.requireActual('react-native').View,
   useVideoPlayer: () => mockPhone.video,
 }));
+
+jest.mock('expo-web-browser', () => ({
+  WebBrowserPresentationStyle: {},
+  openBrowserAsync: jest.fn(async () => ({ type: 'opened' })),
+}));

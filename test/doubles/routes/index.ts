@@ -1,4 +1,5 @@
 import { alertRoutes } from './alerts';
+import { appointmentRoutes } from './appointments';
 import { incidentRoutes } from './incidents';
 import { patientRoutes } from './patients';
 import { peopleRoutes } from './people';
@@ -14,4 +15,5 @@ export const routes = [
   ...incidentRoutes,
   ...planRoutes,
   ...trainingRoutes,
+  ...appointmentRoutes,
 ];

@@ -1,0 +1,33 @@
+import { useQuery } from '@tanstack/react-query';
+import type { VideoRoomProps } from '@/platform/video-room';
+import { Doorway } from './Doorway';
+import { useAdmission } from './queries';
+import type { Capture } from './room/devices';
+
+const fromDevices: Capture = (wanted) => navigator.mediaDevices.getUserMedia(wanted);
+
+/** The WebRTC room, whose code is downloaded only when someone joins a call. */
+export function WebRoom({
+  ticket,
+  onExit,
+  capture = fromDevices,
+}: VideoRoomProps & { capture?: Capture }) {
+  const admission = useAdmission(ticket);
+  const code = useQuery({
+    queryKey: ['room-code'],
+    queryFn: () => import('./room/CallRoom'),
+    staleTime: 'static',
+    structuralSharing: false,
+    meta: { persist: false },
+  });
+
+  return (
+    <Doorway query={admission} onExit={onExit}>
+      {(admitted) => (
+        <Doorway query={code} onExit={onExit}>
+          {({ CallRoom }) => <CallRoom admission={admitted} capture={capture} onExit={onExit} />}
+        </Doorway>
+      )}
+    </Doorway>
+  );
+}
