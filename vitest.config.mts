@@ -2,7 +2,12 @@ import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
-    include: ['core/src/**/*.test.ts', 'server/src/**/*.test.ts', 'test/server/**/*.test.ts'],
+    include: [
+      'core/src/**/*.test.ts',
+      'server/src/**/*.test.ts',
+      'tools/**/*.test.ts',
+      'test/server/**/*.test.ts',
+    ],
     setupFiles: ['test/support/seed-properties.ts'],
     // Far from the programme's zone, so that a rule which leans on the machine's zone fails.
     env: { TZ: 'America/Toronto' },

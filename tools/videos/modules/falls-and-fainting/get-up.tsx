@@ -33,7 +33,7 @@ const CRAWL = 110;
 
 export const getUp: Scene = {
   id: 'get-up',
-  seconds: 19,
+  seconds: 22.5,
   still: 11.8,
   captions: [
     { en: 'Not hurt? First roll onto one side', hi: 'चोट नहीं है? पहले करवट लें' },
@@ -44,6 +44,11 @@ export const getUp: Scene = {
     },
     { from: 9.4, en: 'Hands on the seat, one foot flat', hi: 'हाथ कुर्सी पर, एक पैर ज़मीन पर जमाएँ' },
     { from: 13, en: 'Rise slowly, turn and sit', hi: 'धीरे से उठें, मुड़ें और बैठ जाएँ' },
+    {
+      from: 18,
+      en: 'After a bypass, no pushing on the arms. Call for help instead',
+      hi: 'बाईपास हुआ हो तो हाथों पर ज़ोर न दें। मदद बुलाएँ',
+    },
   ],
   draw(t) {
     const x = upright.x - CRAWL * (1 - steady(t, 6.4, 2.6));

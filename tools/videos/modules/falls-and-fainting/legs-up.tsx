@@ -29,7 +29,10 @@ export const legsUp: Scene = {
   seconds: 10,
   still: 8.2,
   captions: [
-    { en: 'Fainted but breathing? Raise their legs', hi: 'बेहोश हैं, पर साँस चल रही है? पैर ऊपर उठाएँ' },
+    {
+      en: 'Fainted but breathing normally? Raise their legs',
+      hi: 'बेहोश हैं, पर साँस ठीक चल रही है? पैर ऊपर उठाएँ',
+    },
     { from: 5.8, en: 'Call the ambulance for any faint', hi: 'बेहोशी में हमेशा एम्बुलेंस बुलाएँ' },
   ],
   draw(t) {

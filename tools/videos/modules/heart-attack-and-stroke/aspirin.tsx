@@ -22,7 +22,7 @@ const handover: Vec = [8, -172, 40];
 
 export const aspirin: Scene = {
   id: 'aspirin',
-  seconds: 11,
+  seconds: 15,
   still: 2.5,
   captions: [
     {
@@ -30,6 +30,11 @@ export const aspirin: Scene = {
       hi: 'सीने में दर्द है, पूरा होश है, और एलर्जी या ब्लीडिंग नहीं?',
     },
     { from: 5, en: 'Then give one dose of aspirin to chew', hi: 'तो एस्पिरिन की एक खुराक चबाने को दें' },
+    {
+      from: 9.5,
+      en: 'Not after injury or for tearing pain. On warfarin or similar? Ask first',
+      hi: 'चोट या चीरने जैसे दर्द में न दें। वारफ़रिन जैसी दवा चल रही हो तो पहले पूछें',
+    },
   ],
   draw(t) {
     const tablet = <Tablet y={-13} scale={0.7} />;

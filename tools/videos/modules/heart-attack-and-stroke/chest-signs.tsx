@@ -22,7 +22,7 @@ export const chestSigns: Scene = {
   still: 6.6,
   captions: [
     {
-      en: 'Chest pressure for more than a few minutes? Think heart attack',
+      en: 'Chest pressure that lasts a few minutes? Think heart attack',
       hi: 'सीने में कुछ मिनट से दबाव? हार्ट अटैक हो सकता है',
     },
   ],

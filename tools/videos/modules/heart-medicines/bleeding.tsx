@@ -14,7 +14,7 @@ export const bleeding: Scene = {
   still: 5.5,
   captions: [
     { en: 'Press a cut firmly for 10 minutes', hi: 'कटी जगह को 10 मिनट कसकर दबाएँ' },
-    { from: 7, en: 'Still bleeding? Get help now', hi: 'खून न रुके तो तुरंत अस्पताल जाएँ' },
+    { from: 7, en: 'Still bleeding? Go to hospital now', hi: 'खून न रुके तो तुरंत अस्पताल जाएँ' },
   ],
   draw(t) {
     const patient = place(

@@ -13,7 +13,9 @@ export const missedDose: Scene = {
   id: 'missed-dose',
   seconds: 9,
   still: 7,
-  captions: [{ en: 'Missed a dose? Never give two together', hi: 'खुराक छूट गई? दो एक साथ कभी न दें' }],
+  captions: [
+    { en: 'Missed a dose? Never give a double dose', hi: 'खुराक छूट गई? दोगुनी खुराक कभी न दें' },
+  ],
   draw(t) {
     const remains = (day: number, row: number) =>
       Number(day > MISSED_DAY || (day === MISSED_DAY && row === 0));

@@ -25,7 +25,7 @@ export const prepare: Scene = {
   still: 8.5,
   captions: [
     {
-      en: 'No chai, tobacco or exercise for 30 minutes before',
+      en: 'For 30 minutes before: no chai, tobacco or exercise',
       hi: '30 मिनट पहले से चाय, तंबाकू, कसरत नहीं',
     },
   ],

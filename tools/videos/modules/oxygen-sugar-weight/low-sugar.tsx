@@ -26,8 +26,8 @@ export const lowSugar: Scene = {
   still: 2.5,
   captions: [
     {
-      en: 'Under 70 and awake? Give one tablespoon of sugar',
-      hi: 'शुगर 70 से कम और होश है? एक बड़ा चम्मच चीनी दें',
+      en: 'Under 70, awake and able to swallow? Give one tablespoon of sugar',
+      hi: 'शुगर 70 से कम, होश है और निगल सकते हैं? एक बड़ा चम्मच चीनी दें',
     },
     { from: 8.2, en: 'Test again after 15 minutes', hi: '15 मिनट बाद फिर जाँचें' },
   ],

@@ -15,7 +15,7 @@ export const oxygenNumbers: Scene = {
   seconds: 13,
   still: 10.4,
   captions: [
-    { en: '95 or more is fine', hi: '95 या ज़्यादा हो तो ठीक है' },
+    { en: 'Oxygen of 95 or more is fine', hi: 'ऑक्सीजन 95 या ज़्यादा हो तो ठीक है' },
     {
       from: low.from,
       en: '92 to 94 on a recheck? Call the care team',
