@@ -11,6 +11,8 @@ export default defineConfig({
     setupFiles: ['test/support/seed-properties.ts'],
     // Far from the programme's zone, so that a rule which leans on the machine's zone fails.
     env: { TZ: 'America/Toronto' },
+    // Each file runs a server or two, and a stock PostgreSQL takes 100 connections.
+    maxWorkers: 2,
     testTimeout: 60_000,
     hookTimeout: 60_000,
     expect: { poll: { timeout: 20_000, interval: 25 } },

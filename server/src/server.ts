@@ -7,6 +7,7 @@ import { migrate } from './db/migrate';
 import { createApp } from './http/app';
 import { createPulse } from './jobs/pulse';
 import { startJobRunner } from './jobs/runner';
+import { SWEEPS } from './jobs/schedule';
 import { startWatching } from './jobs/watch';
 import { createLog } from './log';
 import { admitSockets } from './realtime/admit';
@@ -22,12 +23,15 @@ export interface ServerOptions {
   settings: Settings;
   smsSender: SmsSender;
   clock: Clock;
+  /** What runs every minute; by default, every sweep. */
+  sweeps?: typeof SWEEPS;
   /** Lets an entry point add to the app before it listens. */
   extend?: (app: FastifyInstance, services: Services) => unknown;
 }
 
 /** Migrates, then serves the API, the sockets and the web app on one port. */
-export async function startServer({ settings, smsSender, clock, extend }: ServerOptions) {
+export async function startServer(options: ServerOptions) {
+  const { settings, smsSender, clock, sweeps = SWEEPS, extend } = options;
   const catalogue = readCatalogue(settings);
   const log = createLog(settings.logLevel);
   const database = openDatabase(settings.databaseUrl, log);
@@ -55,7 +59,7 @@ export async function startServer({ settings, smsSender, clock, extend }: Server
   admitSockets(io, services);
   serveRooms(io, services);
 
-  const stopJobs = await startJobRunner(services);
+  const stopJobs = await startJobRunner(services, sweeps);
   const app = await createApp(services, apiRoutes);
   io.attach(app.server);
   // Open sockets would keep the HTTP server from closing. Their clients reconnect elsewhere.

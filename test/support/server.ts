@@ -31,6 +31,8 @@ export async function startTestServer(options: Options = {}) {
     settings: { ...defaults, webRoot: null, ...settings },
     smsSender: sms,
     clock,
+    // A test runs the sweep that it is about; the turn of a real minute must not.
+    sweeps: {},
     extend,
   });
 

@@ -4,6 +4,7 @@ import { eq, sql } from 'drizzle-orm';
 import { prepared, type Db } from '../db/database';
 import { patients } from '../patients/tables';
 import { users } from '../people/tables';
+import { rangesInForce } from '../ranges/in-force';
 import type { Work } from '../work';
 
 /** The column that names the holder of each role around a patient. */
@@ -23,6 +24,7 @@ const circleQuery = (db: Db) =>
       patientPhone: users.phone,
       riskLevel: patients.riskLevel,
       status: patients.status,
+      ranges: rangesInForce,
       seats: SEATS,
     })
     .from(patients)

@@ -5,7 +5,6 @@ import type { Circle } from '../access/circle';
 import type { Db } from '../db/database';
 import { only } from '../db/rows';
 import { invalid, Refused } from '../http/refusal';
-import { rangesInForce } from '../ranges/in-force';
 import type { Work } from '../work';
 import { raiseOffRange } from './off-range';
 import { alerts, isUnresolved } from './tables';
@@ -21,7 +20,7 @@ export async function reportOffScale(
   if (earlier) throw new Refused('id_in_use');
   if (isInFuture(report.takenAt, work.now)) throw invalid('takenAt', 'in_future');
 
-  const target = targetOf(report.vital, await rangesInForce(work.db, circle.patientId));
+  const target = targetOf(report.vital, circle.ranges);
   return raiseOffRange(work, circle, [
     { ...report, target, severity: 'critical', source: 'manual', value: null, diastolic: null },
   ]).then(only);

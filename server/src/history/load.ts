@@ -9,9 +9,9 @@ import {
   type Vital,
 } from '@dilasa/core/readings';
 import { dayOf, eachDay, momentOn, shiftDay } from '@dilasa/core/time';
+import type { Circle } from '../access/circle';
 import type { Db } from '../db/database';
 import { only } from '../db/rows';
-import { rangesInForce } from '../ranges/in-force';
 import { dayTotals } from '../readings/step-days';
 import type { Work } from '../work';
 import { everyPoint, MOST_SHOWN_WHOLE, thinnedPoints, toPoints } from './points';
@@ -66,12 +66,12 @@ async function measurements({ db }: Work, patientId: string, frame: Frame): Prom
 
 export async function loadHistory(
   work: Work,
-  patientId: string,
+  { patientId, ranges }: Circle,
   vital: Vital,
   days: Period,
 ): Promise<VitalHistory> {
   const lastDay = dayOf(work.now);
-  const target = targetOf(vital, await rangesInForce(work.db, patientId));
+  const target = targetOf(vital, ranges);
   const frame = { vital, firstDay: shiftDay(lastDay, 1 - days), lastDay, target };
   const load = vital === 'steps' ? stepsByDay : measurements;
   return { ...frame, ...(await load(work, patientId, frame)) };

@@ -6,6 +6,6 @@ import { loadHistory } from './load';
 
 export const historyRoutes = [
   route(historyApi.get, inCircle(roles), (work, { circle, query }) =>
-    loadHistory(work, circle.patientId, query.vital, query.days),
+    loadHistory(work, circle, query.vital, query.days),
   ),
 ];

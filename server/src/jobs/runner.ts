@@ -1,14 +1,15 @@
 import { SECOND } from '@dilasa/core/time';
-import { Logger, parseCronItems, run, type RunnerOptions, type Task } from 'graphile-worker';
+import { Logger, parseCronItems, run, type Task, type TaskList } from 'graphile-worker';
 import { bookAlertConsult } from '../appointments/after-alert';
 import { openPool } from '../db/pool';
 import { pushNotifications } from '../notifications/push';
 import { runSmsJob } from '../notifications/send-sms';
 import type { Services } from '../services';
 import type { JobPayloads } from './queue';
-import { SWEEPS } from './schedule';
+import type { Sweep } from './sweep';
 
-const POOL_SIZE = 6;
+// Each lane keeps one connection for listening.
+const POOL_SIZE = 9;
 const POLL_INTERVAL = SECOND;
 
 const task = <Name extends keyof JobPayloads>(
@@ -16,42 +17,60 @@ const task = <Name extends keyof JobPayloads>(
   perform: (payload: JobPayloads[Name]) => Promise<void>,
 ): Record<string, Task> => ({ [name]: (payload) => perform(payload as JobPayloads[Name]) });
 
+/** At most one run of a sweep waits, and the next minute is its retry. */
+const sweepOptions = (name: string) => ({ jobKey: name, maxAttempts: 1 });
+
+const cronItem = (name: string) => ({
+  task: name,
+  match: '* * * * *',
+  options: sweepOptions(name),
+});
+
 /** Answers with the way to stop. */
-export async function startJobRunner(services: Services): Promise<() => Promise<void>> {
+export async function startJobRunner(services: Services, sweeps: Record<string, Sweep>) {
   const { jobPulse, log, settings } = services;
   const pgPool = openPool(settings.databaseUrl, POOL_SIZE, log);
-  const shared: RunnerOptions = {
-    pgPool,
-    pollInterval: POLL_INTERVAL,
-    noHandleSignals: true,
-    // The runner's own messages quote the error's text, which can hold private values.
-    logger: new Logger(() => (level, _message, meta) => {
-      if (level === 'error') log.error({ err: meta?.error }, 'A job failed');
-    }),
-  };
-
-  const general = await run({
-    ...shared,
-    concurrency: 4,
-    taskList: {
-      ...task('push_notifications', ({ ids }) => pushNotifications(services, ids)),
-      ...task('book_alert_consult', (cause) => bookAlertConsult(services, cause)),
-      ...Object.fromEntries(SWEEPS.map(({ name, sweep }) => [name, () => sweep(services)])),
-    },
-    parsedCronItems: parseCronItems(SWEEPS.map(({ name, cron }) => ({ task: name, match: cron }))),
-  });
-  // Workers of its own, so that a gateway that hangs holds up nothing else.
-  const sms = await run({
-    ...shared,
-    concurrency: 10,
-    taskList: task('send_sms', ({ id }) => runSmsJob(services, id)),
-    parsedCronItems: [],
+  // The runner's own messages quote the error's text, which can hold private values.
+  const logger = new Logger(() => (level, _message, meta) => {
+    if (level === 'error') log.error({ err: meta?.error }, 'A job failed');
   });
 
-  general.events.on('worker:getJob:empty', jobPulse.beat).on('job:start', jobPulse.beat);
+  /** A lane has its own workers, so neither a hung gateway nor a long sweep holds up a push. */
+  const lane = (concurrency: number, taskList: TaskList, everyMinute: string[] = []) =>
+    run({
+      pgPool,
+      logger,
+      concurrency,
+      taskList,
+      parsedCronItems: parseCronItems(everyMinute.map(cronItem)),
+      pollInterval: POLL_INTERVAL,
+      noHandleSignals: true,
+    });
+
+  const sweepTasks = Object.entries(sweeps).map(([name, sweep]) => [name, () => sweep(services)]);
+  const pushes = await lane(
+    4,
+    task('push_notifications', ({ ids }) => pushNotifications(services, ids)),
+  );
+  const lanes = [
+    pushes,
+    await lane(
+      10,
+      task('send_sms', ({ id }) => runSmsJob(services, id)),
+    ),
+    await lane(
+      1,
+      task('book_alert_consult', (cause) => bookAlertConsult(services, cause)),
+    ),
+    await lane(3, Object.fromEntries(sweepTasks), Object.keys(sweeps)),
+  ];
+  pushes.events.on('worker:getJob:empty', jobPulse.beat).on('job:start', jobPulse.beat);
+
+  // What fell due while no server ran does not wait for the next minute.
+  for (const name of Object.keys(sweeps)) await pushes.addJob(name, {}, sweepOptions(name));
 
   return async () => {
-    await Promise.all([general.stop(), sms.stop()]);
+    await Promise.all(lanes.map((runner) => runner.stop()));
     await pgPool.end();
   };
 }

@@ -21,19 +21,13 @@ export const WATCHES: Sweep[] = [
   remindOfCriticalAlerts,
 ];
 
-/** One server runs each of these, by a cron line in UTC. */
-export const SWEEPS: { name: string; cron: string; sweep: Sweep }[] = [
-  { name: 'check_adherence', cron: '* * * * *', sweep: checkAdherence },
-  { name: 'judge_step_days', cron: '* * * * *', sweep: judgeStepDays },
-  { name: 'keep_appointment_times', cron: '* * * * *', sweep: keepAppointmentTimes },
-  { name: 'book_routine_consults', cron: '* * * * *', sweep: bookRoutineConsults },
-  { name: 'order_refills', cron: '* * * * *', sweep: orderRefills },
-  {
-    name: 'forget_expired_sign_ins',
-    cron: '17 * * * *',
-    async sweep(services) {
-      await forgetExpiredCodes(withoutTransaction(services));
-      await forgetExpiredSessions(withoutTransaction(services));
-    },
-  },
-];
+/** One server runs each of these every minute. */
+export const SWEEPS: Record<string, Sweep> = {
+  check_adherence: checkAdherence,
+  judge_step_days: judgeStepDays,
+  keep_appointment_times: keepAppointmentTimes,
+  book_routine_consults: bookRoutineConsults,
+  order_refills: orderRefills,
+  forget_expired_codes: (services) => forgetExpiredCodes(withoutTransaction(services)),
+  forget_expired_sessions: (services) => forgetExpiredSessions(withoutTransaction(services)),
+};

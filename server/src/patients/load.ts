@@ -22,7 +22,14 @@ const careManager = alias(users, 'care_manager');
 
 export async function loadPatient(db: Db, id: string): Promise<Patient> {
   const profile = await db
-    .select({ ...profileColumns, caregiver, cardiologist, coach, careManager })
+    .select({
+      ...profileColumns,
+      ranges: rangesInForce,
+      caregiver,
+      cardiologist,
+      coach,
+      careManager,
+    })
     .from(patients)
     .innerJoin(users, eq(users.id, patients.id))
     .leftJoin(caregiver, eq(caregiver.id, patients.caregiverId))
@@ -32,5 +39,5 @@ export async function loadPatient(db: Db, id: string): Promise<Patient> {
     .where(eq(patients.id, id))
     .then(only);
   const latestOf = await latestVitals(db, [id]);
-  return { ...profile, latest: latestOf(id), ranges: await rangesInForce(db, id) };
+  return { ...profile, latest: latestOf(id) };
 }

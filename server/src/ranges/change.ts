@@ -7,19 +7,17 @@ import { announceChange } from '../access/circle';
 import type { InCircle } from '../access/policy';
 import { audit } from '../audit/audit';
 import type { Work } from '../work';
-import { rangesInForce } from './in-force';
 import { vitalRanges } from './tables';
 
 /** Readings that have already arrived keep their verdict. */
 export async function changeRanges(work: Work, { actor, circle }: InCircle, change: RangeChange) {
   const { db, now } = work;
-  const { patientId } = circle;
-  const inForce = await rangesInForce(db, patientId);
+  const { patientId, ranges } = circle;
   const changes = readingTypes
     .filter((type) => change[type] !== undefined)
     .map((type) => ({
       type,
-      from: inForce[type] ?? null,
+      from: ranges[type] ?? null,
       to: change[type] ?? DEFAULT_RANGES[type] ?? null,
     }))
     .filter(({ from, to }) => !isDeepStrictEqual(from, to));

@@ -1,19 +1,16 @@
 import { DEFAULT_RANGES, type Ranges } from '@dilasa/core/readings';
-import { eq, sql } from 'drizzle-orm';
-import { prepared, type Db } from '../db/database';
+import { sql } from 'drizzle-orm';
+import { patients } from '../patients/tables';
 import { vitalRanges } from './tables';
 
-const ownRanges = prepared('own_ranges', (db) =>
-  db
-    .select()
-    .from(vitalRanges)
-    .where(eq(vitalRanges.patientId, sql.placeholder('patientId'))),
-);
+const { patientId, type, min, max } = vitalRanges;
 
-export async function rangesInForce(db: Db, patientId: string): Promise<Ranges> {
-  const ranges = { ...DEFAULT_RANGES };
-  for (const { type, min, max } of await ownRanges(db).execute({ patientId })) {
-    ranges[type] = { min, max };
-  }
-  return ranges;
-}
+const ownRanges = sql`
+  select coalesce(json_object_agg(${type}, json_build_object('min', ${min}, 'max', ${max})), '{}')
+  from ${vitalRanges} where ${patientId} = ${patients.id}`;
+
+/** A column for a query on `patients`: the cardiologist's ranges over the defaults. */
+export const rangesInForce = sql`(${ownRanges})`.mapWith((own: Ranges): Ranges => ({
+  ...DEFAULT_RANGES,
+  ...own,
+}));

@@ -22,7 +22,6 @@ import { audit } from '../audit/audit';
 import { only } from '../db/rows';
 import { invalid, Refused } from '../http/refusal';
 import { watchHeartRate } from '../incidents/erratic-rate';
-import { rangesInForce } from '../ranges/in-force';
 import type { Work } from '../work';
 import { toReading } from './list';
 import { reopenStepDays } from './step-days';
@@ -89,7 +88,7 @@ export async function editReading(
   const halves = corrected(old, correction);
   if (isDeepStrictEqual(old, halves)) return { ...toReading(reading), notifiedIds: [] };
 
-  const ranges = await rangesInForce(work.db, patientId);
+  const { ranges } = circle;
   const finding = judgeMeasurement(halves, ranges);
   const edited: ReadingRow[] = [];
   for (const half of halves) {
@@ -125,7 +124,6 @@ export async function removeReading(
 
   const detail = { measurementId, takenAt, halves: valuesOf(halves) };
   await audit(work, { action: 'reading_deleted', actorId: actor.id, patientId, detail });
-  const ranges = await rangesInForce(work.db, patientId);
-  await alertAfresh(work, circle, deleted, ranges, 'reading_deleted');
+  await alertAfresh(work, circle, deleted, circle.ranges, 'reading_deleted');
   return toReading(reading);
 }

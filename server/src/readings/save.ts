@@ -15,7 +15,6 @@ import { rowInserter } from '../db/insert-rows';
 import { onViolating } from '../db/rows';
 import { invalid, Refused } from '../http/refusal';
 import { watchHeartRate } from '../incidents/erratic-rate';
-import { rangesInForce } from '../ranges/in-force';
 import type { Work } from '../work';
 import { toReading } from './list';
 import { reopenStepDays } from './step-days';
@@ -63,11 +62,10 @@ async function recall(
 
 /** Judges and stores readings, and acts on those that are new. A replayed id changes nothing. */
 export async function saveReadings(work: Work, circle: Circle, sent: NewReading[]) {
-  const { patientId } = circle;
+  const { patientId, ranges } = circle;
   const tooEarly = sent.findIndex(({ takenAt }) => isInFuture(takenAt, work.now));
   if (tooEarly >= 0) throw invalid(`readings.${tooEarly}.takenAt`, 'in_future');
 
-  const ranges = await rangesInForce(work.db, patientId);
   const rows = intoMeasurements(sent).flatMap((halves) =>
     judgedRows(work, patientId, halves, ranges),
   );
