@@ -28,22 +28,12 @@ export function CprScreen() {
   const { isOn, count, toggle } = useBeat();
   const time = stopwatch((count * BEAT_INTERVAL) / SECOND);
 
-  const header = (
-    <ScreenHeader
-      back
-      title={t('firstAid.cpr.heading')}
-      action={
-        <IconButton
-          icon={isOn ? Pause : Play}
-          label={t(isOn ? 'firstAid.cpr.stop' : 'firstAid.cpr.start')}
-          onPress={toggle}
-        />
-      }
-    />
-  );
-
   return (
-    <Screen scheme="dark" header={header} footer={<CallAmbulanceButton variant="danger" />}>
+    <Screen
+      scheme="dark"
+      header={<ScreenHeader back title={t('firstAid.cpr.heading')} />}
+      footer={<CallAmbulanceButton variant="danger" />}
+    >
       <Text className="text-center">{t('firstAid.cpr.when', { ambulance })}</Text>
       <View className="items-center gap-2">
         <View className="w-3/5">
@@ -53,11 +43,20 @@ export function CprScreen() {
             </Text>
           </BeatCircle>
         </View>
-        {isTimeToSwap(count) ? (
-          <StatusPill tone="warning" icon={Repeat} label={t('firstAid.cpr.swap')} />
-        ) : (
-          <StatusPill tone="muted" icon={Timer} label={t('firstAid.cpr.elapsed', { time })} />
-        )}
+        <View className="max-w-full flex-row items-center gap-3">
+          <View className="shrink">
+            {isTimeToSwap(count) ? (
+              <StatusPill tone="warning" icon={Repeat} label={t('firstAid.cpr.swap')} />
+            ) : (
+              <StatusPill tone="muted" icon={Timer} label={t('firstAid.cpr.elapsed', { time })} />
+            )}
+          </View>
+          <IconButton
+            icon={isOn ? Pause : Play}
+            label={t(isOn ? 'firstAid.cpr.stop' : 'firstAid.cpr.start')}
+            onPress={toggle}
+          />
+        </View>
       </View>
       <NumberedSteps steps={t('firstAid.cpr.steps', { returnObjects: true })} />
       <Picture source={PICTURES.cprHands} className="mt-1 rounded-card" />

@@ -1,6 +1,6 @@
 import { noop } from '@tanstack/react-query';
 import { Asset } from 'expo-asset';
-import { preload } from 'expo-audio';
+import { preloadSound } from '@/platform/loop-sound';
 import bleeding from '../../assets/first-aid/bleeding.webp';
 import chestPain from '../../assets/first-aid/chest-pain.webp';
 import beat from '../../assets/first-aid/cpr-beat.wav';
@@ -18,6 +18,6 @@ export const PICTURES = { bleeding, chestPain, cprHands, cprPush, faint, fall, l
 
 /** A phone has these in the app. A browser must fetch them while it still has a network. */
 export function preloadFirstAid() {
-  void preload(BEAT_SOUND);
+  preloadSound(BEAT_SOUND);
   Asset.loadAsync(Object.values(PICTURES)).catch(noop);
 }

@@ -16,7 +16,7 @@ function startBeat(onBeat: () => void) {
       void impactAsync(ImpactFeedbackStyle.Heavy);
       onBeat();
     },
-    () => sound.secondsIntoLoop() * SECOND,
+    () => sound.position() * SECOND,
   );
 
   return () => {

@@ -14,10 +14,20 @@ export function loopSound(asset: number, interruptionMode: InterruptionMode) {
     console.warn('A sound could not play', error);
   }
   return {
-    secondsIntoLoop: () => player.currentTime,
+    /** In seconds. */
+    position: () => player.currentTime,
     stop() {
       player.pause();
       player.release();
     },
   };
 }
+
+/** Only a browser has to fetch a bundled sound. */
+export const preloadSound: (asset: number) => void = noop;
+
+/** Only a browser holds sound back. */
+export const useSoundBlock = (): { isBlocked: boolean; unblock: () => void } => ({
+  isBlocked: false,
+  unblock: noop,
+});

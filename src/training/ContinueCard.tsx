@@ -11,9 +11,11 @@ import { invitationTo, lessonHref } from './lesson-link';
 export function ContinueCard({ module }: { module: TrainingModule }) {
   const { t } = useTranslation();
   const { share } = standingOf(module);
+  const step =
+    module.steps.find(({ id }) => id === module.progress.place?.value) ?? module.steps[0];
   return (
     <Card flush onPress={() => router.push(lessonHref(module.id))}>
-      <Picture source={{ uri: SERVER_URL + module.posterUrl }} />
+      {step && <Picture key={step.id} source={{ uri: SERVER_URL + step.pictureUrl }} />}
       <View className="gap-2.5 p-4">
         <View className="flex-row items-center gap-3">
           <View className="flex-1">

@@ -3,10 +3,11 @@ import { dialled, expect, expectAccessible, test } from './support';
 /** Runs in the page, and notes what the beat asks of the device. */
 function watchDevice() {
   const device = (window.device = { vibrations: 0, isAwake: false });
-  const { play } = HTMLMediaElement.prototype;
-  HTMLMediaElement.prototype.play = function () {
-    device.sound = this;
-    return play.call(this);
+  const { start } = AudioBufferSourceNode.prototype;
+  AudioBufferSourceNode.prototype.start = function () {
+    device.sounds = true;
+    this.onended = () => (device.sounds = false);
+    start.call(this);
   };
   navigator.vibrate = () => ++device.vibrations;
   navigator.wakeLock.request = async () => {
@@ -17,8 +18,8 @@ function watchDevice() {
 
 const beatOn = (page) =>
   page.evaluate(() => {
-    const { sound, vibrations, isAwake } = window.device;
-    return { sounds: !sound.paused && sound.currentTime > 0, vibrates: vibrations > 1, isAwake };
+    const { sounds, vibrations, isAwake } = window.device;
+    return { sounds, vibrates: vibrations > 1, isAwake };
   });
 
 test('with no network, the emergency screen opens the CPR beat and a card in one tap', async ({

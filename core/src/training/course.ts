@@ -43,16 +43,14 @@ export function chosenOptions({ questions, progress }: TrainingModule) {
 
 export function standingOf(module: TrainingModule): Standing {
   const { id, title, icon, completedAt, progress } = module;
-  const activeAt = lastActiveAt(progress) ?? null;
   const chosen = chosenOptions(module);
   return {
     id,
     title,
     icon,
     completedAt,
-    status: completedAt ? 'complete' : activeAt ? 'under_way' : 'not_started',
+    status: completedAt ? 'complete' : lastActiveAt(progress) ? 'under_way' : 'not_started',
     share: completedAt ? 1 : shareReadAt(module, progress.place?.value),
-    lastActiveAt: activeAt,
     answered: chosen.length,
     answeredRight: chosen.filter(({ isRight }) => isRight).length,
   };

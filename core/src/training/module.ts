@@ -55,7 +55,6 @@ export const standingSchema = trainingModuleSchema
     status: z.enum(moduleStatuses),
     /** From 0 to 1. */
     share: z.number(),
-    lastActiveAt: instantSchema.nullable(),
     answered: z.number(),
     answeredRight: z.number(),
   });

@@ -50,7 +50,7 @@ export function VideoPlayer({ url, startAt, onWatch, onFail }: VideoPlayerProps)
   }, []);
 
   return (
-    <View className="aspect-video w-full overflow-hidden rounded-card bg-black">
+    <View className="aspect-video w-full overflow-hidden rounded-card bg-accent-wash">
       <VideoView player={player} style={FILL} fullscreenOptions={{ enable: true }} playsInline />
     </View>
   );

@@ -13,7 +13,7 @@ alerts:
 sources:
   - title: 'A.D.A.M., Heart attack: discharge'
     url: https://default.adam.com/content.aspx?gid=000090&pid=60&productid=82
-  - title: 'A.D.A.M., Heart attack: discharge (second copy)'
+  - title: 'A.D.A.M., Heart attack: discharge (another edition)'
     url: https://ssl.adam.com/content.aspx?productid=617&pid=60&gid=000090
   - title: Cambridge University Hospitals, Cardiac rehabilitation walking programme
     url: https://www.cuh.nhs.uk/patient-information/cardiac-rehabilitation-walking-programme/

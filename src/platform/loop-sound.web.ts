@@ -2,31 +2,36 @@ import { SECOND } from '@dilasa/core/time';
 import { noop } from '@tanstack/react-query';
 import { Asset } from 'expo-asset';
 import { useEffect, useState } from 'react';
-import alarm from '../../assets/alarm.wav';
 
-// Web Audio, because its state tells whether the browser blocks sound before an alarm needs it.
+// Web Audio loops with no gap, and its state tells whether the browser blocks sound.
 let context: AudioContext | undefined;
-let recording: AudioBuffer | undefined;
+const recordings = new Map<number, AudioBuffer>();
 
 const speaker = () => (context ??= new AudioContext());
 
 const unblock = () => void speaker().resume().catch(noop);
 
-async function load() {
-  if (recording) return recording;
-  const response = await fetch(Asset.fromModule(alarm).uri);
-  recording = await speaker().decodeAudioData(await response.arrayBuffer());
+async function load(asset: number) {
+  const loaded = recordings.get(asset);
+  if (loaded) return loaded;
+  const response = await fetch(Asset.fromModule(asset).uri);
+  const recording = await speaker().decodeAudioData(await response.arrayBuffer());
+  recordings.set(asset, recording);
   return recording;
 }
+
+export const preloadSound = (asset: number) => void load(asset).catch(noop);
 
 /** A browser allows sound from the first click or key press. */
 function unblockOnTouch(signal: AbortSignal) {
   for (const name of ['click', 'keyup']) addEventListener(name, unblock, { capture: true, signal });
 }
 
-export function soundSiren(): () => void {
+export function loopSound(asset: number) {
   const stopping = new AbortController();
   const { signal } = stopping;
+  let startedAt: number | undefined;
+  unblock();
   unblockOnTouch(signal);
 
   function play(buffer: AudioBuffer) {
@@ -34,10 +39,14 @@ export function soundSiren(): () => void {
     const source = new AudioBufferSourceNode(speaker(), { buffer, loop: true });
     source.connect(speaker().destination);
     source.start();
+    startedAt = speaker().currentTime;
     signal.addEventListener('abort', () => source.stop());
   }
-  load().then(play, (error: unknown) => console.warn('The alarm could not be loaded', error));
-  return () => stopping.abort();
+  load(asset).then(play, (error: unknown) => console.warn('A sound could not be loaded', error));
+  return {
+    position: () => (startedAt === undefined ? 0 : speaker().currentTime - startedAt),
+    stop: () => stopping.abort(),
+  };
 }
 
 export function useSoundBlock() {
@@ -46,7 +55,6 @@ export function useSoundBlock() {
   useEffect(() => {
     const leaving = new AbortController();
     const check = () => setBlocked(speaker().state !== 'running');
-    load().catch(noop);
     unblockOnTouch(leaving.signal);
     speaker().addEventListener('statechange', check, { signal: leaving.signal });
     // Sound that is allowed takes a moment to start running, too.
