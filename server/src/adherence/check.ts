@@ -2,6 +2,7 @@ import type { Tick } from '@dilasa/core/plan';
 import { dayOf, type Day } from '@dilasa/core/time';
 import { and, eq, gt, lt } from 'drizzle-orm';
 import type { Circle } from '../access/circle';
+import { only } from '../db/rows';
 import { sweepOf } from '../jobs/sweep';
 import { patients } from '../patients/tables';
 import { carePlans } from '../plan/tables';
@@ -21,18 +22,19 @@ export async function judgeDays(work: Work, circle: Circle, since: Day) {
 export const checkAdherence = sweepOf(
   ({ db, now }) =>
     db
-      .select({ patientId, uncheckedFrom })
+      .select({ patientId })
       .from(carePlans)
       .innerJoin(patients, eq(patients.id, patientId))
       .where(and(lt(uncheckedFrom, dayOf(now)), eq(patients.status, 'active'))),
 
-  async (work, circle, plan) => {
-    if (circle.status !== 'active') return;
-    const { rowCount: claimed } = await work.db
-      .update(carePlans)
-      .set({ uncheckedFrom: dayOf(work.now) })
-      .where(and(eq(patientId, plan.patientId), eq(uncheckedFrom, plan.uncheckedFrom)));
-    if (claimed) await judgeDays(work, circle, plan.uncheckedFrom);
+  async (work, circle) => {
+    const today = dayOf(work.now);
+    const theirs = eq(patientId, circle.patientId);
+    const plan = only(await work.db.select({ uncheckedFrom }).from(carePlans).where(theirs));
+    if (circle.status !== 'active' || plan.uncheckedFrom >= today) return;
+
+    await judgeDays(work, circle, plan.uncheckedFrom);
+    await work.db.update(carePlans).set({ uncheckedFrom: today }).where(theirs);
   },
 );
 
