@@ -8,7 +8,7 @@ import { wound } from './wound';
 
 export const activityAndWoundCare: Video = {
   slug: 'activity-and-wound-care',
-  title: { en: 'Safe activity and wound care', hi: 'चलना-फिरना और घाव की देखभाल' },
+  title: { en: 'Activity and wound care', hi: 'सैर और घाव की देखभाल' },
   poster: walk,
   scenes: [walk, talkTest, noLifting, stentSite, pillow, wound],
 };

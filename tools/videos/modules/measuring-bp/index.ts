@@ -8,7 +8,7 @@ import { veryHigh } from './very-high';
 
 export const measuringBp: Video = {
   slug: 'measuring-bp',
-  title: { en: 'Measuring blood pressure', hi: 'बीपी नापना' },
+  title: { en: 'Measuring BP', hi: 'बीपी नापना' },
   poster: arm,
   scenes: [prepare, sit, cuff, arm, twice, veryHigh],
 };
