@@ -1,6 +1,8 @@
 import { alertRoutes } from './alerts/routes';
 import { appointmentRoutes } from './appointments/routes';
+import { auditRoutes } from './audit/routes';
 import { authRoutes } from './auth/routes';
+import { chatRoutes, sendMessageRoute } from './chat/routes';
 import { deviceRoutes } from './devices/routes';
 import { ecgRoutes } from './ecg/routes';
 import { escalationRoutes } from './escalations/routes';
@@ -15,6 +17,7 @@ import { prescriptionRoutes } from './prescriptions/routes';
 import { programmeRoutes } from './programme/routes';
 import { rangeRoutes } from './ranges/routes';
 import { readingRoutes } from './readings/routes';
+import type { EventRoutes } from './realtime/client-events';
 import { trainingRoutes } from './training/routes';
 import { videoRoutes } from './video/routes';
 
@@ -37,4 +40,8 @@ export const apiRoutes: Route[] = [
   ...trainingRoutes,
   ...appointmentRoutes,
   ...videoRoutes,
+  ...chatRoutes,
+  ...auditRoutes,
 ];
+
+export const eventRoutes: EventRoutes = { 'chat:send': sendMessageRoute };

@@ -11,8 +11,9 @@ import { SWEEPS } from './jobs/schedule';
 import { startWatching } from './jobs/watch';
 import { createLog } from './log';
 import { admitSockets } from './realtime/admit';
+import { serveClientEvents } from './realtime/client-events';
 import { fanOut } from './realtime/fan-out';
-import { apiRoutes } from './routes';
+import { apiRoutes, eventRoutes } from './routes';
 import type { Services } from './services';
 import type { Settings } from './settings';
 import type { SmsSender } from './sms/sms-sender';
@@ -57,6 +58,7 @@ export async function startServer(options: ServerOptions) {
     catalogue,
   };
   admitSockets(io, services);
+  serveClientEvents(io, services, eventRoutes);
   serveRooms(io, services);
 
   const stopJobs = await startJobRunner(services, sweeps);

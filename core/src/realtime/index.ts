@@ -1,4 +1,6 @@
 import type { Alert } from '../alerts';
+import type { Refusal } from '../api';
+import type { Message, NewMessage } from '../chat';
 import type { Incident } from '../incidents';
 import type { Notification } from '../notifications';
 
@@ -13,12 +15,20 @@ export type Topic =
   | 'prescriptions'
   | 'orders'
   | 'escalations'
+  | 'thread'
+  | 'messages'
   | 'appointments';
 
 /** What the server emits over Socket.IO. */
 export interface ServerEvents {
   'alert:new': (alert: Alert) => void;
+  'chat:message': (message: Message) => void;
   'incident:update': (incident: Incident) => void;
   'notification:new': (notification: Notification) => void;
   'record:change': (change: { patientId: string; topic: Topic }) => void;
+}
+
+/** What a client emits. Each is acknowledged with the entity, or with a refusal. */
+export interface ClientEvents {
+  'chat:send': (message: NewMessage, acknowledge: (answer: Message | Refusal) => void) => void;
 }

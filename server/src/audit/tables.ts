@@ -1,40 +1,11 @@
+import type { AuditEntry } from '@dilasa/core/audit';
 import { index, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { instant, randomId } from '../db/columns';
 import { patients } from '../patients/tables';
 import { userId } from '../people/tables';
 
-export type AuditAction =
-  | 'staff_added'
-  | 'staff_deactivated'
-  | 'patient_enrolled'
-  | 'patient_changed'
-  | 'ranges_changed'
-  | 'reading_edited'
-  | 'reading_deleted'
-  | 'alerts_acknowledged'
-  | 'alerts_resolved'
-  | 'goals_changed'
-  | 'prescription_added'
-  | 'prescription_changed'
-  | 'prescription_stopped'
-  | 'plan_item_added'
-  | 'plan_item_changed'
-  | 'plan_item_stopped'
-  | 'escalation_opened'
-  | 'escalation_closed'
-  | 'appointment_booked'
-  | 'appointment_moved'
-  | 'appointment_cancelled'
-  | 'appointment_marked'
-  | 'order_placed'
-  | 'order_changed'
-  | 'order_cancelled'
-  | 'refill_set'
-  | 'refill_stopped'
-  | 'incident_taken'
-  | 'incident_closed'
-  | 'protocol_step_undone'
-  | 'emergency_access';
+/** A patient's actions are declared in core. Those of staff belong to no patient's trail. */
+export type AuditAction = AuditEntry['action'] | 'staff_added' | 'staff_deactivated';
 
 /** Append-only: a trigger refuses every update, delete and truncate. */
 export const auditTrail = pgTable(

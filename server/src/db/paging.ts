@@ -1,5 +1,5 @@
 import { idSchema, instantInput, type Page } from '@dilasa/core/api';
-import { asc, desc, sql, type Column } from 'drizzle-orm';
+import { asc, desc, lt, sql, type Column } from 'drizzle-orm';
 import { z } from 'zod';
 import { invalid } from '../http/refusal';
 
@@ -24,6 +24,20 @@ export function pageByRank(size: number, cursor: string | undefined) {
     offset,
     limit: size + 1,
     of: <Row>(rows: Row[]) => toPage(rows, size, () => String(offset + size)),
+  };
+}
+
+const positionCursor = z.coerce.number().pipe(z.int32()).optional();
+
+/** Pages numbered rows from the highest down. Rows that arrive meanwhile shift nothing. */
+export function pageByPosition(position: Column, size: number, cursor: string | undefined) {
+  const below = readCursor(positionCursor, cursor);
+  return {
+    where: below === undefined ? undefined : lt(position, below),
+    order: desc(position),
+    limit: size + 1,
+    of: <Row extends { position: number }>(rows: Row[]) =>
+      toPage(rows, size, (last) => String(last.position)),
   };
 }
 

@@ -58,7 +58,8 @@ export async function addNote(work: Work, { actor, circle }: InCircle, id: strin
 export async function closeByHand(work: Work, access: InCircle, id: string, note: NewNote) {
   const { actor, circle } = access;
   if (await closeWithAlert(work, circle, id, 'by_staff')) {
-    const entry = { actorId: actor.id, patientId: circle.patientId, detail: { escalationId: id } };
+    const detail = { escalationId: id, note: note.text };
+    const entry = { actorId: actor.id, patientId: circle.patientId, detail };
     await audit(work, { action: 'escalation_closed', ...entry });
   }
   return addNote(work, access, id, note);

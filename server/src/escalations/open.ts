@@ -34,7 +34,7 @@ export async function openByHand(work: Work, { actor, circle }: InCircle, reques
   if (!(await isReplay(work.db, escalations, { id, patientId }))) {
     const notifiedIds = request.notify ? membersOf(circle, escalatedRoles) : [];
     await openEscalation(work, circle, { id, cause: 'by_hand', reason, notifiedIds });
-    const detail = { escalationId: id };
+    const detail = { escalationId: id, reason };
     await audit(work, { action: 'escalation_opened', actorId: actor.id, patientId, detail });
   }
   return loadEscalation(work.db, id);
