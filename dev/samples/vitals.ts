@@ -59,6 +59,7 @@ export const courses: Record<PatientKey, Course> = {
     steps: 1900,
     episodes: [
       { ago: 40 * DAY, values: { spo2: 91 } },
+      { ago: 55 * MINUTE, values: { weight: 79.4 } },
       { ago: 35 * MINUTE, values: { spo2: 88 } },
     ],
   },

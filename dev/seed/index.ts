@@ -4,11 +4,13 @@ import { transact } from '@dilasa/server/work';
 import { sql } from 'drizzle-orm';
 import { seedAppointments } from './appointments';
 import { seedDevices } from './devices';
+import { seedEcg } from './ecg';
 import { seedEscalations } from './escalations';
 import { seedIncidents } from './incidents';
 import { openSampleConsult } from './open-consult';
 import { seedPeople } from './people';
 import { seedPlan } from './plan';
+import { seedRanges } from './ranges';
 import { seedReadings } from './readings';
 import type { Seed } from './seed';
 import { seedTraining } from './training';
@@ -18,6 +20,8 @@ const seeds: Record<string, Seed> = {
   people: seedPeople,
   devices: seedDevices,
   readings: seedReadings,
+  ranges: seedRanges,
+  ecg: seedEcg,
   incidents: seedIncidents,
   plan: seedPlan,
   escalations: seedEscalations,

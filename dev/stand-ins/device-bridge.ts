@@ -3,11 +3,14 @@ import { before, SECOND } from '@dilasa/core/time';
 import { create } from 'zustand';
 import type { DeviceBridge, DeviceResult } from '@/platform/device-bridge';
 import { serialOf } from '../samples/devices';
+import recordedStrip from '../samples/ecg-strip.json';
 
 const RACING_HEART = [162, 171, 168];
 
 const resultListeners = new Set<(result: DeviceResult) => void>();
 const fallListeners = new Set<() => void>();
+/** Any other device sends without being paired first, which saves a step in trying things. */
+const unpaired = new Set<DeviceKind>();
 
 function listen<Listener>(listeners: Set<Listener>, listener: Listener) {
   listeners.add(listener);
@@ -24,7 +27,11 @@ const permission = async () => useBluetooth.getState().permission;
 export const localDeviceBridge: DeviceBridge = {
   getPermission: permission,
   requestPermission: permission,
-  pair: async (kind) => ({ serial: serialOf(kind) }),
+  async pair(kind) {
+    unpaired.delete(kind);
+    return { serial: serialOf(kind) };
+  },
+  unpair: async (kind) => void unpaired.add(kind),
   onResult: (listener) => listen(resultListeners, listener),
   onFall: (listener) => listen(fallListeners, listener),
 };
@@ -37,11 +44,14 @@ export const deviceSimulator = {
   setBluetooth: (permission: 'granted' | 'denied') => useBluetooth.setState({ permission }),
 
   measure(kind: DeviceKind, values: DeviceResult['values'], takenAt?: string) {
-    const result = { kind, serial: serialOf(kind), values, takenAt };
+    if (unpaired.has(kind)) return;
+    const trace = kind === 'ecg' ? recordedStrip : undefined;
+    const result = { kind, serial: serialOf(kind), values, trace, takenAt };
     for (const listener of [...resultListeners]) listener(result);
   },
 
   fall() {
+    if (unpaired.has('tracker')) return;
     for (const listener of [...fallListeners]) listener();
   },
 

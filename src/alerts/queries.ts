@@ -32,11 +32,11 @@ export const useAlertGroups = (patientId?: string) =>
 /** How many groups wait for an acknowledgement. */
 export const useWaitingAlertCount = () => useAlertGroups().data?.pages[0]?.waitingGroups;
 
-export const useResolvedAlerts = () =>
+export const useResolvedAlerts = (patientId?: string) =>
   useInfiniteQuery({
-    queryKey: recordKey('resolved-alerts', ['alerts', 'patient']),
+    queryKey: recordKey('resolved-alerts', ['alerts', 'patient'], patientId),
     queryFn: ({ pageParam: cursor }) =>
-      call(alertsApi.list, { query: { status: 'resolved', cursor } }),
+      call(alertsApi.list, { query: { patientId, status: 'resolved', cursor } }),
     ...byCursor,
   });
 

@@ -24,7 +24,7 @@ export function OpenAlertCard({ group, patientName }: { group: AlertGroup; patie
       patientName={patientName}
       outcome={wording.seen(latest) ?? t('caregiver.notSeen')}
       pill={
-        direction ? (
+        direction && !latest.gain ? (
           <StandingPill standing={{ direction, severity }} />
         ) : (
           <AlertPill urgency={urgencyOfGroup(group)} count={count} />

@@ -86,12 +86,18 @@ export const useIncident = (id: string | undefined) =>
     refetchInterval: ({ state }) => (state.data && isLive(state.data) ? 1.5 * SAFETY_POLL : false),
   });
 
-export const useEndedIncidents = ({ enabled }: { enabled: boolean }) =>
+export const useEndedIncidents = ({
+  enabled,
+  patientId,
+}: {
+  enabled?: boolean;
+  patientId?: string;
+}) =>
   useInfiniteQuery({
     enabled,
-    queryKey: ENDED_KEY,
+    queryKey: [...ENDED_KEY, patientId],
     queryFn: ({ pageParam: cursor }) =>
-      call(incidentsApi.list, { query: { state: 'ended', cursor } }),
+      call(incidentsApi.list, { query: { patientId, state: 'ended', cursor } }),
     ...byCursor,
     meta: NEVER_STORED,
   });

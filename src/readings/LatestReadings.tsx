@@ -34,6 +34,7 @@ export function LatestReadings() {
             ranges={ranges}
             unsentIds={unsent.map(({ id }) => id)}
             onPress={openAddReading}
+            onAdd={openAddReading}
           />
         )}
       </QueryView>

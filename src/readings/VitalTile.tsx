@@ -13,10 +13,11 @@ interface VitalTileProps {
   /** Left out where the patient's ranges are not known. */
   ranges?: Ranges;
   isUnsent?: boolean;
+  selected?: boolean;
   onPress?: () => void;
 }
 
-export function VitalTile({ measurement, ranges, isUnsent = false, onPress }: VitalTileProps) {
+export function VitalTile({ measurement, ranges, isUnsent = false, ...card }: VitalTileProps) {
   const { t } = useTranslation();
   const format = useFormat();
   const wording = useVitalWording();
@@ -35,12 +36,7 @@ export function VitalTile({ measurement, ranges, isUnsent = false, onPress }: Vi
   ];
 
   return (
-    <Card
-      flush
-      className="grow"
-      accessibilityLabel={spoken.filter(Boolean).join(', ')}
-      onPress={onPress}
-    >
+    <Card flush className="grow" accessibilityLabel={spoken.filter(Boolean).join(', ')} {...card}>
       <View className="gap-0.5 px-3.5 py-3">
         <Text variant="detail">{wording.name(vital)}</Text>
         <View className="flex-row flex-wrap items-baseline gap-x-1">

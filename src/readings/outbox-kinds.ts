@@ -1,4 +1,5 @@
 import { alertsApi, offScaleReportSchema } from '@dilasa/core/alerts';
+import { ecgApi } from '@dilasa/core/ecg';
 import {
   MAX_READINGS_PER_REQUEST,
   readingsApi,
@@ -6,24 +7,15 @@ import {
   withNewer,
 } from '@dilasa/core/readings';
 import type { z } from 'zod';
-import { create } from 'zustand';
 import { call } from '@/api/call';
-import { serverNow } from '@/api/clock';
 import { refreshRecord } from '@/api/record';
 import type { OutboxItem, OutboxKind, Owner } from '@/outbox/item';
 import { patientOptions } from '@/patients/patient-query';
+import { keepReceipt } from './receipts';
 import { measurementsOf, readingsOf, sittingSchema, type Sitting } from './sitting';
 
-/** By outbox item: when the server took it, and whom it notified. */
-export const useReceipts = create<Record<string, { sentAt: number; notifiedIds: string[] }>>(
-  () => ({}),
-);
-
-const keepReceipt = (itemId: string, notifiedIds: string[]) =>
-  useReceipts.setState({ [itemId]: { sentAt: serverNow(), notifiedIds } });
-
 async function sendSittings(items: OutboxItem<Sitting>[], { userId, queryClient }: Owner) {
-  const { notifiedIds } = await call(readingsApi.save, {
+  const answer = await call(readingsApi.save, {
     body: { patientId: userId, readings: items.flatMap(readingsOf) },
   });
   // Home would otherwise fall back to the previous value until the refetch answers.
@@ -33,7 +25,7 @@ async function sendSittings(items: OutboxItem<Sitting>[], { userId, queryClient 
     return { ...patient, latest: withNewer(patient.latest, sent) };
   });
   refreshRecord(queryClient, { patientId: userId, topic: 'readings' });
-  return notifiedIds;
+  return answer;
 }
 
 /** Sent one to a request, so that the answer says who was told of this very one. */
@@ -41,7 +33,13 @@ export const sittingKind: OutboxKind<Sitting> = {
   name: 'sitting',
   schema: sittingSchema,
   async send([item], owner) {
-    keepReceipt(item.id, await sendSittings([item], owner));
+    const { items, notifiedIds } = await sendSittings([item], owner);
+    keepReceipt(item.id, notifiedIds, items);
+    // A strip is large, so it follows its heart rate and cannot delay an alert.
+    const { trace } = item.payload;
+    const heartRate = items.find(({ type }) => type === 'heart_rate');
+    if (trace && heartRate)
+      await call(ecgApi.attach, { params: { id: heartRate.id }, body: trace });
   },
 };
 

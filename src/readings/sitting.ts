@@ -1,4 +1,5 @@
 import { idSchema } from '@dilasa/core/api';
+import { traceSchema } from '@dilasa/core/ecg';
 import {
   intoMeasurements,
   judgeMeasurement,
@@ -19,6 +20,7 @@ import type { OutboxItem } from '@/outbox/item';
 export const sittingSchema = z.object({
   source: z.enum(readingSources),
   deviceId: idSchema.optional(),
+  trace: traceSchema.optional(),
   values: z.array(z.object({ id: idSchema, type: z.enum(readingTypes), value: z.number() })).min(1),
 });
 export type Sitting = z.infer<typeof sittingSchema>;
@@ -28,8 +30,8 @@ export const newSitting = (values: EntryValues, origin: Omit<Sitting, 'values'>)
   values: listValues(values).map((value) => ({ id: randomUUID(), ...value })),
 });
 
-export function readingsOf({ at, payload: { values, ...origin } }: OutboxItem<Sitting>) {
-  return values.map((value): NewReading => ({ ...value, ...origin, takenAt: at }));
+export function readingsOf({ at, payload: { values, source, deviceId } }: OutboxItem<Sitting>) {
+  return values.map((value): NewReading => ({ ...value, source, deviceId, takenAt: at }));
 }
 
 /** Judged on the phone, by the rules that the server will apply. */

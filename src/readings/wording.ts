@@ -26,7 +26,7 @@ export function useVitalWording() {
     values.flatMap((value) => (value === null ? [] : format.number(value))).join('/');
   const value = (shown: Shown) => numbers([shown.value, shown.diastolic]);
 
-  function target(vital: Vital, ranges: Ranges, side?: Direction | null) {
+  function target(vital: Vital, ranges: Ranges, side?: Direction | null, suffix = '') {
     const halves = typesOf(vital).flatMap((type) => ranges[type] ?? []);
     if (halves.length === 0) return t('readings.target.none');
 
@@ -35,9 +35,9 @@ export function useVitalWording() {
     const hasNoCeiling = typesOf(vital).every(
       (type) => ranges[type]?.max === VALID_VALUES[type].max,
     );
-    if (side === 'high') return t('readings.target.upTo', { max });
-    if (side === 'low' || hasNoCeiling) return t('readings.target.atLeast', { min });
-    return t('readings.target.between', { min, max });
+    if (side === 'high') return t('readings.target.upTo', { max: max + suffix });
+    if (side === 'low' || hasNoCeiling) return t('readings.target.atLeast', { min: min + suffix });
+    return t('readings.target.between', { min, max: max + suffix });
   }
 
   function standing(of: Standing) {
@@ -60,6 +60,9 @@ export function useVitalWording() {
     withUnit: (shown: Shown) => addUnit(shown.vital, value(shown)),
     /** `90/60 to 140/90`, `no target set`, or for one side `up to 140/90` */
     target,
+    /** `70 to 180 mg/dL`, `92% or more` */
+    targetWithUnit: (vital: Vital, ranges: Ranges) =>
+      target(vital, ranges, null, addUnit(vital, '')),
     /** `In range`, `Very high`, `Up 2.4 kg` */
     standing,
     /** `Weight up 2.4 kg within 3 days` */

@@ -1,4 +1,6 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { createContext, use, type PropsWithChildren, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon, type Glyph } from './Icon';
@@ -9,7 +11,9 @@ import type { Tone } from './theme/tones';
 
 export const InRowGroup = createContext(false);
 
-type ControlProps = Partial<Pick<TappableProps, 'onPress' | 'role' | 'aria-checked' | 'disabled'>>;
+type ControlProps = Partial<
+  Pick<TappableProps, 'onPress' | 'role' | 'aria-checked' | 'aria-expanded' | 'disabled'>
+>;
 
 export interface RowProps extends PropsWithChildren, ControlProps {
   title: string;
@@ -25,6 +29,12 @@ export interface RowProps extends PropsWithChildren, ControlProps {
 
 const LAYOUT = 'min-h-[68px] flex-row items-center gap-3 px-4 py-2.5';
 
+/** Right for a row that leads elsewhere; down or up for one that unfolds in place. */
+function chevronFor(expanded: boolean | undefined) {
+  if (expanded === undefined) return ChevronRight;
+  return expanded ? ChevronUp : ChevronDown;
+}
+
 export function Row({
   title,
   detail,
@@ -32,7 +42,8 @@ export function Row({
   tone,
   leading = icon && <IconTile icon={icon} tone={tone} />,
   onPress,
-  trailing = onPress && <Icon icon={ChevronRight} />,
+  'aria-expanded': expanded,
+  trailing = onPress && <Icon icon={chevronFor(expanded)} />,
   accessibilityLabel,
   children,
   ...control
@@ -53,6 +64,7 @@ export function Row({
   return (
     <Tappable
       aria-label={accessibilityLabel}
+      aria-expanded={expanded}
       onPress={onPress}
       className={`${LAYOUT} rounded-card web:focus-visible:-outline-offset-4`}
       {...control}

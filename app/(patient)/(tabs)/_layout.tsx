@@ -1,3 +1,4 @@
+import Activity from 'lucide-react-native/icons/activity';
 import House from 'lucide-react-native/icons/house';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
@@ -9,6 +10,7 @@ export default function PatientTabs() {
   const { t } = useTranslation();
   const tabs = [
     { name: 'index', label: t('today.tab'), icon: House },
+    { name: 'vitals', label: t('history.tab'), icon: Activity },
     { name: 'plan', label: t('plan.tab'), icon: ListChecks },
     { name: 'care', label: t('care.tab'), icon: Stethoscope },
   ];

@@ -6,8 +6,11 @@ import {
   readingTypes,
   sideOf,
   takesDecimals,
+  typesOf,
   VALID_VALUES,
+  type Ranges,
   type ReadingType,
+  type Vital,
 } from '../readings';
 
 export const bounds = ['min', 'max'] as const;
@@ -77,3 +80,15 @@ export const typedRangesSchema = z
   })
   .pipe(rangeChangeSchema);
 export type TypedRanges = z.input<typeof typedRangesSchema>;
+
+/** What the form of one vital holds at first. */
+export function asTyped(vital: Vital, ranges: Ranges): TypedRanges {
+  function text(type: ReadingType, bound: Bound) {
+    const value = ranges[type]?.[bound];
+    const isOpen = mayBeBlank(type, bound) && value === VALID_VALUES[type][bound];
+    return value === undefined || isOpen ? '' : String(value);
+  }
+  return Object.fromEntries(
+    typesOf(vital).map((type) => [type, { min: text(type, 'min'), max: text(type, 'max') }]),
+  );
+}

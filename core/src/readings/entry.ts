@@ -4,6 +4,7 @@ import type { DeviceKind } from '../devices';
 import { parseNumber } from '../input';
 import { readingBatchSchema } from './batch';
 import { typesOf } from './measurement';
+import { correctionSchema, type Correction } from './reading';
 import { readingTypes, vitals, type Direction, type ReadingType, type Vital } from './vitals';
 
 /** The device whose form takes each vital. */
@@ -45,6 +46,9 @@ export const listValues = (values: EntryValues) =>
     const value = values[type];
     return value === undefined ? [] : [{ type, value }];
   });
+
+export const correctionOf = (values: EntryValues): Correction =>
+  correctionSchema.parse({ value: listValues(values)[0]?.value, diastolic: values.diastolic });
 
 /** What the server would refuse in these values, asked of the schema that it uses. */
 export function problemsOf(values: EntryValues): Partial<Record<ReadingType, FieldProblem>> {

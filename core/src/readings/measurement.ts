@@ -34,6 +34,13 @@ export function toMeasurement(
 
 export const typesOf = (vital: Vital) => readingTypes.filter((type) => vitalOf(type) === vital);
 
+/** A measurement's numbers, each with its reading type. */
+export const halvesOf = ({ vital, value, diastolic }: Measurement) =>
+  typesOf(vital).map((type) => ({ type, value: (type === 'diastolic' && diastolic) || value }));
+
+export const hasTarget = (vital: Vital, ranges: Ranges) =>
+  typesOf(vital).some((type) => ranges[type]);
+
 /** The part of a patient's ranges that concerns one vital; empty when it has no target. */
 export const targetOf = (vital: Vital, ranges: Ranges): Ranges =>
   Object.fromEntries(

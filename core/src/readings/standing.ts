@@ -1,6 +1,6 @@
 import { dayOf, type Moment } from '../time';
-import { TOO_FEW_STEPS, type Finding } from './judge';
-import { typesOf, type LatestVitals, type Measurement } from './measurement';
+import { judgeMeasurement, TOO_FEW_STEPS, type Finding } from './judge';
+import { halvesOf, hasTarget, type LatestVitals, type Measurement } from './measurement';
 import { sideOf, type Ranges } from './range';
 import { isStale } from './reading';
 
@@ -12,7 +12,7 @@ export type Standing =
 export function verdictOf(measurement: Measurement, ranges: Ranges, now: Moment): Standing {
   const { vital, value, takenAt, finding } = measurement;
   if (finding) return finding;
-  if (!typesOf(vital).some((type) => ranges[type])) return 'no_target';
+  if (!hasTarget(vital, ranges)) return 'no_target';
   // Weight has no default range, so this one may never have been judged.
   if (vital === 'weight' && ranges.weight && sideOf(ranges.weight, value)) return 'before_target';
   if (vital !== 'steps' || value >= (ranges.steps?.min ?? 0)) return 'in_range';
@@ -22,6 +22,13 @@ export function verdictOf(measurement: Measurement, ranges: Ranges, now: Moment)
 /** The standing of a vital's latest measurement, which says nothing of today once it is old. */
 export const standingOf = (measurement: Measurement, ranges: Ranges, now: Moment): Standing =>
   isStale(measurement.takenAt, now) ? 'stale' : verdictOf(measurement, ranges, now);
+
+/** Whether a measurement was judged by other ranges than these, and to another result. */
+export function wouldNowDiffer(measurement: Measurement, ranges: Ranges): boolean {
+  const { vital, finding } = measurement;
+  if (vital === 'steps' || finding?.gain) return false;
+  return finding?.direction !== judgeMeasurement(halvesOf(measurement), ranges)?.direction;
+}
 
 /** Takes in further measurements. The newest by `takenAt` stands, whatever order they came in. */
 export function withNewer(

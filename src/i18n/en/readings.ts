@@ -112,6 +112,10 @@ export const readings = {
       scale: 'Weighing scale',
       tracker: 'Activity tracker',
     },
+    yours: 'Your devices',
+    none: 'No device is paired',
+    noneDetail: 'A paired device saves its readings without typing.',
+    since: 'Paired {{date}}',
     pair: 'Pair device',
     pairAgain: 'Pair again',
     unpaired: 'Pair it to save without typing.',
@@ -123,6 +127,13 @@ export const readings = {
     failed: 'Please measure again',
     failedDetail:
       '{{device}}: the result cannot be right, so nothing was saved. If the screen really shows such a result, type it in.',
+  },
+  unpair: {
+    action: 'Unpair',
+    spoken: 'Unpair {{device}}',
+    title: '{{device}}: unpair it?',
+    detail: 'Its readings so far stay. You will have to type new ones in, until you pair it again.',
+    noFalls: 'A fall will no longer raise an SOS by itself',
   },
   fallDetection: {
     off: 'Automatic fall detection is off',

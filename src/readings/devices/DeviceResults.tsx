@@ -1,4 +1,5 @@
 import type { DeviceKind } from '@dilasa/core/devices';
+import { traceSchema } from '@dilasa/core/ecg';
 import { usableValues } from '@dilasa/core/readings';
 import { useQuery } from '@tanstack/react-query';
 import { usePathname } from 'expo-router';
@@ -29,10 +30,12 @@ export function DeviceResults() {
   const devices = useQuery({ ...devicesOptions(useUser().id), enabled: Boolean(deviceBridge) });
   const [outcome, setOutcome] = useState<Outcome | null>(null);
 
-  async function save({ kind, serial, values, takenAt }: DeviceResult) {
+  async function save({ kind, serial, values, trace, takenAt }: DeviceResult) {
     const device = devices.data?.find((one) => one.kind === kind && one.serial === serial);
     const usable = usableValues(kind, values);
-    const sitting = usable && newSitting(usable, { source: 'device', deviceId: device?.id });
+    // A heart rate stands without a strip that came garbled.
+    const extras = { deviceId: device?.id, trace: traceSchema.safeParse(trace).data };
+    const sitting = usable && newSitting(usable, { source: 'device', ...extras });
     if (kind === 'tracker') {
       if (sitting) await outbox.add(streamKind, sitting, stamp(takenAt));
       return;

@@ -1,7 +1,5 @@
 import {
-  offScaleSide,
   takesDecimals,
-  VALID_VALUES,
   vitalOf,
   type EntryValues,
   type ReadingType,
@@ -11,10 +9,9 @@ import type { Ref } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { TextInput, TextInputProps } from 'react-native';
-import { useFormat } from '@/i18n/format';
-import { useProblemText } from '@/i18n/problems';
 import { NumberField } from '@/ui/form';
 import { useVitalWording } from '../wording';
+import { useValueProblem } from './use-value-problem';
 
 /** The systolic holds this problem, but it concerns both halves and is shown under both. */
 export const WRONG_ORDER = 'systolic_not_above_diastolic';
@@ -31,9 +28,7 @@ interface ValueFieldProps extends Pick<
 
 export function ValueField({ control, type, label, ...input }: ValueFieldProps) {
   const { t } = useTranslation();
-  const format = useFormat();
   const wording = useVitalWording();
-  const problemText = useProblemText();
   // The form gets no ref: focusing a refused field would raise the keyboard over the help offered.
   const { field, fieldState } = useController({
     control,
@@ -43,11 +38,8 @@ export function ValueField({ control, type, label, ...input }: ValueFieldProps) 
 
   const vital = vitalOf(type);
   const unit = wording.unit(vital);
-  const { min, max } = VALID_VALUES[type];
   const problem = fieldState.error?.message;
-  const error = offScaleSide(problem)
-    ? t('readings.entry.limits', { min: format.number(min), max: format.number(max), unit })
-    : problemText(problem);
+  const error = useValueProblem(type, problem);
 
   return (
     <NumberField

@@ -11,10 +11,12 @@ import { ValueField, WRONG_ORDER } from './ValueField';
 interface ValueFieldsProps {
   control: Control<TypedEntry, unknown, EntryValues>;
   kind: DeviceKind;
+  /** Leaves out the pulse that the device also shows. */
+  requiredOnly?: boolean;
   onSubmit: () => void;
 }
 
-export function ValueFields({ control, kind, onSubmit }: ValueFieldsProps) {
+export function ValueFields({ control, kind, requiredOnly = false, onSubmit }: ValueFieldsProps) {
   const { t } = useTranslation();
   const { errors } = useFormState({ control });
   const secondInput = useRef<TextInput>(null);
@@ -43,15 +45,16 @@ export function ValueFields({ control, kind, onSubmit }: ValueFieldsProps) {
       {errors.systolic?.message === WRONG_ORDER && (
         <FieldError error={t(`errors.field.${WRONG_ORDER}`)} />
       )}
-      {optional.map((type) => (
-        <ValueField
-          key={type}
-          control={control}
-          type={type}
-          label={t('readings.entry.optionalPulse')}
-          onSubmitEditing={onSubmit}
-        />
-      ))}
+      {!requiredOnly &&
+        optional.map((type) => (
+          <ValueField
+            key={type}
+            control={control}
+            type={type}
+            label={t('readings.entry.optionalPulse')}
+            onSubmitEditing={onSubmit}
+          />
+        ))}
     </>
   );
 }

@@ -6,8 +6,8 @@ import { useFormat } from '@/i18n/format';
 import { useIsStalled, useUnsentItem } from '@/outbox/hooks';
 import { useRefusalText } from '@/outbox/use-refusal-text';
 import { Row, Tick, useColors } from '@/ui';
-import { useReceipts } from '../outbox-kinds';
 import { useOwnRecord } from '../own-record';
+import { useReceipts } from '../receipts';
 
 /** Follows one outbox item, and names only those whom the server says it notified. */
 export function Delivery({ itemId }: { itemId: string }) {

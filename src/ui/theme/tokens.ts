@@ -18,6 +18,8 @@ const light = {
   warningWash: '#FCEFD2',
   critical: '#B4231C',
   criticalWash: '#FCE6E2',
+  ecgPaper: '#FFF7F5',
+  ecgRule: '#E8A39B',
   /** For the logo and pictures, never for a status. */
   marigold: '#F0A030',
   sos: '#C62A20',
@@ -49,6 +51,8 @@ const dark: Palette = {
   warningWash: '#382D13',
   critical: '#FF9C92',
   criticalWash: '#411D1A',
+  ecgPaper: '#1D1818',
+  ecgRule: '#6E4541',
 };
 
 /** White on red, so that any part of the kit can stand on an emergency page unchanged. */

@@ -1,0 +1,1 @@
+export { VitalsScreen as default } from '@/history/VitalsScreen';

@@ -1,0 +1,45 @@
+import type { history as english } from '../en/history';
+
+export const history: typeof english = {
+  tab: 'रीडिंग',
+  link: 'चार्ट देखें',
+  period: 'कितने दिन',
+  days: '{{days}} दिन',
+  average: 'औसत',
+  dailyAverage: 'रोज़ का औसत',
+  inRange: 'सीमा में',
+  of: '{{whole}} में से {{part}}',
+  ofDays: '{{whole}} में से {{part}} दिन',
+  target: 'लक्ष्य {{target}}',
+  chart: '{{since}} से {{vital}} का चार्ट। सबसे कम {{lowest}}, सबसे ज़्यादा {{highest}}।',
+  thinned: '{{whole}} रीडिंग के उतार-चढ़ाव दिखाए गए हैं।',
+  selected: 'चुनी हुई रीडिंग',
+  asList: 'लिस्ट में देखें',
+  source: { manual: '{{when}}, ख़ुद लिखी', device: '{{when}}, मशीन से' },
+  earlierTarget: 'उस समय के लक्ष्य के हिसाब से।',
+  empty: {
+    title: '{{days}} दिन में कोई रीडिंग नहीं',
+    forPatient: 'रीडिंग जोड़ें, आपका चार्ट यहीं बनेगा।',
+    forOthers: 'अगली रीडिंग आते ही चार्ट बन जाएगा।',
+  },
+  edit: {
+    action: 'सुधारें',
+    spoken: '{{value}} सुधारें',
+    title: 'यह रीडिंग सुधारें',
+    detail: 'ख़ुद लिखी रीडिंग 24 घंटे तक सुधारी जा सकती है। पुराना नंबर रिकॉर्ड में रहता है।',
+  },
+  delete: {
+    action: 'हटाएँ',
+    spoken: '{{value}} हटाएँ',
+    title: '{{value}} हटा दें?',
+    detail: 'ग़लती से लिखी हो, तभी हटाएँ। यह आपके और डॉक्टर के चार्ट से हमेशा के लिए हट जाएगी।',
+    done: 'रीडिंग हटा दी गई',
+  },
+  events: {
+    tab: 'हिस्ट्री',
+    incidents: 'पिछली इमरजेंसी',
+    noIncidents: 'कोई पिछली इमरजेंसी नहीं',
+    alerts: 'निपट चुके अलर्ट',
+    noAlerts: 'अभी कोई अलर्ट नहीं निपटा',
+  },
+};
