@@ -8,6 +8,7 @@ import { seedEcg } from './ecg';
 import { seedEscalations } from './escalations';
 import { seedIncidents } from './incidents';
 import { openSampleConsult } from './open-consult';
+import { seedOrders } from './orders';
 import { seedPeople } from './people';
 import { seedPlan } from './plan';
 import { seedRanges } from './ranges';
@@ -27,6 +28,7 @@ const seeds: Record<string, Seed> = {
   escalations: seedEscalations,
   training: seedTraining,
   appointments: seedAppointments,
+  orders: seedOrders,
 };
 
 /** One transaction, so that the server's timers never meet a past emergency half told. */

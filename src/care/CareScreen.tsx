@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { NextAppointments } from '@/appointments/NextAppointments';
+import { MyOrders } from '@/orders/MyOrders';
 import { usePatient } from '@/patients/patient-query';
 import { useUser } from '@/session/store';
 import { QueryView, Screen, ScreenHeader } from '@/ui';
@@ -14,6 +15,7 @@ export function CareScreen() {
         {(patient) => (
           <>
             <NextAppointments patientId={patient.id} count={3} />
+            <MyOrders patient={patient} />
             <MyCareTeam patient={patient} />
           </>
         )}

@@ -3,6 +3,8 @@ import { AlertQueue } from '@/alerts/AlertQueue';
 import { useWaitingAlertCount } from '@/alerts/queries';
 import { EscalationQueue } from '@/escalations/EscalationQueue';
 import { useOpenEscalationCount } from '@/escalations/queries';
+import { OrderQueue } from '@/orders/OrderQueue';
+import { useRequestedOrderCount } from '@/orders/queries';
 
 /** A care manager's queues, each with how much waits in it. */
 export function useQueues() {
@@ -14,6 +16,12 @@ export function useQueues() {
       label: t('escalations.title'),
       badge: useOpenEscalationCount(),
       List: EscalationQueue,
+    },
+    {
+      value: 'orders',
+      label: t('orders.title'),
+      badge: useRequestedOrderCount(),
+      List: OrderQueue,
     },
   ] as const;
 }

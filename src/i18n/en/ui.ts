@@ -1,6 +1,8 @@
 export const ui = {
   notLoaded: 'This did not load',
   waiting: '{{label}}, {{count}} waiting',
+  decrement: '{{name}}: one fewer',
+  increment: '{{name}}: one more',
   showMore: 'Show more',
   clear: 'Clear',
   choose: 'Choose',

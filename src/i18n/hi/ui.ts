@@ -3,6 +3,8 @@ import type { ui as english } from '../en/ui';
 export const ui: typeof english = {
   notLoaded: 'यह लोड नहीं हो पाया',
   waiting: '{{label}}, {{count}} बाकी',
+  decrement: '{{name}}: एक कम करें',
+  increment: '{{name}}: एक बढ़ाएँ',
   showMore: 'और दिखाएँ',
   clear: 'मिटाएँ',
   choose: 'चुनें',

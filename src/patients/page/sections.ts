@@ -1,5 +1,6 @@
 import { AppointmentsSection } from '@/appointments/AppointmentsSection';
 import { EventsSection } from '@/history/events/EventsSection';
+import { OrdersSection } from '@/orders/OrdersSection';
 import { PlanSection } from '@/plan/staff/PlanSection';
 import { PrescriptionsSection } from '@/prescriptions/PrescriptionsSection';
 import { RangesSection } from '@/ranges/RangesSection';
@@ -14,6 +15,7 @@ export const SECTIONS = [
   { name: 'prescriptions', label: 'prescriptions.title', Content: PrescriptionsSection },
   { name: 'plan', label: 'plan.tab', Content: PlanSection },
   { name: 'appointments', label: 'appointments.title', Content: AppointmentsSection },
+  { name: 'orders', label: 'orders.title', Content: OrdersSection },
   { name: 'events', label: 'history.events.tab', Content: EventsSection },
   { name: 'profile', label: 'patients.sections.profile', Content: ProfileSection },
   { name: 'people', label: 'patients.sections.people', Content: PeopleSection },

@@ -10,6 +10,7 @@ export { NumberField } from './NumberField';
 export { PhoneField } from './PhoneField';
 export { PickerField } from './PickerField';
 export { SearchField } from './SearchField';
+export { StepperField } from './StepperField';
 export { TextField } from './TextField';
 export { TimeField } from './TimeField';
 export type { TimeOfDay } from './TimePicker';

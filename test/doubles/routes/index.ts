@@ -1,6 +1,7 @@
 import { alertRoutes } from './alerts';
 import { appointmentRoutes } from './appointments';
 import { incidentRoutes } from './incidents';
+import { orderRoutes } from './orders';
 import { patientRoutes } from './patients';
 import { peopleRoutes } from './people';
 import { planRoutes } from './plan';
@@ -13,6 +14,7 @@ export const routes = [
   ...readingRoutes,
   ...alertRoutes,
   ...incidentRoutes,
+  ...orderRoutes,
   ...planRoutes,
   ...trainingRoutes,
   ...appointmentRoutes,
