@@ -12,6 +12,7 @@ type Answer<E extends Endpoint> = ResponseOf<E> | Promise<ResponseOf<E>>;
 
 export interface Route {
   endpoint: Endpoint;
+  requiresToken: boolean;
   answer(services: Services, request: RawRequest, session: Session | null): Promise<unknown>;
 }
 
@@ -38,6 +39,7 @@ export function route<E extends Endpoint, Grant>(
 ): Route {
   return {
     endpoint,
+    requiresToken: true,
     async answer(services, raw, session) {
       if (!session) throw new Refused('unauthenticated');
       const request = parseRequest(endpoint, raw);
@@ -57,6 +59,7 @@ export function publicRoute<E extends Endpoint>(
 ): Route {
   return {
     endpoint,
+    requiresToken: false,
     answer: async (services, raw) => handle(services, parseRequest(endpoint, raw)),
   };
 }

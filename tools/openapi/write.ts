@@ -1,0 +1,4 @@
+import { writeFileSync } from 'node:fs';
+import { generateOpenApiYaml } from './document';
+
+writeFileSync('docs/openapi.yaml', generateOpenApiYaml());
