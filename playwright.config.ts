@@ -26,11 +26,7 @@ export default defineConfig({
     launchOptions: {
       executablePath,
       // A synthetic camera, and calls between two pages of one machine.
-      args: [
-        '--use-fake-device-for-media-stream',
-        '--use-fake-ui-for-media-stream',
-        '--allow-loopback-in-peer-connection',
-      ],
+      args: ['--use-fake-device-for-media-stream', '--allow-loopback-in-peer-connection'],
     },
   },
 });
