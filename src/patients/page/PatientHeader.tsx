@@ -25,7 +25,6 @@ export function PatientHeader({ patient }: { patient: Patient }) {
 
   const calls = (
     <View className="shrink flex-row flex-wrap justify-end gap-2">
-      {' '}
       <Button
         size="small"
         variant="outline"
