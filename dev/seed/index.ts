@@ -3,6 +3,7 @@ import type { Services } from '@dilasa/server/services';
 import { transact } from '@dilasa/server/work';
 import { sql } from 'drizzle-orm';
 import { seedAppointments } from './appointments';
+import { seedChat } from './chat';
 import { seedDevices } from './devices';
 import { seedEcg } from './ecg';
 import { seedEscalations } from './escalations';
@@ -27,6 +28,7 @@ const seeds: Record<string, Seed> = {
   plan: seedPlan,
   escalations: seedEscalations,
   training: seedTraining,
+  chat: seedChat,
   appointments: seedAppointments,
   orders: seedOrders,
 };

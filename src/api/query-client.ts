@@ -5,8 +5,12 @@ import { toApiError, type ApiError } from './api-error';
 declare module '@tanstack/react-query' {
   interface Register {
     defaultError: ApiError;
-    /** `persist: false` keeps a query out of the cache on the device. */
-    queryMeta: { persist?: boolean };
+    queryMeta: {
+      /** False keeps a query out of the cache on the device. */
+      persist?: boolean;
+      /** True for data that a user outside the care team may hold, which eviction must skip. */
+      emergencyAccess?: boolean;
+    };
   }
 }
 

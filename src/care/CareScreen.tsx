@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { NextAppointments } from '@/appointments/NextAppointments';
+import { MyThreadSection } from '@/chat/MyThreadSection';
 import { MyOrders } from '@/orders/MyOrders';
 import { usePatient } from '@/patients/patient-query';
 import { useUser } from '@/session/store';
@@ -14,6 +15,7 @@ export function CareScreen() {
       <QueryView query={usePatient(useUser().id)}>
         {(patient) => (
           <>
+            <MyThreadSection patientId={patient.id} />
             <NextAppointments patientId={patient.id} count={3} />
             <MyOrders patient={patient} />
             <MyCareTeam patient={patient} />

@@ -112,7 +112,7 @@ export const useEmergencyCard = ({ id, patientId, endedAt }: Incident) =>
     queryFn: () => call(incidentsApi.card, { params: { id } }),
     // Someone paged from outside the team loses it when the incident ends.
     gcTime: 0,
-    meta: NEVER_STORED,
+    meta: { ...NEVER_STORED, emergencyAccess: true },
   });
 
 function useIncidentWrite<Input = void>(write: (input: Input) => Promise<Incident>, retry = 0) {

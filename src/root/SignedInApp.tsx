@@ -1,6 +1,8 @@
 import { Stack } from 'expo-router';
 import { useLiveAlerts } from '@/alerts/queries';
+import { useLiveChat } from '@/chat/queries';
 import { EmergencyFrame } from '@/incidents/EmergencyFrame';
+import { useCacheEviction } from '@/patients/use-cache-eviction';
 import { useProfileLanguage } from '@/session/use-profile-language';
 import { useServerLink } from './use-server-link';
 
@@ -8,6 +10,8 @@ import { useServerLink } from './use-server-link';
 export function SignedInApp() {
   useServerLink();
   useLiveAlerts();
+  useLiveChat();
+  useCacheEviction();
   useProfileLanguage();
   return (
     <EmergencyFrame>

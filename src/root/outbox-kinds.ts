@@ -1,3 +1,4 @@
+import { messageKind } from '@/chat/message-kind';
 import type { OutboxKind } from '@/outbox/item';
 import { tickKind } from '@/plan/tasks/tick-kind';
 import { offScaleKind, sittingKind, streamKind } from '@/readings/outbox-kinds';
@@ -10,4 +11,5 @@ export const outboxKinds: readonly OutboxKind[] = [
   offScaleKind,
   tickKind,
   lessonActivity,
+  messageKind,
 ];

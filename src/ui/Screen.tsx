@@ -1,7 +1,7 @@
 import { StatusBar } from 'expo-status-bar';
 import { use, type PropsWithChildren, type ReactNode, type Ref } from 'react';
 import { KeyboardAvoidingView, ScrollView, View, type ScrollViewProps } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
+import { SafeAreaView, useSafeAreaFrame } from 'react-native-safe-area-context';
 import { columnClass, useBottomSpace } from './page-frame';
 import { PageGlow } from './PageGlow';
 import { Rise } from './Rise';
@@ -29,6 +29,8 @@ export function Screen(props: ScreenProps) {
   const { header, footer, scroll = true, wide = false, scrollRef, onScroll, children } = props;
   const scheme = props.scheme ?? use(SchemeContext);
   const clearOfBars = { paddingBottom: useBottomSpace() };
+  // Status strips push the screen down, and KeyboardAvoidingView measures only within its parent.
+  const keyboardOffset = useSafeAreaFrame().y;
   const column = `${columnClass(wide)} gap-3`;
   const top = header ? 'pt-1' : 'pt-6';
 
@@ -36,7 +38,7 @@ export function Screen(props: ScreenProps) {
     <ThemeScope scheme={scheme} className="flex-1 bg-page">
       {props.scheme && <StatusBar style={scheme === 'light' ? 'dark' : 'light'} />}
       <PageGlow />
-      <KeyboardAvoidingView behavior="padding" style={FILL}>
+      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={keyboardOffset} style={FILL}>
         <SafeAreaView edges={['top', 'left', 'right']} style={FILL}>
           <Rise style={FILL}>
             {header ? <View className={`${column} pb-2 pt-6`}>{header}</View> : null}

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Alert } from '@dilasa/core/alerts';
+import type { Message } from '@dilasa/core/chat';
 import type { Device } from '@dilasa/core/devices';
 import type { Incident } from '@dilasa/core/incidents';
 import type { Role, User } from '@dilasa/core/people';
@@ -32,9 +33,12 @@ export const emptyRecord = () => ({
   ranges: { ...DEFAULT_RANGES },
   devices: [] as Device[],
   readings: [] as Reading[],
-  /** Newest first, as are incidents. */
+  /** Newest first, as are incidents and messages. */
   alerts: [] as Alert[],
   incidents: [] as Incident[],
+  messages: [] as Message[],
+  /** The last message position read, by user id. */
+  readMarks: new Map<string, number>(),
   prescriptions: [] as Prescription[],
   diary: { items: [], ticks: [], pauses: [] } as Diary,
   modules: [shortModule('Measuring BP'), shortModule('Heart medicines')],

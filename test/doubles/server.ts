@@ -1,10 +1,14 @@
-import { EventEmitter } from 'node:events';
 import { check, type Endpoint } from '@dilasa/core/api';
+import { chatApi } from '@dilasa/core/chat';
+import { patientsApi } from '@dilasa/core/patients';
 import { AxiosError, type AxiosAdapter } from 'axios';
 import { emptyRecord } from './record';
-import { Refused, route, type Handler } from './route';
+import { onePage, Refused, route, type Handler } from './route';
 import { routes as standardRoutes } from './routes';
 import { emitterSocket } from './socket';
+
+/** As on the real server, a client event is an endpoint's body sent over the socket. */
+const EVENT_ENDPOINTS = { 'chat:send': chatApi.send };
 
 const overTheWire = (value: unknown) => JSON.parse(JSON.stringify(value));
 
@@ -29,6 +33,7 @@ export function inMemoryServer() {
   const routes = [...standardRoutes];
   const received = [];
   let network: 'online' | 'offline' | 'silent' = 'online';
+  let hasAccess = true;
   let socket: ReturnType<typeof emitterSocket> | undefined;
 
   async function answer({ method, url, params: query, data, headers }) {
@@ -40,10 +45,24 @@ export function inMemoryServer() {
     const params = matchPath(endpoint, url).groups;
     const request = parse(endpoint, { params, query, body: data && JSON.parse(data) });
     received.push({ endpoint, request });
+    const namesPatient = JSON.stringify(request).includes(server.team.patient.id);
+    if (namesPatient && !hasAccess) throw new Refused('not_found');
     const user = Object.values(server.team).find(
       ({ token }) => headers.Authorization === `Bearer ${token}`,
     );
     return overTheWire(await handle(server, { ...request, user }));
+  }
+
+  async function handleEvent(token: string, name: string, payload: unknown) {
+    server.clientEvents.push(name);
+    const { method, path: url } = EVENT_ENDPOINTS[name];
+    const headers = { Authorization: `Bearer ${token}` };
+    try {
+      return await answer({ method, url, params: {}, data: JSON.stringify(payload), headers });
+    } catch (error) {
+      if (error instanceof Refused) return error.refusal;
+      throw error;
+    }
   }
 
   const adapter: AxiosAdapter = (config) =>
@@ -66,12 +85,12 @@ export function inMemoryServer() {
   const server = {
     ...emptyRecord(),
     adapter,
-    /** What the app emits on its socket. */
-    fromApp: new EventEmitter(),
-    openSocket() {
+    /** The names of the events that the app has emitted, oldest first. */
+    clientEvents: [] as string[],
+    openSocket(token: string) {
       socket = emitterSocket({
         isReachable: () => network === 'online',
-        hear: (name: string, ...payload) => server.fromApp.emit(name, ...payload),
+        handleEvent: (name, payload) => handleEvent(token, name, payload),
       });
       return socket;
     },
@@ -80,6 +99,12 @@ export function inMemoryServer() {
     setNetwork(state: typeof network) {
       network = state;
       if (state !== 'online') socket?.disconnect();
+    },
+    /** Removes the signed-in user from the patient's circle. */
+    revokeAccess() {
+      hasAccess = false;
+      server.on(patientsApi.list, () => ({ ...onePage([]), total: 0, withAlerts: 0 }));
+      server.emit('record:change', { patientId: server.team.patient.id, topic: 'patient' });
     },
     /** Adds a route, or replaces one for this test. */
     on<E extends Endpoint>(endpoint: E, handle: Handler<E>) {

@@ -2,8 +2,14 @@ import { EventEmitter } from 'node:events';
 
 type Listener = (...payload: unknown[]) => void;
 
+interface SocketServer {
+  isReachable(): boolean;
+  /** Handles a client event and resolves to its acknowledgement. */
+  handleEvent(name: string, payload: unknown): Promise<unknown>;
+}
+
 /** Stands in for a Socket.IO client: an event emitter with the same event names. */
-export function emitterSocket(server: { isReachable(): boolean; hear: Listener }) {
+export function emitterSocket(server: SocketServer) {
   const events = new EventEmitter();
   const socket = {
     connected: false,
@@ -18,7 +24,13 @@ export function emitterSocket(server: { isReachable(): boolean; hear: Listener }
       return socket;
     },
     onAny: (listener: Listener) => socket.on('*', listener),
-    emit: server.hear,
+    timeout: (timeoutMs: number) => ({
+      emitWithAck: (name: string, payload: unknown) =>
+        new Promise((resolve, reject) => {
+          setTimeout(() => reject(new Error('operation has timed out')), timeoutMs);
+          server.handleEvent(name, payload).then(resolve, console.error);
+        }),
+    }),
     connect() {
       queueMicrotask(() => {
         socket.connected = server.isReachable();

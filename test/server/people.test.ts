@@ -1,8 +1,10 @@
 import { patientsApi } from '@dilasa/core/patients';
 import { meApi, staffApi } from '@dilasa/core/people';
 import { expect } from 'vitest';
+import { say } from '../support/chat';
 import { createStaff, enrol, enrolmentUnder, unusedPhone } from '../support/people';
 import { bloodPressure, saveReadings } from '../support/readings';
+import { sendSos } from '../support/sos';
 import { test } from './fixtures';
 
 const namesSeenBy = async (person, query) =>
@@ -73,8 +75,11 @@ test('a cardiologist taken off a team hears nothing more on a socket that is alr
   const [former, present] = await Promise.all([team.cardiologist.connect(), successor.connect()]);
   await change(team.careManager, team.patient, { cardiologistId: successor.id });
   await saveReadings(team.patient, bloodPressure(170, 95));
+  await say(team.patient, team.patient, 'I feel dizzy');
+  await sendSos(team.patient);
 
-  await expect.poll(() => present.heard('notification:new')).toHaveLength(1);
+  await expect.poll(() => present.heard('incident:update')).not.toHaveLength(0);
+  await expect.poll(() => present.heard('notification:new')).toHaveLength(2);
   expect(former.events).toMatchObject([{ name: 'record:change', payload: { topic: 'patient' } }]);
   expect(await namesSeenBy(team.cardiologist)).toEqual([]);
 });

@@ -1,9 +1,11 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Inbox from 'lucide-react-native/icons/inbox';
 import Siren from 'lucide-react-native/icons/siren';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { useTranslation } from 'react-i18next';
 import { useFollowUpCount } from '@/appointments/queries';
+import { useUnreadThreadCount } from '@/chat/queries';
 import { useLiveIncidents } from '@/incidents/queries';
 import { RoleTabs } from '@/navigation/RoleTabs';
 import { useQueuedCount } from '@/queues/use-queues';
@@ -21,6 +23,12 @@ export default function ManagerTabs() {
       label: t('appointments.schedule.title'),
       icon: CalendarDays,
       badge: useFollowUpCount(),
+    },
+    {
+      name: 'messages',
+      label: t('chat.messages'),
+      icon: MessageCircle,
+      badge: useUnreadThreadCount(),
     },
   ];
   return <RoleTabs tabs={tabs} sidebarUser={useUser().name} />;

@@ -3,6 +3,7 @@ import House from 'lucide-react-native/icons/house';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import { useTranslation } from 'react-i18next';
+import { useMyUnreadCount } from '@/chat/queries';
 import { RoleTabs } from '@/navigation/RoleTabs';
 import { SosButton } from '@/sos/SosButton';
 
@@ -12,7 +13,7 @@ export default function PatientTabs() {
     { name: 'index', label: t('today.tab'), icon: House },
     { name: 'vitals', label: t('history.tab'), icon: Activity },
     { name: 'plan', label: t('plan.tab'), icon: ListChecks },
-    { name: 'care', label: t('care.tab'), icon: Stethoscope },
+    { name: 'care', label: t('care.tab'), icon: Stethoscope, badge: useMyUnreadCount() },
   ];
   return <RoleTabs tabs={tabs} action={<SosButton />} />;
 }

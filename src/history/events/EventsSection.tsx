@@ -1,4 +1,5 @@
 import type { Patient } from '@dilasa/core/patients';
+import { AuditTrailLink } from '@/audit/AuditTrailLink';
 import { PastAlerts } from './PastAlerts';
 import { PastIncidents } from './PastIncidents';
 
@@ -6,6 +7,7 @@ import { PastIncidents } from './PastIncidents';
 export function EventsSection({ patient }: { patient: Patient }) {
   return (
     <>
+      <AuditTrailLink patientId={patient.id} />
       <PastIncidents patientId={patient.id} />
       <PastAlerts patientId={patient.id} />
     </>

@@ -1,8 +1,10 @@
 export { advice } from './advice';
 export { alerts } from './alerts';
 export { appointments } from './appointments';
+export { audit } from './audit';
 export { care } from './care';
 export { caregiver } from './caregiver';
+export { chat } from './chat';
 export { common } from './common';
 export { drugs } from './drugs';
 export { ecg } from './ecg';

@@ -1,4 +1,5 @@
 import { AppointmentsSection } from '@/appointments/AppointmentsSection';
+import { ChatSection } from '@/chat/ChatSection';
 import { EventsSection } from '@/history/events/EventsSection';
 import { OrdersSection } from '@/orders/OrdersSection';
 import { PlanSection } from '@/plan/staff/PlanSection';
@@ -14,6 +15,7 @@ export const SECTIONS = [
   { name: 'ranges', label: 'ranges.tab', Content: RangesSection },
   { name: 'prescriptions', label: 'prescriptions.title', Content: PrescriptionsSection },
   { name: 'plan', label: 'plan.tab', Content: PlanSection },
+  { name: 'chat', label: 'chat.title', Content: ChatSection },
   { name: 'appointments', label: 'appointments.title', Content: AppointmentsSection },
   { name: 'orders', label: 'orders.title', Content: OrdersSection },
   { name: 'events', label: 'history.events.tab', Content: EventsSection },

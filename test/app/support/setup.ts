@@ -9,7 +9,9 @@ import { phone, resetPhone } from './phone';
 import { resetServer, server as mockServer } from './server';
 import { resetStores } from './stores';
 
-jest.mock('socket.io-client', () => ({ io: () => mockServer.openSocket() }));
+jest.mock('socket.io-client', () => ({
+  io: (_url, { auth }) => mockServer.openSocket(auth.token),
+}));
 jest.mock('zustand', () => ({
   ...jest.requireActual('zustand'),
   create: jest.requireActual('./stores').create,

@@ -1,5 +1,6 @@
 import { alertRoutes } from './alerts';
 import { appointmentRoutes } from './appointments';
+import { chatRoutes } from './chat';
 import { incidentRoutes } from './incidents';
 import { orderRoutes } from './orders';
 import { patientRoutes } from './patients';
@@ -16,6 +17,7 @@ export const routes = [
   ...incidentRoutes,
   ...orderRoutes,
   ...planRoutes,
+  ...chatRoutes,
   ...trainingRoutes,
   ...appointmentRoutes,
 ];

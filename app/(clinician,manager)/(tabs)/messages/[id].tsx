@@ -1,0 +1,1 @@
+export { InboxThreadScreen as default } from '@/chat/StaffThreadScreen';

@@ -1,0 +1,1 @@
+export { ListDetailIndex as default } from '@/navigation/ListDetailStack';

@@ -1,0 +1,1 @@
+export { RecordThreadScreen as default } from '@/chat/StaffThreadScreen';

@@ -1,0 +1,1 @@
+export { AuditTrailScreen as default } from '@/audit/AuditTrailScreen';

@@ -1,0 +1,1 @@
+export { PatientChatScreen as default } from '@/chat/PatientChatScreen';
