@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { erraticSpell } from '.';
 import { before, MINUTE } from '../time';
@@ -10,6 +11,7 @@ const rates = (value, minutesAgo, source = 'device') =>
 test.for([
   ['three fast within ten minutes', rates(151, [10, 5, 0]), 'high'],
   ['fast and slow together', [...rates(160, [4, 2]), ...rates(39, [1])], 'low'],
+  ['three close together and a later fourth, in one batch', rates(160, [13, 12, 8, 0]), 'high'],
   ['only two', rates(160, [1, 0]), undefined],
   ['values on the limits', [...rates(150, [2, 1, 0]), ...rates(40, [2, 1, 0])], undefined],
   ['three spread over eleven minutes', rates(160, [11, 5, 0]), undefined],
@@ -27,4 +29,30 @@ test.for([
 ])('after a cancelled spell, %s', ([, heartRates, direction]) => {
   const cancelled = { direction: 'high', takenAt: ago(13), endedAt: ago(12) };
   expect(erraticSpell(heartRates, NOW, cancelled)?.direction).toBe(direction);
+});
+
+const anyRates = fc.array(
+  fc
+    .tuple(fc.constantFrom(39, 40, 80, 150, 151), fc.nat(20))
+    .map(([value, minutesAgo]) => rates(value, [minutesAgo])[0]),
+  { maxLength: 12 },
+);
+
+test('further readings never suppress a spell', () => {
+  fc.assert(
+    fc.property(anyRates, anyRates, (initial, further) => {
+      fc.pre(erraticSpell(initial, NOW) !== null);
+      expect(erraticSpell([...further, ...initial], NOW)).not.toBeNull();
+    }),
+    { numRuns: 500 },
+  );
+});
+
+test('rates from 40 to 150 never affect the result', () => {
+  fc.assert(
+    fc.property(anyRates, (heartRates) => {
+      const erraticRates = heartRates.filter(({ value }) => value < 40 || value > 150);
+      expect(erraticSpell(heartRates, NOW)).toEqual(erraticSpell(erraticRates, NOW));
+    }),
+  );
 });

@@ -37,11 +37,13 @@ export function erraticSpell(
       return direction ? [{ direction, takenAt }] : [];
     })
     .sort((a, b) => elapsed(a.takenAt, b.takenAt));
-  const newest = newestFirst[0];
-  const oldest = newestFirst[ERRATIC_RATE.readings - 1];
-  if (!newest || !oldest) return null;
 
-  const isClose = elapsed(oldest.takenAt, newest.takenAt) <= ERRATIC_RATE.window;
-  const isFresh = elapsed(newest.takenAt, now) < ERRATIC_RATE.window;
-  return isClose && isFresh ? newest : null;
+  // Readings can arrive in one batch, so the matching run need not end at the newest of them.
+  const hasMatchingRun = newestFirst.some((last, index) => {
+    const first = newestFirst[index + ERRATIC_RATE.readings - 1];
+    const isClose = first && elapsed(first.takenAt, last.takenAt) <= ERRATIC_RATE.window;
+    return isClose && elapsed(last.takenAt, now) < ERRATIC_RATE.window;
+  });
+  const [newest = null] = newestFirst;
+  return hasMatchingRun ? newest : null;
 }
