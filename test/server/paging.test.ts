@@ -1,5 +1,6 @@
 import { incidentsApi } from '@dilasa/core/incidents';
 import { patientsApi } from '@dilasa/core/patients';
+import { staffApi } from '@dilasa/core/people';
 import { MINUTE, SECOND } from '@dilasa/core/time';
 import { expect } from 'vitest';
 import { createStaff, enrol } from '../support/people';
@@ -90,4 +91,20 @@ test('a paged care manager sees the emergency card and nothing else, until it cl
     'incident_taken',
     'incident_closed',
   ]);
+});
+
+test('deactivating the responder pages for their incident again', async ({ server, team }) => {
+  const successor = await createStaff(server, 'care_manager');
+  const incident = await sendSos(team.patient);
+  await changeIncident(team.careManager, incident, { status: 'responding' });
+
+  const body = { successorId: successor.id };
+  await successor.call(staffApi.deactivate, { params: team.careManager, body });
+
+  expect(await server.notified(successor)).toMatchObject([{ incidentId: incident.id }]);
+  expect(await team.patient.call(incidentsApi.get, { params: incident })).toMatchObject({
+    status: 'raised',
+    responder: null,
+    awaitsResponse: true,
+  });
 });

@@ -1,8 +1,8 @@
 import { SOS_TIMING } from '@dilasa/core/incidents';
 import type { NotificationPayload } from '@dilasa/core/notifications';
 import { after, elapsed } from '@dilasa/core/time';
-import { and, lte } from 'drizzle-orm';
-import { membersOf, type Circle } from '../access/circle';
+import { and, eq, lte } from 'drizzle-orm';
+import { circleOf, membersOf, type Circle } from '../access/circle';
 import { sweepOf } from '../jobs/sweep';
 import { notify } from '../notifications/notify';
 import { activeCareManagerIds } from '../people/staff';
@@ -58,6 +58,21 @@ export async function restartPaging(work: Work, circle: Circle, incident: Incide
   const nextPageAt = after(incident.lastPagedAt ?? work.now, SOS_TIMING.minimumPageGap);
   await updateIncident(work, incident.id, { helpAskedAt: work.now, nextPageAt });
   await pageIfDue(work, circle, incident.id);
+}
+
+/** Returns the live incidents of a deactivated responder to `raised`, and pages for them at once. */
+export async function releaseIncidentsOf(work: Work, responderId: string): Promise<void> {
+  const isAssigned = and(isLiveIncident, eq(incidents.responderId, responderId));
+  for (const { id, patientId } of await work.db.select().from(incidents).where(isAssigned)) {
+    const circle = await circleOf(work, patientId);
+    await updateIncident(
+      work,
+      id,
+      { status: 'raised', responderId: null, helpAskedAt: work.now, nextPageAt: work.now },
+      isAssigned,
+    );
+    if (await pageIfDue(work, circle, id)) await publishIncident(work, circle, id);
+  }
 }
 
 export const pageUnanswered = sweepOf(

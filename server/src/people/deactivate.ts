@@ -4,6 +4,7 @@ import { seatsPerson } from '../access/policy';
 import { audit } from '../audit/audit';
 import { signOutEverywhere } from '../auth/sessions';
 import { invalid, Refused } from '../http/refusal';
+import { releaseIncidentsOf } from '../incidents/paging';
 import { TEAM_FIELDS } from '../patients/care-team';
 import { changePatient } from '../patients/change';
 import { patients } from '../patients/tables';
@@ -40,6 +41,7 @@ export async function deactivateStaff(work: Work, actor: User, handover: Handove
   for (const { id } of theirPatients) {
     await changePatient(work, actor, id, { [TEAM_FIELDS[leaver.role]]: successorId });
   }
+  await releaseIncidentsOf(work, leaver.id);
   await signOutEverywhere(work, leaver);
   await audit(work, {
     action: 'staff_deactivated',
