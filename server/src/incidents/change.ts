@@ -1,6 +1,6 @@
 import type { Incident, IncidentChange } from '@dilasa/core/incidents';
 import type { Role } from '@dilasa/core/people';
-import { and, eq, gt } from 'drizzle-orm';
+import { and, desc, eq, gt, inArray } from 'drizzle-orm';
 import { requireRole, type OnIncident } from '../access/policy';
 import { resolveAlerts } from '../alerts/settle';
 import { alerts } from '../alerts/tables';
@@ -9,13 +9,25 @@ import type { Work } from '../work';
 import { auditIncident } from './protocol';
 import { isCountingDown, raise } from './raise';
 import { addDetails, addToTimeline, publishIncident, updateIncident } from './record';
-import { incidents } from './tables';
+import { incidents, timelineEntries } from './tables';
 
 type Move = (work: Work, access: OnIncident, change: IncidentChange) => Promise<void>;
 
+/** Whether the timeline holds a late "I'm OK" with no further SOS after it. */
+async function hasCurrentLateOk({ db }: Work, id: string): Promise<boolean> {
+  const { incidentId, kind, position } = timelineEntries;
+  const [latest] = await db
+    .select({ kind })
+    .from(timelineEntries)
+    .where(and(eq(incidentId, id), inArray(kind, ['late_ok', 'repeated'])))
+    .orderBy(desc(position))
+    .limit(1);
+  return latest?.kind === 'late_ok';
+}
+
 /** "I'm OK". It and the deadline each need the status `countdown`, so exactly one of them wins. */
 const cancel: Move = async (work, { actor, circle, incident }) => {
-  if (incident.endedAt) return;
+  if (incident.endedAt || (await hasCurrentLateOk(work, incident.id))) return;
   const [cancelled] = await updateIncident(
     work,
     incident.id,
