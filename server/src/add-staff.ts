@@ -22,9 +22,10 @@ if (!staff.ok) {
 }
 
 const { DATABASE_URL } = readEnvironment(environmentSchema.pick({ DATABASE_URL: true }));
-const database = openDatabase(DATABASE_URL, createLog('error'));
+const log = createLog('error');
+await migrate(DATABASE_URL, log);
+const database = openDatabase(DATABASE_URL, log);
 try {
-  await migrate(database);
   const { name, phone } = await database.transaction((db) =>
     addStaff({ db, now: systemClock.now() }, null, staff.value),
   );

@@ -11,5 +11,11 @@ const server = await startServer({
   clock: systemClock,
 });
 
+// graphile-worker does not await the query that releases a job. In a database outage that query
+// rejects, which by default would terminate every server.
+process.on('unhandledRejection', (err) =>
+  server.services.log.error({ err }, 'Unhandled rejection'),
+);
+
 await new Promise((stop) => process.once('SIGTERM', stop).once('SIGINT', stop));
 await server.close();

@@ -35,8 +35,8 @@ export async function startServer(options: ServerOptions) {
   const { settings, smsSender, clock, sweeps = SWEEPS, extend } = options;
   const catalogue = readCatalogue(settings);
   const log = createLog(settings.logLevel);
+  await migrate(settings.databaseUrl, log);
   const database = openDatabase(settings.databaseUrl, log);
-  await migrate(database);
 
   const io = new SocketServer({
     transports: ['websocket'],
@@ -54,6 +54,7 @@ export async function startServer(options: ServerOptions) {
     database,
     smsSender,
     live: sockets.live,
+    relayMonitor: sockets.relayMonitor,
     jobPulse: createPulse(),
     catalogue,
   };
@@ -70,6 +71,7 @@ export async function startServer(options: ServerOptions) {
     done();
   });
   await extend?.(app, services);
+  await sockets.relayMonitor.waitUntilListening();
   const url = await app.listen({ host: settings.host, port: settings.port });
   const stopWatching = startWatching(services);
 

@@ -3,6 +3,7 @@ import type { Database } from './db/database';
 import type { Pulse } from './jobs/pulse';
 import type { Log } from './log';
 import type { Live } from './realtime/live';
+import type { RelayMonitor } from './realtime/relay-monitor';
 import type { Settings } from './settings';
 import type { SmsSender } from './sms/sms-sender';
 import type { Catalogue } from './training/catalogue';
@@ -15,6 +16,7 @@ export interface Services {
   database: Database;
   smsSender: SmsSender;
   live: Live;
+  relayMonitor: RelayMonitor;
   jobPulse: Pulse;
   catalogue: Catalogue;
 }

@@ -1,9 +1,14 @@
 import { patientsApi } from '@dilasa/core/patients';
-import { SECOND } from '@dilasa/core/time';
+import { MINUTE, SECOND } from '@dilasa/core/time';
+import { SWEEPS } from '@dilasa/server/jobs/schedule';
+import { notify } from '@dilasa/server/notifications/notify';
+import { transact } from '@dilasa/server/work';
 import { expect } from 'vitest';
 import { reading, saveReadings } from '../support/readings';
 import { sendSos } from '../support/sos';
 import { test } from './fixtures';
+
+const LOCK_ALL_JOBS = `update graphile_worker._private_jobs set locked_at = now(), locked_by = 'dead'`;
 
 function breakGateway(server) {
   const tried = new Set();
@@ -64,12 +69,30 @@ test('an SOS is delivered even when its jobs stay locked by a dead worker', asyn
   const tried = breakGateway(server);
   await sendSos(team.patient);
   await expect.poll(() => tried.size).toBe(3);
-  await server.query(
-    `update graphile_worker._private_jobs set locked_at = now(), locked_by = 'dead'`,
-  );
+  await server.query(LOCK_ALL_JOBS);
 
   server.sms.gateway = undefined;
   server.clock.advance(5 * SECOND);
   await server.delivered();
   expect(server.sms.to(team.caregiver.phone)).toHaveLength(1);
+});
+
+test('a sweep delivers a critical alert whose jobs are locked by a dead worker', async ({
+  server,
+  team,
+}) => {
+  await saveReadings(team.patient, reading('spo2', 85));
+  const [payload] = await server.notified(team.cardiologist);
+  await server.delivered();
+  const coach = await team.coach.connect();
+  await transact(server.services, async (work) => {
+    await notify(work, [team.coach.id], payload, { bySms: true });
+    await work.db.execute(LOCK_ALL_JOBS);
+  });
+
+  server.clock.advance(MINUTE);
+  await SWEEPS.deliver_overdue_notifications(server.services);
+
+  expect(server.sms.to(team.coach.phone)).toMatchObject([{ template: 'critical_alert' }]);
+  await expect.poll(() => coach.heard('notification:new')).toMatchObject([{ payload }]);
 });

@@ -10,6 +10,17 @@ export function smsInbox() {
       await inbox.gateway?.(sms);
       sent.push(sms);
     },
+    /** Makes every send hang until `resume`. `pending` lists the messages that hang. */
+    suspend() {
+      const pending: Sms[] = [];
+      let resume: () => void;
+      const resumed = new Promise<void>((resolve) => (resume = resolve));
+      inbox.gateway = (sms) => {
+        pending.push(sms);
+        return resumed;
+      };
+      return { pending, resume };
+    },
     to: (phone: string) => sent.filter(({ to }) => to === phone),
     lastCode: (phone: string) =>
       inbox

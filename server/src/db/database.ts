@@ -38,16 +38,18 @@ export function openDatabase(url: string, log: Log): Database {
   // Drizzle's own transactions make a new session each time, which would defeat `prepared`.
   async function transaction<T>(run: (db: Db) => Promise<T>): Promise<T> {
     const client = await pool.connect();
+    let isBroken = false;
     try {
       await client.query('begin');
       const result = await run(dbOn(client));
       await client.query('commit');
       return result;
     } catch (error) {
-      await client.query('rollback');
+      // A connection that cannot roll back may still be in its transaction, and must not be reused.
+      await client.query('rollback').catch(() => (isBroken = true));
       throw error;
     } finally {
-      client.release();
+      client.release(isBroken);
     }
   }
 

@@ -57,6 +57,11 @@ export async function createApp(services: Services, routes: readonly Route[]) {
     trustProxy: (_address, hop) => hop < proxyHops,
   });
   app.setErrorHandler(answerError);
+  // A connection with a request in flight would otherwise delay shutdown by its 72 s of keep-alive.
+  app.addHook('preClose', (done) => {
+    app.server.keepAliveTimeout = 1;
+    done();
+  });
   acceptEmptyJson(app);
   await app.register(helmet, { contentSecurityPolicy: { directives: CONTENT_POLICY } });
   await app.register(rateLimit, { global: false });

@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { SECOND } from '@dilasa/core/time';
 import { Logger, parseCronItems, run, type Task, type TaskList } from 'graphile-worker';
 import { bookAlertConsult } from '../appointments/after-alert';
@@ -71,6 +72,8 @@ export async function startJobRunner(services: Services, sweeps: Record<string, 
 
   return async () => {
     await Promise.all(lanes.map((runner) => runner.stop()));
+    // `stop` does not await the queries that release jobs, and an ending pool serves no queued query.
+    while (pgPool.waitingCount > 0) await sleep(10);
     await pgPool.end();
   };
 }

@@ -6,7 +6,11 @@ import { forgetExpiredCodes } from '../auth/codes';
 import { forgetExpiredSessions } from '../auth/sessions';
 import { pageUnanswered } from '../incidents/paging';
 import { raiseOverdueCountdowns } from '../incidents/raise';
-import { pushStrandedSos, sendStrandedSosSms } from '../notifications/stranded-sos';
+import {
+  deliverOverdueNotifications,
+  pushPendingSos,
+  sendPendingSosSms,
+} from '../notifications/undelivered';
 import { orderRefills } from '../orders/refills';
 import { judgeStepDays } from '../readings/step-days';
 import { withoutTransaction } from '../work';
@@ -16,13 +20,14 @@ import type { Sweep } from './sweep';
 export const WATCHES: Sweep[] = [
   raiseOverdueCountdowns,
   pageUnanswered,
-  pushStrandedSos,
-  sendStrandedSosSms,
+  pushPendingSos,
+  sendPendingSosSms,
   remindOfCriticalAlerts,
 ];
 
 /** One server runs each of these every minute. */
 export const SWEEPS: Record<string, Sweep> = {
+  deliver_overdue_notifications: deliverOverdueNotifications,
   check_adherence: checkAdherence,
   judge_step_days: judgeStepDays,
   keep_appointment_times: keepAppointmentTimes,

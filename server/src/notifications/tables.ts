@@ -6,7 +6,8 @@ import { incidents } from '../incidents/tables';
 import { patientId } from '../patients/tables';
 import { userId } from '../people/tables';
 
-export const isUndeliveredSos = sql`incident_id is not null and (pushed_at is null or sms_due_at is not null)`;
+export const isUndelivered = sql`(pushed_at is null or sms_due_at is not null)`;
+export const isUndeliveredSos = sql`incident_id is not null and ${isUndelivered}`;
 
 export const notifications = pgTable(
   'notifications',
@@ -24,6 +25,7 @@ export const notifications = pgTable(
     smsSentAt: instant(),
   },
   (notification) => [
+    index('notifications_undelivered').on(notification.createdAt).where(isUndelivered),
     index('notifications_undelivered_sos').on(notification.createdAt).where(isUndeliveredSos),
   ],
 );

@@ -8,9 +8,10 @@ export const programmeRoutes = [
     now: clock.now(),
   })),
 
-  publicRoute(programmeApi.health, async ({ database, jobPulse }) => {
+  publicRoute(programmeApi.health, async ({ database, jobPulse, relayMonitor }) => {
     const databaseAnswer = await database.pool.query('select').catch(() => null);
-    if (!databaseAnswer || !jobPulse.isAlive()) throw new Refused('unavailable');
+    const isHealthy = databaseAnswer && jobPulse.isAlive() && relayMonitor.isListening();
+    if (!isHealthy) throw new Refused('unavailable');
     return { status: 'ok' as const };
   }),
 ];

@@ -8,6 +8,7 @@ async function admit(services: Services, socket: Socket): Promise<RefusalCode | 
   const session = await findSession(withoutTransaction(services), socket.handshake.auth.token);
   if (!session) return 'unauthenticated';
   if (!session.user) return 'not_enrolled';
+  if (!services.relayMonitor.isListening()) return 'unavailable';
   await socket.join([session.user.id, session.id]);
   return null;
 }
@@ -25,5 +26,12 @@ export function admitSockets(io: Server, services: Services): void {
         next(new Error('unavailable' satisfies RefusalCode));
       },
     );
+  });
+
+  // `live.disconnect` skips a socket that is still in its handshake, so check the session again.
+  io.on('connection', async (socket) => {
+    const { token } = socket.handshake.auth;
+    const session = await findSession(withoutTransaction(services), token).catch(() => null);
+    if (!session) socket.disconnect(true);
   });
 }

@@ -5,6 +5,7 @@ import type { Server } from 'socket.io';
 import { openPool } from '../db/pool';
 import type { Log } from '../log';
 import type { Live } from './live';
+import { monitorRelay } from './relay-monitor';
 
 const POOL_SIZE = 4;
 const RELAY_WINDOW_MS = 10;
@@ -32,6 +33,12 @@ export function fanOut(io: Server, databaseUrl: string, log: Log) {
     io.local.to(rooms).emit(name, ...payload);
   io.on('relay', (batch: Delivery[]) => batch.forEach(deliver));
 
+  const relayMonitor = monitorRelay(pool, {
+    sendProbe: () => io.serverSideEmit('relay', []),
+    // These sockets would miss other servers' events. A client refetches when it reconnects.
+    onInterrupted: () => io.local.disconnectSockets(),
+  });
+
   const waiting: Delivery[] = [];
   const relay = () => waiting.length > 0 && io.serverSideEmit('relay', waiting.splice(0));
 
@@ -50,10 +57,11 @@ export function fanOut(io: Server, databaseUrl: string, log: Log) {
   };
 
   async function close() {
+    relayMonitor.stop();
     relay();
     await io.close();
     await pool.end();
   }
 
-  return { live, close };
+  return { live, relayMonitor, close };
 }

@@ -1,0 +1,1 @@
+CREATE INDEX "notifications_undelivered" ON "notifications" USING btree ("created_at") WHERE (pushed_at is null or sms_due_at is not null);

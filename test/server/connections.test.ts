@@ -1,0 +1,80 @@
+import { programmeApi } from '@dilasa/core/programme';
+import { HOUR } from '@dilasa/core/time';
+import { openDatabase } from '@dilasa/server/db/database';
+import { expect, onTestFinished, vi } from 'vitest';
+import { clientOf } from '../support/client';
+import { holdLocks } from '../support/database';
+import { reading, saveReadings } from '../support/readings';
+import { startTestServer } from '../support/server';
+import { startTcpProxy } from '../support/tcp-proxy';
+import { test } from './fixtures';
+
+const TERMINATE_RELAY_LISTENERS = `select pg_terminate_backend(pid) from pg_stat_activity
+  where datname = current_database() and query like 'LISTEN "socket.io%'`;
+
+const connectWithRetries = (client) => vi.waitFor(() => client.connect(), { timeout: 20_000 });
+
+test('a server has no sockets and is unhealthy while its LISTEN connection is down', async ({
+  server,
+  team,
+}) => {
+  const { socket } = await team.cardiologist.connect();
+  const disconnected = new Promise((resolve) => socket.once('disconnect', resolve));
+
+  await server.query(TERMINATE_RELAY_LISTENERS);
+  await disconnected;
+
+  // The adapter waits at least 1 s before it reconnects.
+  await Promise.all([
+    expect(team.cardiologist.connect()).rejects.toThrow('unavailable'),
+    expect(clientOf(server.url).call(programmeApi.health)).rejects.toThrow('503'),
+  ]);
+  await connectWithRetries(team.cardiologist);
+  expect(await clientOf(server.url).call(programmeApi.health)).toEqual({ status: 'ok' });
+});
+
+test("the first socket after a LISTEN outage receives the other server's next event", async ({
+  server,
+  team,
+}) => {
+  const otherServer = await startTestServer({ settings: { databaseUrl: server.databaseUrl } });
+  onTestFinished(otherServer.close);
+  const { socket } = await team.cardiologist.connect();
+  await server.query(TERMINATE_RELAY_LISTENERS);
+  await expect.poll(() => socket.connected).toBe(false);
+
+  const cardiologist = await connectWithRetries(team.cardiologist);
+  await saveReadings(clientOf(otherServer.url, team.patient.token), reading('glucose', 201));
+
+  await expect.poll(() => cardiologist.heard('alert:new')).toMatchObject([{ value: 201 }]);
+});
+
+test('a socket is closed when its session ends during the handshake', async ({ server, team }) => {
+  // The handshake now renews the session, and so blocks on the uncommitted delete.
+  server.clock.advance(2 * HOUR);
+  const signOut = await holdLocks(server.databaseUrl, 'delete from sessions where phone = $1', [
+    team.caregiver.phone,
+  ]);
+  const connecting = team.caregiver.connect();
+  await signOut.waitForBlockedQuery();
+  await signOut.commit();
+
+  const { socket } = await connecting;
+  await expect.poll(() => socket.connected).toBe(false);
+});
+
+test('a database connection that stops responding times out and is not reused', async ({
+  server,
+}) => {
+  const proxy = await startTcpProxy(server.databaseUrl);
+  proxy.url.searchParams.set('query_timeout', '750');
+  const database = openDatabase(proxy.url.href, server.services.log);
+  onTestFinished(() => database.pool.end());
+  const runTransaction = () => database.transaction((db) => db.execute('select'));
+  (await database.pool.connect()).release();
+
+  proxy.stallConnections();
+
+  await expect(runTransaction()).rejects.toThrow('Query read timeout');
+  expect(await runTransaction()).toMatchObject({ rowCount: 1 });
+});
