@@ -1,15 +1,15 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useState } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { createQueryClient } from '@/api/query-client';
 import { LookProvider } from '@/ui/theme/LookProvider';
 import { InvitationGate } from '@/video/InvitationGate';
+import { GestureRoot } from './GestureRoot';
 import { SessionGate } from './SessionGate';
 
 export function RootLayout() {
   const [signedOutClient] = useState(() => createQueryClient());
   return (
-    <GestureHandlerRootView>
+    <GestureRoot>
       <QueryClientProvider client={signedOutClient}>
         <LookProvider>
           <InvitationGate>
@@ -17,6 +17,6 @@ export function RootLayout() {
           </InvitationGate>
         </LookProvider>
       </QueryClientProvider>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }

@@ -1,29 +1,17 @@
-import { SOS_TIMING } from '@dilasa/core/incidents';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { Text } from '@/ui';
 import { FOCUS_RING } from '@/ui/Tappable';
 import { beginSos } from './actions';
 import { holdEquivalents } from './hold-equivalents';
+import { HoldDetector } from './HoldDetector';
 import { HoldHintSheet } from './HoldHintSheet';
 import { HoldProgress } from './HoldProgress';
 import { useHold } from './use-hold';
 
-/** In points. A shaking thumb may leave the button altogether. */
-const DRIFT_ALLOWED = 120;
-
 export function SosButton() {
   const { t } = useTranslation();
   const hold = useHold(() => beginSos('manual'));
-  const longPress = Gesture.LongPress()
-    .runOnJS(true)
-    .minDuration(SOS_TIMING.hold)
-    .maxDistance(DRIFT_ALLOWED)
-    .shouldCancelWhenOutside(false)
-    .onBegin(hold.press)
-    .onStart(hold.complete)
-    .onFinalize(hold.release);
 
   return (
     <View>
@@ -35,8 +23,8 @@ export function SosButton() {
         className={`rounded-full ${FOCUS_RING}`}
         {...holdEquivalents(hold)}
       >
-        <GestureDetector gesture={longPress}>
-          <View collapsable={false} className="-m-1 rounded-full bg-sos/15 p-1">
+        <HoldDetector hold={hold}>
+          <View className="-m-1 rounded-full bg-sos/15 p-1">
             <View
               className={`h-[72px] w-[72px] items-center justify-center rounded-full ${hold.endsAt === null ? 'bg-sos' : 'bg-emergency'}`}
             >
@@ -45,7 +33,7 @@ export function SosButton() {
               </Text>
             </View>
           </View>
-        </GestureDetector>
+        </HoldDetector>
       </View>
       {hold.wasCutShort && <HoldHintSheet onClose={hold.reset} />}
     </View>

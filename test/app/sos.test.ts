@@ -4,6 +4,7 @@ import { describe, expect, jest, test } from '@jest/globals';
 import NetInfo from '@react-native-community/netinfo';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import {
   changeIncident,
   meanwhile,
@@ -22,6 +23,14 @@ const activateSos = () =>
   meanwhile(() => fireEvent(screen.getByRole('button', { name: /^SOS/ }), 'accessibilityAction'));
 
 describe('with a server', () => {
+  test('a long press on SOS starts a countdown', async () => {
+    await openApp(server.team.patient);
+
+    await meanwhile(() => fireGestureHandler(getByGestureTestId('sos-hold')));
+
+    expect(statuses()).toEqual(['countdown']);
+  });
+
   test('silence raises the SOS with the symptoms chosen so far, then urges the ambulance', async () => {
     await openApp(server.team.patient);
     await activateSos();
