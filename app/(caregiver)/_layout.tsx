@@ -1,8 +1,10 @@
-import { useEffect } from 'react';
-import { preloadFirstAid } from '@/first-aid/media';
+import { FirstAidPreloader } from '@/first-aid/FirstAidPreloader';
 import { RoleStack } from '@/root/RoleStack';
 
 export default function CaregiverLayout() {
-  useEffect(preloadFirstAid, []);
-  return <RoleStack group="caregiver" />;
+  return (
+    <RoleStack group="caregiver">
+      <FirstAidPreloader />
+    </RoleStack>
+  );
 }

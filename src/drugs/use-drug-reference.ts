@@ -1,11 +1,5 @@
-import { useQuery } from '@tanstack/react-query';
+import { useLazyModule } from '@/platform/use-lazy-module';
 
 /** The reference and its search, which are loaded only once someone looks for a drug. */
 export const useDrugReference = () =>
-  useQuery({
-    queryKey: ['drug-reference'],
-    queryFn: () => import('@dilasa/core/drugs'),
-    staleTime: 'static',
-    structuralSharing: false,
-    meta: { persist: false },
-  });
+  useLazyModule('drug-reference', () => import('@dilasa/core/drugs'));

@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { useLazyModule } from '@/platform/use-lazy-module';
 import type { VideoRoomProps } from '@/platform/video-room';
 import { Doorway } from './Doorway';
 import { useAdmission } from './queries';
@@ -13,13 +13,7 @@ export function WebRoom({
   capture = fromDevices,
 }: VideoRoomProps & { capture?: Capture }) {
   const admission = useAdmission(ticket);
-  const code = useQuery({
-    queryKey: ['room-code'],
-    queryFn: () => import('./room/CallRoom'),
-    staleTime: 'static',
-    structuralSharing: false,
-    meta: { persist: false },
-  });
+  const code = useLazyModule('call-room', () => import('./room/CallRoom'));
 
   return (
     <Doorway query={admission} onExit={onExit}>

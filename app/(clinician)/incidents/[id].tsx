@@ -1,1 +1,3 @@
-export { IncidentScreen as default } from '@/incidents/IncidentScreen';
+import { createStaffScreen } from '@/root/create-staff-screen';
+
+export default createStaffScreen('IncidentScreen');

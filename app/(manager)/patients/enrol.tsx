@@ -1,1 +1,3 @@
-export { EnrolScreen as default } from '@/enrolment/EnrolScreen';
+import { createStaffScreen } from '@/root/create-staff-screen';
+
+export default createStaffScreen('EnrolScreen');

@@ -1,6 +1,8 @@
-import { AlertsScreen } from '@/alerts/AlertsScreen';
 import { ListDetailStack } from '@/navigation/ListDetailStack';
 import { PatientPlaceholder } from '@/patients/PatientPlaceholder';
+import { createStaffScreen } from '@/root/create-staff-screen';
+
+const AlertsScreen = createStaffScreen('AlertsScreen');
 
 export const unstable_settings = { anchor: 'index' };
 

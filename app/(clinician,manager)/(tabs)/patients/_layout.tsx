@@ -1,6 +1,8 @@
 import { ListDetailStack } from '@/navigation/ListDetailStack';
-import { PatientListScreen } from '@/patients/PatientListScreen';
 import { PatientPlaceholder } from '@/patients/PatientPlaceholder';
+import { createStaffScreen } from '@/root/create-staff-screen';
+
+const PatientListScreen = createStaffScreen('PatientListScreen');
 
 export const unstable_settings = { anchor: 'index' };
 

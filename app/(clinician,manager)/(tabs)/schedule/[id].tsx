@@ -1,1 +1,3 @@
-export { AppointmentScreen as default } from '@/appointments/schedule/AppointmentScreen';
+import { createStaffScreen } from '@/root/create-staff-screen';
+
+export default createStaffScreen('AppointmentScreen');

@@ -1,6 +1,8 @@
 import { AppointmentPlaceholder } from '@/appointments/schedule/AppointmentPlaceholder';
-import { ScheduleScreen } from '@/appointments/schedule/ScheduleScreen';
 import { ListDetailStack } from '@/navigation/ListDetailStack';
+import { createStaffScreen } from '@/root/create-staff-screen';
+
+const ScheduleScreen = createStaffScreen('ScheduleScreen');
 
 export const unstable_settings = { anchor: 'index' };
 

@@ -1,6 +1,8 @@
-import { IncidentBoard } from '@/incidents/IncidentBoard';
 import { IncidentPlaceholder } from '@/incidents/IncidentPlaceholder';
 import { ListDetailStack } from '@/navigation/ListDetailStack';
+import { createStaffScreen } from '@/root/create-staff-screen';
+
+const IncidentBoard = createStaffScreen('IncidentBoard');
 
 export const unstable_settings = { anchor: 'index' };
 

@@ -1,1 +1,3 @@
-export { StaffScreen as default } from '@/staff/StaffScreen';
+import { createStaffScreen } from '@/root/create-staff-screen';
+
+export default createStaffScreen('StaffScreen');

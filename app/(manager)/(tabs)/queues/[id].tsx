@@ -1,1 +1,3 @@
-export { PatientScreen as default } from '@/patients/page/PatientScreen';
+import { createStaffScreen } from '@/root/create-staff-screen';
+
+export default createStaffScreen('PatientScreen');

@@ -1,6 +1,8 @@
 import { ListDetailStack } from '@/navigation/ListDetailStack';
 import { PatientPlaceholder } from '@/patients/PatientPlaceholder';
-import { QueuesScreen } from '@/queues/QueuesScreen';
+import { createStaffScreen } from '@/root/create-staff-screen';
+
+const QueuesScreen = createStaffScreen('QueuesScreen');
 
 export const unstable_settings = { anchor: 'index' };
 

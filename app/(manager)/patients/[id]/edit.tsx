@@ -1,1 +1,3 @@
-export { EditPatientScreen as default } from '@/enrolment/EditPatientScreen';
+import { createStaffScreen } from '@/root/create-staff-screen';
+
+export default createStaffScreen('EditPatientScreen');

@@ -1,1 +1,3 @@
-export { EscalationScreen as default } from '@/escalations/EscalationScreen';
+import { createStaffScreen } from '@/root/create-staff-screen';
+
+export default createStaffScreen('EscalationScreen');
