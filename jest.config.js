@@ -22,8 +22,6 @@ function projectOf(preset) {
     transform: { ...preset.transform, [SOURCE]: babel, '\\.mjs$': babel },
     transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED.join('|')})`],
     resolver: 'react-native-worklets/jest/resolver',
-    // It extends Date, and the Date of fake timers cannot be extended.
-    setupFiles: [...preset.setupFiles, require.resolve('@date-fns/tz/date/mini')],
     setupFilesAfterEnv: ['<rootDir>/test/app/support/setup.ts'],
     // Time passes only when a test waits or says so, however busy the machine is.
     fakeTimers: { enableGlobally: true, doNotFake: ['nextTick', 'queueMicrotask'] },

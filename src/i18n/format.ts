@@ -4,12 +4,11 @@ import {
   dayOf,
   daysBetween,
   elapsed,
+  getTimeOfDay,
   HOUR,
   MINUTE,
-  PROGRAMME_TIME_ZONE,
   type Moment,
 } from '@dilasa/core/time';
-import { TZDateMini } from '@date-fns/tz/date/mini';
 import { format } from 'date-fns/format';
 import { enIN } from 'date-fns/locale/en-IN';
 import { hi } from 'date-fns/locale/hi';
@@ -23,10 +22,17 @@ const LOCALES = { en: enIN, hi };
 // Devices and prescriptions show Latin digits, so Hindi keeps them too.
 const indianNumber = new Intl.NumberFormat('en-IN', { maximumFractionDigits: 2 });
 
-const inProgrammeZone = (moment: Moment) => new TZDateMini(new Date(moment), PROGRAMME_TIME_ZONE);
+// date-fns formats a Date in the device's time zone, so the programme's date and time are copied
+// into local Dates. They are separate because a daylight saving transition can skip a local hour.
+const toLocalDate = (moment: Moment) => new Date(`${dayOf(moment)}T12:00:00`);
+
+function toLocalTime(moment: Moment) {
+  const { hour, minute } = getTimeOfDay(moment);
+  return new Date(2000, 0, 1, hour, minute);
+}
 
 export function partOfDay(moment: Moment) {
-  const hour = inProgrammeZone(moment).getHours();
+  const { hour } = getTimeOfDay(moment);
   if (hour < 4 || hour >= 20) return 'night';
   if (hour < 12) return 'morning';
   return hour < 16 ? 'afternoon' : 'evening';
@@ -35,12 +41,14 @@ export function partOfDay(moment: Moment) {
 /** Dates and times are the programme's, wherever the phone is. A `Day` is a `Moment` too. */
 export function createFormat(language: Language) {
   const t = i18n.getFixedT(language);
-  const write = (moment: Moment, pattern: string) =>
-    format(inProgrammeZone(moment), pattern, { locale: LOCALES[language] });
+  const options = { locale: LOCALES[language] };
+  const formatDate = (moment: Moment, pattern: string) =>
+    format(toLocalDate(moment), pattern, options);
 
-  const time = (moment: Moment) => write(moment, t(`format.time.${partOfDay(moment)}`));
-  const date = (moment: Moment) => write(moment, t('format.date'));
-  const fullDate = (moment: Moment) => write(moment, t('format.fullDate'));
+  const time = (moment: Moment) =>
+    format(toLocalTime(moment), t(`format.time.${partOfDay(moment)}`), options);
+  const date = (moment: Moment) => formatDate(moment, t('format.date'));
+  const fullDate = (moment: Moment) => formatDate(moment, t('format.fullDate'));
 
   function day(moment: Moment, now: Moment) {
     const [today, then] = [dayOf(now), dayOf(moment)];
@@ -70,11 +78,11 @@ export function createFormat(language: Language) {
     /** `7 Jan 2027` */
     fullDate,
     /** `Thu 7 Jan` */
-    weekdayDate: (moment: Moment) => write(moment, t('format.weekdayDate')),
+    weekdayDate: (moment: Moment) => formatDate(moment, t('format.weekdayDate')),
     /** `Thu` */
-    weekday: (moment: Moment) => write(moment, 'EEE'),
+    weekday: (moment: Moment) => formatDate(moment, 'EEE'),
     /** `January` */
-    month: (moment: Moment) => write(moment, 'MMMM'),
+    month: (moment: Moment) => formatDate(moment, 'MMMM'),
     /** `Today`, `Yesterday`, `7 Jan` */
     day,
     /** `Today, 8:42 am` */

@@ -1,26 +1,29 @@
-import { TZDateMini } from '@date-fns/tz/date/mini';
-import { DAY } from './duration';
+import { DAY, HOUR, MINUTE } from './duration';
 import type { Moment } from './moment';
 
 /** Every "day" is a calendar day here, whatever zone the phone or the server is in. */
 export const PROGRAMME_TIME_ZONE = 'Asia/Kolkata';
+
+// Asia/Kolkata has no daylight saving time. A constant offset avoids `Intl.DateTimeFormat`'s
+// `longOffset`, which Hermes supports only with polyfills.
+const UTC_OFFSET = 5 * HOUR + 30 * MINUTE;
 
 /** A calendar day, `YYYY-MM-DD`. */
 export type Day = string;
 
 const utcDay = (milliseconds: number): Day => new Date(milliseconds).toISOString().slice(0, 10);
 
-export function dayOf(moment: Moment): Day {
-  const local = new TZDateMini(new Date(moment), PROGRAMME_TIME_ZONE);
-  return utcDay(Date.UTC(local.getFullYear(), local.getMonth(), local.getDate()));
+export const dayOf = (moment: Moment): Day => utcDay(new Date(moment).getTime() + UTC_OFFSET);
+
+/** The hour (0 to 23) and minute of `moment` in `PROGRAMME_TIME_ZONE`. */
+export function getTimeOfDay(moment: Moment) {
+  const shifted = new Date(new Date(moment).getTime() + UTC_OFFSET);
+  return { hour: shifted.getUTCHours(), minute: shifted.getUTCMinutes() };
 }
 
 /** The moment at which the programme's clocks show this time on this day. */
-export function momentOn(day: Day, hour = 0, minute = 0): Date {
-  const utc = new Date(day);
-  const date = [utc.getUTCFullYear(), utc.getUTCMonth(), utc.getUTCDate()] as const;
-  return new Date(new TZDateMini(...date, hour, minute, PROGRAMME_TIME_ZONE).getTime());
-}
+export const momentOn = (day: Day, hour = 0, minute = 0) =>
+  new Date(Date.parse(day) + hour * HOUR + minute * MINUTE - UTC_OFFSET);
 
 export const shiftDay = (day: Day, days: number): Day => utcDay(Date.parse(day) + days * DAY);
 

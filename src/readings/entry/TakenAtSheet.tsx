@@ -1,18 +1,13 @@
 import { isInFuture } from '@dilasa/core/readings';
-import { dayOf, elapsed, MINUTE, momentOn, shiftDay, type Moment } from '@dilasa/core/time';
+import { dayOf, getTimeOfDay, momentOn, shiftDay, type Moment } from '@dilasa/core/time';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNow } from '@/api/clock';
 import { useFormat } from '@/i18n/format';
 import { Button, ChipGroup, Sheet } from '@/ui';
-import { FieldFrame, TimeField, type TimeOfDay } from '@/ui/form';
+import { FieldFrame, TimeField } from '@/ui/form';
 
 const DAYS_OFFERED = 7;
-
-function timeOf(moment: Moment): TimeOfDay {
-  const minutes = Math.floor(elapsed(momentOn(dayOf(moment)), moment) / MINUTE);
-  return { hour: Math.floor(minutes / 60), minute: minutes % 60 };
-}
 
 interface TakenAtSheetProps {
   initial: Moment;
@@ -25,7 +20,7 @@ export function TakenAtSheet({ initial, onPick, onClose }: TakenAtSheetProps) {
   const format = useFormat();
   const now = useNow();
   const [day, setDay] = useState(dayOf(initial));
-  const [time, setTime] = useState(timeOf(initial));
+  const [time, setTime] = useState(getTimeOfDay(initial));
 
   const days = Array.from({ length: DAYS_OFFERED }, (_, back) => shiftDay(dayOf(now), -back));
   const takenAt = momentOn(day, time.hour, time.minute).toISOString();
