@@ -4,6 +4,7 @@ import { Button, type ButtonProps } from './Button';
 import { Icon, type Glyph } from './Icon';
 import { Text } from './Text';
 import { washClass, type Tone } from './theme/tones';
+import { useAnnouncement } from './use-announcement';
 
 interface BannerProps extends PropsWithChildren {
   tone: Tone;
@@ -16,6 +17,7 @@ interface BannerProps extends PropsWithChildren {
 }
 
 export function Banner({ tone, icon, title, message, action, urgent, children }: BannerProps) {
+  useAnnouncement(urgent ? title : undefined);
   return (
     <View
       role={urgent ? 'alert' : undefined}

@@ -1,9 +1,18 @@
+import { useIsFocused } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
-import type { PropsWithChildren, ReactNode } from 'react';
+import { useLayoutEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, ScrollView, useWindowDimensions, View } from 'react-native';
+import {
+  Keyboard,
+  KeyboardAvoidingView,
+  Platform,
+  ScrollView,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './IconButton';
+import { Overlay } from './Overlay';
 import { Rise } from './Rise';
 import { useTakenOver } from './takeover-store';
 import { Text } from './Text';
@@ -20,7 +29,7 @@ export interface SheetProps extends PropsWithChildren {
   above?: ReactNode;
   /** The buttons, which stay in view while the content scrolls. */
   footer?: ReactNode;
-  /** For a form with something typed in it: a stray tap outside does not close it. */
+  /** For a dirty form: a backdrop tap, Android's Back button and Escape do not close it. */
   holdOpen?: boolean;
   /** For a search: the field keeps its place while the matches come and go. */
   tall?: boolean;
@@ -38,16 +47,23 @@ export function Sheet(props: SheetProps) {
   const insets = useSafeAreaInsets();
   const centred = useWindowDimensions().width >= CENTRED_FROM;
   const takenOver = useTakenOver();
-  if (!visible || takenOver) return null;
+  // A screen stays mounted when a notification pushes another one, which its sheet must not cover.
+  const isScreenFocused = useIsFocused();
+  const isShown = visible && isScreenFocused && !takenOver;
+
+  // KeyboardAvoidingView ignores a keyboard that is already open, which would cover `footer`.
+  useLayoutEffect(() => {
+    if (isShown && Platform.OS !== 'web') Keyboard.dismiss();
+  }, [isShown]);
+
+  if (!isShown) return null;
+
+  function closeUnlessHeldOpen() {
+    if (!holdOpen) onClose();
+  }
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <Overlay transparent label={title} onRequestClose={closeUnlessHeldOpen}>
       <ThemeScope scheme={scheme} className="flex-1">
         <KeyboardAvoidingView behavior="padding" className="flex-1">
           <View
@@ -90,6 +106,6 @@ export function Sheet(props: SheetProps) {
           </View>
         </KeyboardAvoidingView>
       </ThemeScope>
-    </Modal>
+    </Overlay>
   );
 }

@@ -1,7 +1,7 @@
 import { useEffect, type PropsWithChildren } from 'react';
-import { AccessibilityInfo, Keyboard, Modal, Platform } from 'react-native';
+import { AccessibilityInfo, Keyboard } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { FullWindowOverlay } from 'react-native-screens';
+import { Overlay } from './Overlay';
 import { useTakenOver } from './takeover-store';
 import { usePreferredScheme } from './theme/scheme';
 import { ThemeScope } from './theme/ThemeScope';
@@ -24,26 +24,14 @@ export function Takeover({ label, onBack, children }: TakeoverProps) {
   }, []);
   useEffect(() => void AccessibilityInfo.announceForAccessibility(label), [label]);
 
-  const page = (
-    <SafeAreaProvider>
-      {/* It takes the focus itself, or a key that is still held would press its first button. */}
-      <ThemeScope scheme={scheme} tabIndex={-1} className="flex-1 bg-page web:outline-none">
-        {children}
-      </ThemeScope>
-    </SafeAreaProvider>
-  );
-
-  // iOS drops a modal that is presented while another is up or leaving.
-  return Platform.OS === 'ios' ? (
-    <FullWindowOverlay unstable_accessibilityContainerViewIsModal>{page}</FullWindowOverlay>
-  ) : (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={label}
-      onRequestClose={() => onBack?.()}
-    >
-      {page}
-    </Modal>
+  return (
+    <Overlay label={label} onRequestClose={() => onBack?.()}>
+      <SafeAreaProvider>
+        {/* It takes the focus itself, or a key that is still held would press its first button. */}
+        <ThemeScope scheme={scheme} tabIndex={-1} className="flex-1 bg-page web:outline-none">
+          {children}
+        </ThemeScope>
+      </SafeAreaProvider>
+    </Overlay>
   );
 }

@@ -8,6 +8,13 @@ import { Card, Row, Sheet, Text, TextLink } from '@/ui';
 export function Sources({ lesson: { sources } }: { lesson: Lesson }) {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
+
+  function openSource(url: string) {
+    // On iOS an open sheet would cover the in-app browser.
+    setIsOpen(false);
+    void openBrowserAsync(url);
+  }
+
   return (
     <>
       <Card flush>
@@ -23,7 +30,7 @@ export function Sources({ lesson: { sources } }: { lesson: Lesson }) {
         <Text variant="detail">{t('training.sources.note')}</Text>
         <Card className="gap-2">
           {sources.map(({ title, url }) => (
-            <TextLink key={url} label={title} onPress={() => void openBrowserAsync(url)} />
+            <TextLink key={url} label={title} onPress={() => openSource(url)} />
           ))}
         </Card>
       </Sheet>
