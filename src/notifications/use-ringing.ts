@@ -1,19 +1,18 @@
 import { useEffect } from 'react';
 import { soundSiren } from './siren';
-import { buzz } from './vibration';
+import { startVibration } from './vibration';
 
-const BUZZ = 700;
-const BUZZ_EVERY = 1200;
+const VIBRATION_DURATION_MS = 700;
+const VIBRATION_INTERVAL_MS = 1200;
 
 /** Sounds the alarm and shakes the phone for as long as `isRinging` holds. */
 export function useRinging(isRinging = true) {
   useEffect(() => {
     if (!isRinging) return;
-    buzz(BUZZ);
-    const shaking = setInterval(() => buzz(BUZZ), BUZZ_EVERY);
+    const stopVibration = startVibration(VIBRATION_DURATION_MS, VIBRATION_INTERVAL_MS);
     const stopSiren = soundSiren();
     return () => {
-      clearInterval(shaking);
+      stopVibration();
       stopSiren();
     };
   }, [isRinging]);

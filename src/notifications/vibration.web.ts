@@ -1,8 +1,14 @@
 import { Vibration } from 'react-native';
 
-export function buzz(milliseconds: number) {
+function vibrateOnce(milliseconds: number) {
   // A browser refuses, and logs an error, until the page has been touched.
   if (navigator.userActivation?.hasBeenActive) Vibration.vibrate(milliseconds);
 }
 
-export const pulse = () => buzz(60);
+export function startVibration(durationMs: number, intervalMs: number) {
+  vibrateOnce(durationMs);
+  const timer = setInterval(() => vibrateOnce(durationMs), intervalMs);
+  return () => clearInterval(timer);
+}
+
+export const pulse = () => vibrateOnce(60);

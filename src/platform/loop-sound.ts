@@ -4,19 +4,22 @@ import { createAudioPlayer, setAudioModeAsync, type InterruptionMode } from 'exp
 /** Loops a bundled sound, also on a phone that is set to silent or is showing another app. */
 export function loopSound(asset: number, interruptionMode: InterruptionMode) {
   const mode = { playsInSilentMode: true, shouldPlayInBackground: true, interruptionMode };
-  setAudioModeAsync(mode).catch(noop);
   const player = createAudioPlayer(asset);
   player.loop = true;
-  try {
-    player.play();
-  } catch (error) {
-    // During a phone call the system may keep the speaker. The screen must still work.
-    console.warn('A sound could not play', error);
-  }
+  let isStopped = false;
+  // `play` activates the iOS audio session, and the default mode cannot be activated in the
+  // background or during a phone call.
+  setAudioModeAsync(mode)
+    .catch(noop)
+    .then(() => {
+      if (!isStopped) player.play();
+    })
+    .catch((error: unknown) => console.warn('A sound could not play', error));
   return {
     /** In seconds. */
     position: () => player.currentTime,
     stop() {
+      isStopped = true;
       player.pause();
       player.release();
     },

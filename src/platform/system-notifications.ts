@@ -31,10 +31,16 @@ export const systemNotifications: Notifier = {
   },
 
   onOpen(listener) {
-    const subscription = Notifications.addNotificationResponseReceivedListener((response) => {
+    function handleResponse(response: Notifications.NotificationResponse) {
+      // Otherwise the next user to sign in would receive this response again.
+      Notifications.clearLastNotificationResponse();
       const href = response.notification.request.content.data?.href;
       if (typeof href === 'string') listener(href);
-    });
+    }
+    // A tap that launches the app is emitted before any listener is registered.
+    const launchResponse = Notifications.getLastNotificationResponse();
+    if (launchResponse) handleResponse(launchResponse);
+    const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
     return () => subscription.remove();
   },
 };

@@ -3,7 +3,7 @@ import { incidentsApi } from '@dilasa/core/incidents';
 import { SECOND } from '@dilasa/core/time';
 import { afterEach, expect, jest, test } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
-import { scheduleNotificationAsync } from 'expo-notifications';
+import { getLastNotificationResponse, scheduleNotificationAsync } from 'expo-notifications';
 import { AppState, Vibration } from 'react-native';
 import {
   changeIncident,
@@ -142,3 +142,16 @@ test('in the background, the system shows each notification once', async () => {
     { title: ALARM, data: { href: `/incidents/${server.incidents[0].id}` } },
   ]);
 });
+
+test.each(['cardiologist', 'careManager'])(
+  'a notification tap that launches the app opens its screen for a %s',
+  async (member) => {
+    const data = { href: `/patients/${server.team.patient.id}` };
+    const response = { notification: { request: { content: { data } } } };
+    jest.mocked(getLastNotificationResponse).mockReturnValueOnce(response);
+
+    await openApp(server.team[member]);
+
+    expect(await screen.findByRole('heading', { name: 'Ramesh Sharma' })).toBeOnTheScreen();
+  },
+);

@@ -48,6 +48,8 @@ export function ListenButton({ lesson, from, onReach }: ListenButtonProps) {
       Speech.speak(line, {
         voice: voice.identifier,
         language: voice.language,
+        // The app's default iOS audio session is muted by the silent switch.
+        useApplicationAudioSession: false,
         onStart,
         onDone: index === utterances.length - 1 ? stop : undefined,
         onError: stop,

@@ -55,6 +55,8 @@ jest.mock('expo-notifications', () => ({
   requestPermissionsAsync: mockPermission('notifications').request,
   setNotificationChannelAsync: jest.fn(async () => {}),
   scheduleNotificationAsync: jest.fn(async () => {}),
+  getLastNotificationResponse: jest.fn(() => null),
+  clearLastNotificationResponse: jest.fn(),
   addNotificationResponseReceivedListener: () => ({ remove() {} }),
 }));
 
