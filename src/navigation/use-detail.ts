@@ -3,7 +3,8 @@ import { router, usePathname } from 'expo-router';
 /** Opens a list's items at `tab/item`, in a `ListDetailStack`. */
 export function useDetail(tab: string) {
   const path = usePathname();
-  const isOpen = (item: string) => path === `${tab}/${item}`;
+  // Also true on a route nested under `item`.
+  const isOpen = (item: string) => `${path}/`.startsWith(`${tab}/${item}/`);
 
   function open(item: string) {
     // Beside its list, one detail takes the place of another, so that Back is always the list.

@@ -4,7 +4,7 @@ export const chat = {
   messageTeam: 'Message your team',
   invitation: 'Ask about medicines, food or exercise',
   notForEmergencies: 'Chat is not for emergencies.',
-  getHelp: 'Get help now',
+  getHelp: 'Get help',
   members: 'With the care team',
   openRecord: 'Open the patient’s record',
   recent: 'Latest messages',
