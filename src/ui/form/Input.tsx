@@ -43,7 +43,7 @@ export function Input({
       keyboardAppearance={use(SchemeContext) === 'dark' ? 'dark' : 'light'}
       cursorColor={colors.accent}
       maxFontSizeMultiplier={maxGrowth(variant)}
-      className={`min-w-0 px-0 text-ink web:outline-none web:placeholder:text-muted ${className}`}
+      className={`min-w-0 px-0 text-ink web:outline-none web:placeholder:text-muted web:placeholder-shown:text-muted ${className}`}
       style={inputStyle(variant, value || input.placeholder || '')}
       {...input}
     />
