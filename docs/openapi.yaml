@@ -33,7 +33,8 @@ paths:
           $ref: "#/components/responses/Refusal"
   /health:
     get:
-      summary: 200 only while the database and the job runner work
+      summary: 200 only while the database, the job runner and the relay of socket
+        events work
       security: []
       parameters: []
       responses:

@@ -12,7 +12,7 @@ export const programmeApi = {
     response: z.object({ ambulanceNumber: z.string(), now: instantSchema }),
   },
   health: {
-    summary: '200 only while the database and the job runner work',
+    summary: '200 only while the database, the job runner and the relay of socket events work',
     method: 'GET',
     path: '/health',
     response: z.object({ status: z.literal('ok') }),
