@@ -1,3 +1,4 @@
+import { incidentsApi, SOS_TIMING } from '@dilasa/core/incidents';
 import { programmeApi } from '@dilasa/core/programme';
 import { HOUR } from '@dilasa/core/time';
 import { openDatabase } from '@dilasa/server/db/database';
@@ -6,6 +7,7 @@ import { clientOf } from '../support/client';
 import { holdLocks } from '../support/database';
 import { reading, saveReadings } from '../support/readings';
 import { startTestServer } from '../support/server';
+import { sendSos } from '../support/sos';
 import { startTcpProxy } from '../support/tcp-proxy';
 import { test } from './fixtures';
 
@@ -13,6 +15,24 @@ const TERMINATE_RELAY_LISTENERS = `select pg_terminate_backend(pid) from pg_stat
   where datname = current_database() and query like 'LISTEN "socket.io%'`;
 
 const connectWithRetries = (client) => vi.waitFor(() => client.connect(), { timeout: 20_000 });
+
+async function startSecondServer({ databaseUrl, clock, sms }) {
+  const server = await startTestServer({ settings: { databaseUrl }, clock, sms });
+  onTestFinished(server.close);
+  return server;
+}
+
+test('two servers raise and notify an overdue countdown once', async ({ server, team }) => {
+  const otherServer = await startSecondServer(server);
+  const countdown = await sendSos(team.patient, { trigger: 'fall' });
+
+  await Promise.all([server.pass(SOS_TIMING.countdown), otherServer.pass(0)]);
+  await server.delivered();
+
+  const { timeline } = await team.caregiver.call(incidentsApi.get, { params: countdown });
+  expect(timeline.map(({ kind }) => kind)).toEqual(['opened', 'raised']);
+  expect(server.sms.to(team.caregiver.phone)).toHaveLength(1);
+});
 
 test('a server has no sockets and is unhealthy while its LISTEN connection is down', async ({
   server,
@@ -37,8 +57,7 @@ test("the first socket after a LISTEN outage receives the other server's next ev
   server,
   team,
 }) => {
-  const otherServer = await startTestServer({ settings: { databaseUrl: server.databaseUrl } });
-  onTestFinished(otherServer.close);
+  const otherServer = await startSecondServer(server);
   const { socket } = await team.cardiologist.connect();
   await server.query(TERMINATE_RELAY_LISTENERS);
   await expect.poll(() => socket.connected).toBe(false);
@@ -47,6 +66,7 @@ test("the first socket after a LISTEN outage receives the other server's next ev
   await saveReadings(clientOf(otherServer.url, team.patient.token), reading('glucose', 201));
 
   await expect.poll(() => cardiologist.heard('alert:new')).toMatchObject([{ value: 201 }]);
+  await otherServer.services.relayMonitor.waitUntilListening();
 });
 
 test('a socket is closed when its session ends during the handshake', async ({ server, team }) => {
