@@ -1,9 +1,9 @@
 import { Badge } from './Badge';
 import { Icon, type Glyph } from './Icon';
-import { Tappable } from './Tappable';
+import { Tappable, type TappableProps } from './Tappable';
 import { Text } from './Text';
 
-interface ChipProps {
+interface ChipProps extends Pick<TappableProps, 'onLayout'> {
   label: string;
   selected: boolean;
   onPress: () => void;

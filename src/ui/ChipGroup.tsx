@@ -1,19 +1,23 @@
 import { ScrollView, View } from 'react-native';
 import { Chip } from './Chip';
 import type { ChoiceProps, OptionValue } from './option';
+import { useOptionScroll } from './use-option-scroll';
+import { useWide } from './use-wide';
 
 interface ChipGroupProps<Value extends OptionValue> extends ChoiceProps<Value> {
-  /** One line that scrolls to the edges of the page, in place of wrapping. */
+  /** On a phone, one line that scrolls to the edges of the page, in place of wrapping. */
   scroll?: boolean;
 }
 
 export function ChipGroup<Value extends OptionValue>(props: ChipGroupProps<Value>) {
   const { label, options, value, onChange, scroll = false } = props;
+  const isScrollable = !useWide() && scroll;
+  const { scrollViewRef, scrollToOption } = useOptionScroll();
   const chips = (
     <View
       role="radiogroup"
       aria-label={label}
-      className={`flex-row gap-2 ${scroll ? 'px-gutter py-1' : 'flex-wrap'}`}
+      className={`flex-row gap-2 ${isScrollable ? 'px-gutter py-1' : 'flex-wrap'}`}
     >
       {options.map((option) => (
         <Chip
@@ -23,14 +27,20 @@ export function ChipGroup<Value extends OptionValue>(props: ChipGroupProps<Value
           badge={option.badge}
           selected={option.value === value}
           onPress={() => onChange(option.value)}
+          onLayout={option.value === value ? scrollToOption : undefined}
         />
       ))}
     </View>
   );
-  if (!scroll) return chips;
+  if (!isScrollable) return chips;
   return (
     <View className="-mx-gutter -my-1">
-      <ScrollView className="grow-0" horizontal showsHorizontalScrollIndicator={false}>
+      <ScrollView
+        ref={scrollViewRef}
+        className="grow-0"
+        horizontal
+        showsHorizontalScrollIndicator={false}
+      >
         {chips}
       </ScrollView>
     </View>

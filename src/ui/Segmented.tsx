@@ -3,42 +3,68 @@ import { Badge } from './Badge';
 import type { ChoiceProps, OptionValue } from './option';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
+import { useOptionScroll } from './use-option-scroll';
+import { useWide } from './use-wide';
 
-/** Switches between views of one thing. It scrolls sideways when its labels do not fit. */
+/** More options than this may wrap, and stretching a partial last row would misalign it. */
+const MAX_STRETCHED_OPTIONS = 5;
+
+/**
+ * Switches between views of one thing. Labels that do not fit scroll on a phone, and wrap on a
+ * wide window, since a mouse wheel does not scroll horizontally.
+ */
 export function Segmented<Value extends OptionValue>(props: ChoiceProps<Value>) {
   const { label, options, value, onChange } = props;
+  const isWide = useWide();
+  const isStretched = !isWide || options.length <= MAX_STRETCHED_OPTIONS;
+  const { scrollViewRef, scrollToOption } = useOptionScroll();
+
+  const tabs = (
+    <View
+      role="tablist"
+      aria-label={label}
+      className={`grow flex-row px-1 ${isWide ? 'flex-wrap' : ''}`}
+    >
+      {options.map((option) => {
+        const selected = option.value === value;
+        return (
+          <Tappable
+            key={option.value}
+            role="tab"
+            aria-selected={selected}
+            onPress={() => onChange(option.value)}
+            onLayout={selected ? scrollToOption : undefined}
+            className={`min-w-12 rounded-full py-1 web:focus-visible:-outline-offset-2 ${isStretched ? 'grow' : ''}`}
+          >
+            <View
+              className={`min-h-10 flex-row items-center justify-center gap-1.5 rounded-full px-3 ${selected ? 'bg-ink' : 'bg-card'}`}
+            >
+              <Text variant="label" tone={selected ? 'onInk' : 'ink'}>
+                {option.label}
+              </Text>
+              <Badge count={option.badge} />
+            </View>
+          </Tappable>
+        );
+      })}
+    </View>
+  );
+
   return (
-    <View className="overflow-hidden rounded-full border border-line bg-card">
-      <ScrollView
-        className="grow-0"
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        contentContainerClassName="grow"
-      >
-        <View role="tablist" aria-label={label} className="grow flex-row px-1">
-          {options.map((option) => {
-            const selected = option.value === value;
-            return (
-              <Tappable
-                key={option.value}
-                role="tab"
-                aria-selected={selected}
-                onPress={() => onChange(option.value)}
-                className="min-w-12 grow rounded-full py-1 web:focus-visible:-outline-offset-2"
-              >
-                <View
-                  className={`min-h-10 flex-row items-center justify-center gap-1.5 rounded-full px-3 ${selected ? 'bg-ink' : 'bg-card'}`}
-                >
-                  <Text variant="label" tone={selected ? 'onInk' : 'ink'}>
-                    {option.label}
-                  </Text>
-                  <Badge count={option.badge} />
-                </View>
-              </Tappable>
-            );
-          })}
-        </View>
-      </ScrollView>
+    <View className="overflow-hidden rounded-sheet border border-line bg-card">
+      {isWide ? (
+        tabs
+      ) : (
+        <ScrollView
+          ref={scrollViewRef}
+          className="grow-0"
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          contentContainerClassName="grow"
+        >
+          {tabs}
+        </ScrollView>
+      )}
     </View>
   );
 }
