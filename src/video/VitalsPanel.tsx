@@ -1,31 +1,25 @@
-import HeartPulse from 'lucide-react-native/icons/heart-pulse';
-import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import { useTranslation } from 'react-i18next';
 import { PatientAlerts } from '@/alerts/PatientAlerts';
-import { FactRow } from '@/patients/page/FactRow';
+import { VitalsSection } from '@/patients/page/VitalsSection';
 import { usePatient } from '@/patients/patient-query';
-import { VitalsGrid } from '@/readings/VitalsGrid';
-import { QueryView, RowGroup, Screen, ScreenHeader } from '@/ui';
+import { PrescriptionsSection } from '@/prescriptions/PrescriptionsSection';
+import { QueryView, Screen, ScreenHeader } from '@/ui';
 
-/** Stands beside a call. A reading that the patient takes meanwhile shows at once. */
+/**
+ * The patient's live record beside a call. It includes charts and prescriptions, because
+ * navigating to the patient's page would end the call.
+ */
 export function VitalsPanel({ patientId }: { patientId: string }) {
   const { t } = useTranslation();
   return (
     <Screen>
       <QueryView query={usePatient(patientId)}>
-        {({ name, latest, ranges, condition, allergies }) => (
+        {(patient) => (
           <>
-            <ScreenHeader eyebrow={t('video.vitals')} title={name} />
-            <VitalsGrid latest={latest} ranges={ranges} />
+            <ScreenHeader eyebrow={t('video.vitals')} title={patient.name} />
             <PatientAlerts patientId={patientId} />
-            <RowGroup>
-              <FactRow icon={HeartPulse} label={t('patients.fields.condition')} value={condition} />
-              <FactRow
-                icon={ShieldAlert}
-                label={t('patients.fields.allergies')}
-                value={allergies}
-              />
-            </RowGroup>
+            <VitalsSection narrow patient={patient} />
+            <PrescriptionsSection patient={patient} />
           </>
         )}
       </QueryView>

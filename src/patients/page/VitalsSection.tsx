@@ -24,9 +24,15 @@ function mostTelling({ latest }: Patient) {
   return vitals.find((vital) => latest[vital]) ?? 'blood_pressure';
 }
 
-export function VitalsSection({ patient }: { patient: Patient }) {
+interface VitalsSectionProps {
+  patient: Patient;
+  /** Limits the tiles to two columns, for a side panel. */
+  narrow?: boolean;
+}
+
+export function VitalsSection({ patient, narrow = false }: VitalsSectionProps) {
   const { t } = useTranslation();
-  const columns = useWindowDimensions().width >= THREE_ACROSS_FROM ? 3 : 2;
+  const columns = useWindowDimensions().width >= THREE_ACROSS_FROM && !narrow ? 3 : 2;
   const isCardiologist = useUser().id === patient.cardiologistId;
   const [vital, setVital] = useState(() => mostTelling(patient));
   const { latest, ranges, condition, allergies } = patient;
