@@ -24,7 +24,9 @@ export function CancelSheet({
       onConfirm={() => cancel.mutate(undefined, { onSuccess: onClose })}
       onClose={onClose}
     >
-      {appointment.origin === 'routine' && <Text>{t('appointments.cancel.routine')}</Text>}
+      {appointment.origin !== 'by_hand' && (
+        <Text>{t(`appointments.cancel.${appointment.origin}`)}</Text>
+      )}
     </ConfirmSheet>
   );
 }

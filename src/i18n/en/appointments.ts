@@ -93,6 +93,8 @@ export const appointments = {
     title: 'Cancel this appointment?',
     message: '{{name}} is told in the app and by SMS.',
     routine: 'This check-up is skipped. The next one is 30 days on.',
+    alert:
+      'This consult follows a high-risk alert, and no other is booked in its place. Move it instead if you can.',
     confirm: 'Cancel appointment',
     keep: 'Keep it',
   },
