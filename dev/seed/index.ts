@@ -15,6 +15,7 @@ import { seedPlan } from './plan';
 import { seedRanges } from './ranges';
 import { seedReadings } from './readings';
 import type { Seed } from './seed';
+import { seedTracker } from './tracker';
 import { seedTraining } from './training';
 
 /** In order. Each runs once per database, so a new one reaches an existing database too. */
@@ -24,6 +25,7 @@ const seeds: Record<string, Seed> = {
   readings: seedReadings,
   ranges: seedRanges,
   ecg: seedEcg,
+  tracker: seedTracker,
   incidents: seedIncidents,
   plan: seedPlan,
   escalations: seedEscalations,

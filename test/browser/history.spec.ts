@@ -1,4 +1,5 @@
-import { alertsOf, bloodPressure, daysAgo, reading, saveReadings } from '../support/readings';
+import { prescribe } from '../support/plan';
+import { bloodPressure, daysAgo, reading, saveReadings } from '../support/readings';
 import { DESK, devicesOf, expect, expectAccessible, test } from './support';
 
 const button = (scope, name) => scope.getByRole('button', { name, exact: true });
@@ -36,6 +37,14 @@ test('a narrowed range reaches the open chart, and judges a reading that is then
     await expect(desk.getByText('Set by Dr. Iyer')).toBeVisible();
     await expect(phone.getByText('Target 90/60 to 130/80')).toBeVisible();
     expect(await bandTop()).toBeGreaterThan(defaultTop);
+  });
+
+  await test.step('a 1-0-1 prescription shows as two tasks', async () => {
+    await tab(phone, 'Today').click();
+    await prescribe(team, { doses: { morning: 1, afternoon: 0, night: 1 } });
+    const tasks = phone.getByRole('checkbox', { name: 'Aspirin 75 mg' });
+    await expect(tasks).toContainText(['Morning', 'Night']);
+    await tab(phone, 'Vitals').click();
   });
 
   await test.step('the next reading is judged by it, and the earlier one is not', async () => {

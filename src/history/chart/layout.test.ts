@@ -41,3 +41,8 @@ test('bars rise from zero under an open target, and take a tap above them', () =
   expect(layout.ticks.map(({ value }) => value)).toEqual([3000, 6000, 0]);
   expect(nearestPoint(layout, layout.marks[0].x, layout.plot.top).value).toBe(500);
 });
+
+test('an axis whose only labels are its ends gets a midpoint label', () => {
+  const { ticks } = chartOf('heart_rate', { heart_rate: { min: 50, max: 110 } }, { 40: 72 });
+  expect(ticks.map(({ value }) => value)).toEqual([110, 50, 80]);
+});

@@ -77,7 +77,8 @@ export function layOut({ vital, firstDay, lastDay, target, points }: VitalHistor
   const shown = widened(extent([...values, ...edges, ...(isDaily ? [0] : [])]));
   const scale = (plot.bottom - plot.top) / (shown.max - shown.min);
   const yOf = (value: number) => plot.bottom - (Math.min(value, shown.max) - shown.min) * scale;
-  const middle = edges.length === 0 ? [Math.round((shown.min + shown.max) / 2)] : [];
+  const hasInnerEdge = edges.some((edge) => edge > shown.min && edge < shown.max);
+  const middle = hasInnerEdge ? [] : [Math.round((shown.min + shown.max) / 2)];
 
   const days = period.map((day, index) => ({ day, x: middleOf(index) }));
   const namesWeekdays = dayWidth >= LABEL_GAP.weekday && days.length <= 7;
