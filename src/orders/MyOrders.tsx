@@ -1,4 +1,4 @@
-import { isOpen, orderKinds, type Order } from '@dilasa/core/orders';
+import { isOpen, orderKinds, refillOf, type Order } from '@dilasa/core/orders';
 import type { Patient } from '@dilasa/core/patients';
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
@@ -75,6 +75,7 @@ function NextRefillRow({ order, patient }: { order: Order; patient: Patient }) {
   const format = useFormat();
   if (order.nextRefillAt === null) return null;
 
+  const refill = refillOf(order.items);
   const title =
     patient.status === 'active'
       ? t('orders.refill.nextTitle', { date: format.date(order.nextRefillAt) })
@@ -84,7 +85,9 @@ function NextRefillRow({ order, patient }: { order: Order; patient: Patient }) {
     <Row
       icon={Repeat}
       title={title}
-      detail={formatOrderSummary(t, order)}
+      detail={
+        refill.items.length > 0 ? formatOrderSummary(t, refill) : t('orders.refill.allDiscontinued')
+      }
       onPress={() => openMyOrder(order.id)}
     />
   );

@@ -21,13 +21,15 @@ export function OrderQueue({ tab }: { tab: string }) {
   const [isPickerOpen, setPickerOpen] = useState(false);
 
   const controls = (
-    <View className="flex-row flex-wrap justify-between gap-2">
-      <ChipGroup
-        label={t('orders.title')}
-        options={QUEUE_VIEWS.map((value) => ({ value, label: t(`orders.queue.${value}.name`) }))}
-        value={view}
-        onChange={setView}
-      />
+    <View className="flex-row items-start gap-2">
+      <View className="flex-1">
+        <ChipGroup
+          label={t('orders.title')}
+          options={QUEUE_VIEWS.map((value) => ({ value, label: t(`orders.queue.${value}.name`) }))}
+          value={view}
+          onChange={setView}
+        />
+      </View>
       <IconButton icon={Plus} label={t('orders.new')} onPress={() => setPickerOpen(true)} />
     </View>
   );

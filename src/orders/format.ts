@@ -1,4 +1,4 @@
-import { labTests, type Order, type OrderItem } from '@dilasa/core/orders';
+import { labTests, type OrderItem } from '@dilasa/core/orders';
 import type { TFunction } from 'i18next';
 import { keepWithUnit } from '@/prescriptions/wording';
 
@@ -11,7 +11,7 @@ export function formatItemName(t: TFunction, { name }: OrderItem) {
 }
 
 /** Returns, for example, `Aspirin 75 mg and 2 more`. */
-export function formatOrderSummary(t: TFunction, { items }: Order) {
+export function formatOrderSummary(t: TFunction, { items }: { items: OrderItem[] }) {
   const [first = '', ...others] = items.map((item) => formatItemName(t, item));
   return others.length > 0 ? t('orders.andMore', { first, more: others.length }) : first;
 }

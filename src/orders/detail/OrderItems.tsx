@@ -3,6 +3,7 @@ import CircleMinus from 'lucide-react-native/icons/circle-minus';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormat } from '@/i18n/format';
+import { keepWithUnit } from '@/prescriptions/wording';
 import { Banner, Row, RowGroup, Section, Text } from '@/ui';
 import { formatItemName } from '../format';
 import { ORDER_ICONS } from '../icons';
@@ -47,7 +48,9 @@ export function OrderItems({ order }: { order: Order }) {
           tone="muted"
           icon={CircleMinus}
           title={t('orders.refill.leftOut')}
-          message={t('orders.refill.noLongerPrescribed', { names: format.list(leftOut) })}
+          message={t('orders.refill.noLongerPrescribed', {
+            names: format.list(leftOut.map(keepWithUnit)),
+          })}
         />
       )}
     </Section>

@@ -1,6 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import Phone from 'lucide-react-native/icons/phone';
 import { useTranslation } from 'react-i18next';
+import { isAccessDenied, PatientUnavailable } from '@/patients/PatientUnavailable';
 import { dial } from '@/platform/dialler';
 import { useUser } from '@/session/store';
 import { IconButton, QueryView, Screen, ScreenHeader, useWide } from '@/ui';
@@ -13,8 +14,9 @@ export function OrderScreen() {
   const isWide = useWide();
   const isCareManager = useUser().role === 'care_manager';
   const query = useOrder(useLocalSearchParams<{ id: string }>().id);
-  // `not_found` on a refetch means that access was revoked, so the cached order is hidden.
-  const order = query.error?.code === 'not_found' ? undefined : query.data;
+  // `query.data` keeps the cached order after access is revoked, so it is hidden explicitly.
+  const isDenied = isAccessDenied(query.error);
+  const order = isDenied ? undefined : query.data;
   const title = order ? t(`orders.${order.kind}.title`) : t('orders.one');
 
   return (
@@ -35,9 +37,11 @@ export function OrderScreen() {
       ) : (
         <ScreenHeader back={!(isCareManager && isWide)} title={title} />
       )}
-      <QueryView query={{ ...query, data: order }}>
-        {(loaded) => <OrderDetails key={loaded.id} order={loaded} />}
-      </QueryView>
+      {isDenied && isCareManager ? (
+        <PatientUnavailable />
+      ) : (
+        <QueryView query={query}>{(data) => <OrderDetails key={data.id} order={data} />}</QueryView>
+      )}
     </Screen>
   );
 }
