@@ -1,11 +1,12 @@
 import { isStaff } from '@dilasa/core/people';
 import { useQueryClient } from '@tanstack/react-query';
-import type { PropsWithChildren } from 'react';
+import { useEffect, type PropsWithChildren } from 'react';
 import { View } from 'react-native';
 import { SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AlarmHost } from '@/notifications/AlarmHost';
 import { NotificationHost } from '@/notifications/NotificationHost';
 import { ReadinessStrips } from '@/notifications/ReadinessStrips';
+import { preloadSiren } from '@/notifications/siren';
 import { useStripCount } from '@/notifications/Strip';
 import { useServerEvent } from '@/realtime/events';
 import { useUser } from '@/session/store';
@@ -20,6 +21,7 @@ export function EmergencyFrame({ children }: PropsWithChildren) {
   const { top } = useSafeAreaInsets();
   const hasStrips = useStripCount((count) => count > 0);
   useServerEvent('incident:update', (incident) => storeIncident(queryClient, incident));
+  useEffect(preloadSiren, []);
 
   return (
     <View className="flex-1">

@@ -1,15 +1,15 @@
 import VolumeX from 'lucide-react-native/icons/volume-x';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
+import { useSoundBlock } from '@/platform/loop-sound';
 import { useLiveStatus } from '@/realtime/connection';
-import { useSirenReadiness } from './siren';
 import { Strip } from './Strip';
 
 /** Tells staff whenever an SOS would not reach them at once, or would not be heard. */
 export function ReadinessStrips() {
   const { t } = useTranslation();
   const isCutOff = useLiveStatus() === 'lost';
-  const sound = useSirenReadiness();
+  const sound = useSoundBlock();
   return (
     <>
       {isCutOff && (
