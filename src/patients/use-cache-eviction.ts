@@ -17,10 +17,14 @@ const PATIENT_ID_FIELD = /"patientId":"([0-9a-f-]{36})"/g;
 
 const serializeQuery = ({ queryKey, state }: Query) => JSON.stringify([queryKey, state.data]);
 
+/** Patient data is under a `recordKey` or an incident key. Other queries hold modules and settings. */
+const holdsPatientData = ({ queryKey: [rootKey], state }: Query) =>
+  state.data !== undefined && (typeof rootKey === 'object' || rootKey === 'incidents');
+
 /** A care manager paged from outside the team keeps the emergency card until its incident ends. */
 const getEvictableQueries = (client: QueryClient) =>
   client.getQueryCache().findAll({
-    predicate: ({ state, meta }) => state.data !== undefined && !meta?.emergencyAccess,
+    predicate: (query) => holdsPatientData(query) && !query.meta?.emergencyAccess,
   });
 
 /** Includes lists across patients, whose keys do not hold `patientId`. */

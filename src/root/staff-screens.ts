@@ -3,6 +3,9 @@
 export { AlertsScreen } from '@/alerts/AlertsScreen';
 export { AppointmentScreen } from '@/appointments/schedule/AppointmentScreen';
 export { ScheduleScreen } from '@/appointments/schedule/ScheduleScreen';
+export { AuditTrailScreen } from '@/audit/AuditTrailScreen';
+export { InboxScreen } from '@/chat/InboxScreen';
+export { InboxThreadScreen, RecordThreadScreen } from '@/chat/StaffThreadScreen';
 export { EditPatientScreen } from '@/enrolment/EditPatientScreen';
 export { EnrolScreen } from '@/enrolment/EnrolScreen';
 export { EscalationScreen } from '@/escalations/EscalationScreen';

@@ -1,1 +1,3 @@
-export { RecordThreadScreen as default } from '@/chat/StaffThreadScreen';
+import { createStaffScreen } from '@/root/create-staff-screen';
+
+export default createStaffScreen('RecordThreadScreen');

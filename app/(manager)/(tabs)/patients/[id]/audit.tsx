@@ -1,1 +1,3 @@
-export { AuditTrailScreen as default } from '@/audit/AuditTrailScreen';
+import { createStaffScreen } from '@/root/create-staff-screen';
+
+export default createStaffScreen('AuditTrailScreen');
