@@ -1,5 +1,6 @@
 import { alertRoutes } from './alerts';
 import { appointmentRoutes } from './appointments';
+import { auditRoutes } from './audit';
 import { chatRoutes } from './chat';
 import { incidentRoutes } from './incidents';
 import { orderRoutes } from './orders';
@@ -18,6 +19,7 @@ export const routes = [
   ...orderRoutes,
   ...planRoutes,
   ...chatRoutes,
+  ...auditRoutes,
   ...trainingRoutes,
   ...appointmentRoutes,
 ];
