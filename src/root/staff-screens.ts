@@ -15,3 +15,4 @@ export { PatientScreen } from '@/patients/page/PatientScreen';
 export { PatientListScreen } from '@/patients/PatientListScreen';
 export { QueuesScreen } from '@/queues/QueuesScreen';
 export { StaffScreen } from '@/staff/StaffScreen';
+export { VitalsPanel } from '@/video/VitalsPanel';

@@ -92,12 +92,13 @@ test('Join enables without a refresh between 11 and 10 minutes before the start'
   server,
   team,
 }) => {
+  startTomorrowAt(server, 12);
   await book(team, inMinutes(server, 11));
   const patient = await open(team.patient, '/care/appointments');
   await expect(getJoinButton(patient)).toBeDisabled();
 
   server.clock.advance(MINUTE);
-  await patient.clock.setSystemTime(server.clock.now());
+  await patient.clock.setSystemTime(Date.now() + MINUTE);
 
   await expect(getJoinButton(patient)).toBeEnabled();
 });
