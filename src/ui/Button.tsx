@@ -18,6 +18,9 @@ const sizes = {
   large: { box: 'min-h-[72px] border-2 px-5', text: 'subheading', icon: 24 },
 } as const;
 
+/** At a larger font scale, labels wrap until a fixed footer hides the screen's content. */
+const MAX_FONT_SCALE = 1.5;
+
 export interface ButtonProps {
   label: string;
   onPress: () => void;
@@ -56,7 +59,12 @@ export function Button({
     >
       {busy && <ActivityIndicator aria-hidden color={colors[tone]} />}
       {!busy && icon && <Icon icon={icon} tone={tone} size={measures.icon} />}
-      <Text variant={measures.text} tone={tone} className="shrink text-center">
+      <Text
+        variant={measures.text}
+        tone={tone}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        className="shrink text-center"
+      >
         {label}
       </Text>
     </Tappable>

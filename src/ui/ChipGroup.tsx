@@ -39,6 +39,7 @@ export function ChipGroup<Value extends OptionValue>(props: ChipGroupProps<Value
         ref={scrollViewRef}
         className="grow-0"
         horizontal
+        keyboardShouldPersistTaps="handled"
         showsHorizontalScrollIndicator={false}
       >
         {chips}
