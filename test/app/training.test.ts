@@ -44,7 +44,6 @@ test('progress made offline outlasts a restart, and is sent as one report', asyn
 
 test('the CPR beat goes on when a phone call keeps the speaker', async () => {
   const warn = jest.spyOn(console, 'warn').mockImplementation(() => {});
-  phone.audio.currentTime = 0;
   phone.audio.play.mockImplementation(() => {
     throw new Error('The audio session is in use');
   });

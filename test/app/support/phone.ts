@@ -6,6 +6,7 @@ type Answer = 'granted' | 'denied' | 'undetermined';
 
 const player = () =>
   Object.assign(new EventEmitter(), {
+    currentTime: 0,
     play: jest.fn(),
     pause: jest.fn(),
     seekTo: jest.fn(async () => {}),

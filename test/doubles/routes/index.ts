@@ -2,6 +2,7 @@ import { alertRoutes } from './alerts';
 import { appointmentRoutes } from './appointments';
 import { auditRoutes } from './audit';
 import { chatRoutes } from './chat';
+import { historyRoutes } from './history';
 import { incidentRoutes } from './incidents';
 import { orderRoutes } from './orders';
 import { patientRoutes } from './patients';
@@ -14,6 +15,7 @@ export const routes = [
   ...peopleRoutes,
   ...patientRoutes,
   ...readingRoutes,
+  ...historyRoutes,
   ...alertRoutes,
   ...incidentRoutes,
   ...orderRoutes,
