@@ -18,12 +18,7 @@ export function PatientChatScreen() {
             <Text variant="label" tone="warning" maxFontSizeMultiplier={1.4} className="flex-1">
               {t('chat.notForEmergencies')}
             </Text>
-            <GetHelpButton
-              className="native:max-w-[55%]"
-              size="small"
-              label={t('chat.getHelp')}
-              className="max-w-[55%]"
-            />
+            <GetHelpButton size="small" label={t('chat.getHelp')} className="max-w-[55%]" />
           </View>
         </>
       }

@@ -35,7 +35,8 @@ const saveHighPressure = () =>
 
 async function queueTwoReadings() {
   await openApp(server.team.patient);
-  await screen.findByText('Dr. Meera Iyer');
+  // The day count appears once the patient's record, with its ranges, has loaded.
+  await screen.findByText(/Day 1$/);
   await setNetwork('offline');
   await save('weight', { Weight: '72,5' });
   await press('Done');

@@ -13,6 +13,5 @@ export { SearchField } from './SearchField';
 export { StepperField } from './StepperField';
 export { TextField } from './TextField';
 export { TimeField } from './TimeField';
-export type { TimeOfDay } from './TimePicker';
 export { showFieldRefusals, useSchemaForm } from './use-schema-form';
 export { WeekStrip } from './WeekStrip';
