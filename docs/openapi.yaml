@@ -1514,8 +1514,6 @@ paths:
                   type: array
                   items:
                     type: integer
-                    minimum: -10000
-                    maximum: 10000
               required:
                 - sampleRate
                 - microvolts
@@ -1575,8 +1573,6 @@ paths:
                     type: array
                     items:
                       type: integer
-                      minimum: -10000
-                      maximum: 10000
                 required:
                   - sampleRate
                   - microvolts

@@ -13,11 +13,19 @@ import {
 const MAX_SAMPLES = 60 * 512;
 const MAX_MICROVOLTS = 10_000;
 
+const isValidSample = (sample: number) =>
+  Number.isInteger(sample) && Math.abs(sample) <= MAX_MICROVOLTS;
+
 /** One lead, as the device recorded it. */
 export const traceSchema = z.object({
   /** Samples a second. */
   sampleRate: z.int().min(100).max(1000),
-  microvolts: z.array(z.int().min(-MAX_MICROVOLTS).max(MAX_MICROVOLTS)).min(100).max(MAX_SAMPLES),
+  // One check of the whole array: an issue for each invalid sample would block the event loop.
+  microvolts: z
+    .array(z.custom<number>().meta({ type: 'integer' }))
+    .min(100)
+    .max(MAX_SAMPLES)
+    .refine((samples) => samples.every(isValidSample)),
 });
 export type Trace = z.infer<typeof traceSchema>;
 
