@@ -4,7 +4,6 @@ import { appointmentSchema } from '@dilasa/core/appointments';
 import { messageSchema } from '@dilasa/core/chat';
 import { escalationDetailSchema } from '@dilasa/core/escalations';
 import { incidentSchema } from '@dilasa/core/incidents';
-import { notificationSchema } from '@dilasa/core/notifications';
 import { orderSchema } from '@dilasa/core/orders';
 import { patientSchema } from '@dilasa/core/patients';
 import { personSchema, userSchema } from '@dilasa/core/people';
@@ -29,7 +28,6 @@ const NAMED_SCHEMAS = {
   Escalation: escalationDetailSchema,
   Incident: incidentSchema,
   Message: messageSchema,
-  Notification: notificationSchema,
   Order: orderSchema,
   Patient: patientSchema,
   Person: personSchema,
