@@ -13,6 +13,8 @@ export default defineConfig({
     env: { TZ: 'America/Toronto' },
     // Each file runs a server or two, and a stock PostgreSQL takes 100 connections.
     maxWorkers: 2,
+    // No test mocks a module, so the files of a worker can share one import of the server.
+    isolate: false,
     testTimeout: 60_000,
     hookTimeout: 60_000,
     expect: { poll: { timeout: 20_000, interval: 25 } },
