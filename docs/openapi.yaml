@@ -2771,6 +2771,47 @@ paths:
                 $ref: "#/components/schemas/Order"
         default:
           $ref: "#/components/responses/Refusal"
+  /orders/{id}/visit:
+    post:
+      summary: Book a lab test order's visit, which also confirms the order
+      parameters:
+        - in: path
+          name: id
+          schema:
+            type: string
+            format: uuid
+          required: true
+      requestBody:
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                startAt:
+                  type: string
+                  format: date-time
+                durationMin:
+                  type: integer
+                  minimum: 5
+                  maximum: 120
+                note:
+                  type: string
+                  maxLength: 500
+                id:
+                  type: string
+                  format: uuid
+              required:
+                - startAt
+                - id
+      responses:
+        "200":
+          description: Success
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Order"
+        default:
+          $ref: "#/components/responses/Refusal"
   /orders/{id}/cancel:
     post:
       summary: Cancel an order with its visit and, if asked, its refill

@@ -1,15 +1,13 @@
 import type { Patient } from '@dilasa/core/patients';
 import Package from 'lucide-react-native/icons/package';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { itemsOf } from '@/api/paging';
 import { useUser } from '@/session/store';
 import { EmptyState, QueryView, RowGroup, Section, ShowMore } from '@/ui';
-import { OrderSheet } from './detail/OrderSheet';
 import { OrderRow } from './OrderRow';
 import { useOrders } from './queries';
-import { openNewOrderForPatient } from './routes';
+import { openNewOrderForPatient, openPatientOrder } from './routes';
 
 /** The Orders tab of the staff patient page. It is read-only for every role but `care_manager`. */
 export function OrdersSection({ patient }: { patient: Patient }) {
@@ -17,7 +15,6 @@ export function OrdersSection({ patient }: { patient: Patient }) {
   const canOrder = useUser().role === 'care_manager';
   const query = useOrders('all', patient.id);
   const orders = itemsOf(query.data);
-  const [selectedOrderId, setSelectedOrderId] = useState<string>();
   const link = {
     icon: Plus,
     label: t('orders.new'),
@@ -32,11 +29,7 @@ export function OrdersSection({ patient }: { patient: Patient }) {
             <>
               <RowGroup>
                 {orders.map((order) => (
-                  <OrderRow
-                    key={order.id}
-                    order={order}
-                    onPress={() => setSelectedOrderId(order.id)}
-                  />
+                  <OrderRow key={order.id} order={order} onPress={() => openPatientOrder(order)} />
                 ))}
               </RowGroup>
               <ShowMore query={query} />
@@ -50,9 +43,6 @@ export function OrdersSection({ patient }: { patient: Patient }) {
           )
         }
       </QueryView>
-      {selectedOrderId && (
-        <OrderSheet id={selectedOrderId} onClose={() => setSelectedOrderId(undefined)} />
-      )}
     </Section>
   );
 }

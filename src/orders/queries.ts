@@ -5,7 +5,9 @@ import {
   type OrderChange,
   type OrderView,
   type Refill,
+  type VisitBooking,
 } from '@dilasa/core/orders';
+import type { Topic } from '@dilasa/core/realtime';
 import { useInfiniteQuery, useQuery, useQueryClient } from '@tanstack/react-query';
 import { call } from '@/api/call';
 import { byCursor } from '@/api/paging';
@@ -32,9 +34,13 @@ export const useOrder = (id: string) =>
   useQuery({ queryKey: getOrderKey(id), queryFn: () => call(ordersApi.get, { params: { id } }) });
 
 /** Caches the response before the refetch, so that no button offers a stale status transition. */
-function useOrderMutation<Input>(patientId: string, write: (input: Input) => Promise<Order>) {
+function useOrderMutation<Input>(
+  patientId: string,
+  write: (input: Input) => Promise<Order>,
+  topics: Topic[] = ['orders'],
+) {
   const client = useQueryClient();
-  return useRecordWrite(patientId, ['orders'], async (input: Input) => {
+  return useRecordWrite(patientId, topics, async (input: Input) => {
     const order = await write(input);
     client.setQueryData(getOrderKey(order.id), order);
     return order;
@@ -49,6 +55,13 @@ export const useCreateOrder = (patientId: string) =>
 export const useChangeOrder = ({ id, patientId }: Order) =>
   useOrderMutation(patientId, (body: OrderChange) =>
     call(ordersApi.change, { params: { id }, body }),
+  );
+
+export const useBookVisit = ({ id, patientId }: Order) =>
+  useOrderMutation(
+    patientId,
+    (body: VisitBooking) => call(ordersApi.bookVisit, { params: { id }, body }),
+    ['orders', 'appointments'],
   );
 
 export const useCancelOrder = ({ id, patientId }: Order) =>

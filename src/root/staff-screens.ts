@@ -11,6 +11,7 @@ export { EnrolScreen } from '@/enrolment/EnrolScreen';
 export { EscalationScreen } from '@/escalations/EscalationScreen';
 export { IncidentBoard } from '@/incidents/IncidentBoard';
 export { IncidentScreen } from '@/incidents/IncidentScreen';
+export { RecordOrderScreen } from '@/orders/detail/RecordOrderScreen';
 export { PatientScreen } from '@/patients/page/PatientScreen';
 export { PatientListScreen } from '@/patients/PatientListScreen';
 export { QueuesScreen } from '@/queues/QueuesScreen';

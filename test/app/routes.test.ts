@@ -64,6 +64,7 @@ const EXPECTED_SCREENS = {
   '/patients/[id]/chat': STAFF_THREAD,
   '/patients/[id]/edit': { heading: 'Ramesh Sharma', text: 'Edit' },
   '/patients/[id]/order': { heading: 'New order' },
+  '/patients/[id]/orders/[orderId]': { heading: 'Ramesh Sharma', text: 'Medicine order' },
   '/patients/enrol': { heading: 'Enrol a patient' },
   '/patients/staff': { heading: 'Cardiologists' },
   '/queues': { heading: 'Queues' },
@@ -99,6 +100,7 @@ const buildHref = (path: string) =>
     .replace(/(?<=incidents\/)\[id]/, createIncident)
     .replace(/(?<=(schedule|call)\/)\[id]/, createAppointment)
     .replace(/(?<=orders\/)\[id]/, createOrder)
+    .replace('[orderId]', createOrder)
     .replace(/(?<=escalations\/)\[id]/, createEscalation)
     .replace('[id]', server.team.patient.id);
 

@@ -13,6 +13,12 @@ const LIPIDS = { kind: 'lab_test', items: [{ name: 'Lipid profile', qty: 1 }] };
 
 const change = ({ careManager }, { id }, body) =>
   careManager.call(ordersApi.change, { params: { id }, body });
+const bookVisit = ({ careManager }, { id }, body) =>
+  careManager.call(ordersApi.bookVisit, { params: { id }, body });
+const createBooking = (server, minutes) => ({
+  id: randomUUID(),
+  startAt: inMinutes(server, minutes),
+});
 const cancel = (person, { id }) => person.call(ordersApi.cancel, { params: { id }, body: {} });
 
 test("an order sent twice is one order, to the patient's home, and the queue hears of it", async ({
@@ -166,4 +172,33 @@ test("a lab order takes only its own patient's lab visit, and cancels it with it
   expect(await team.patient.call(appointmentsApi.get, { params: { id: visit.id } })).toMatchObject({
     status: 'cancelled',
   });
+});
+
+test('a replayed visit booking returns the confirmed order', async ({ server, team }) => {
+  const order = await placeOrder(team, LIPIDS);
+  const booking = createBooking(server, 60);
+  await bookVisit(team, order, booking);
+
+  expect(await bookVisit(team, order, booking)).toMatchObject({
+    status: 'confirmed',
+    appointmentId: booking.id,
+  });
+});
+
+test('an order with a scheduled visit rejects a second booking', async ({ server, team }) => {
+  const order = await placeOrder(team, LIPIDS);
+  await bookVisit(team, order, createBooking(server, 60));
+
+  await expect(bookVisit(team, order, createBooking(server, 180))).rejects.toThrow('wrong_status');
+});
+
+test('booking a visit for a cancelled order creates no appointment', async ({ server, team }) => {
+  const order = await placeOrder(team, LIPIDS);
+  const booking = createBooking(server, 60);
+  await cancel(team.patient, order);
+
+  await expect(bookVisit(team, order, booking)).rejects.toThrow('wrong_status');
+  await expect(
+    team.patient.call(appointmentsApi.get, { params: { id: booking.id } }),
+  ).rejects.toThrow('not_found');
 });

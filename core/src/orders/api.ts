@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { idParams, pageOf, pageQuery, patientQuery, type Endpoints } from '../api';
 import { newOrderSchema, orderChangeSchema, orderSchema } from './order';
 import { refillSchema } from './refill';
+import { visitBookingSchema } from './visit';
 
 /** `current` is what is open, or has its refill on. */
 export const orderViews = ['all', 'current', 'requested', 'under_way', 'finished'] as const;
@@ -35,6 +36,14 @@ export const ordersApi = {
     path: '/orders/:id',
     params: idParams,
     body: orderChangeSchema,
+    response: orderSchema,
+  },
+  bookVisit: {
+    summary: "Book a lab test order's visit, which also confirms the order",
+    method: 'POST',
+    path: '/orders/:id/visit',
+    params: idParams,
+    body: visitBookingSchema,
     response: orderSchema,
   },
   cancel: {

@@ -4,3 +4,4 @@ export * from './lab-tests';
 export * from './order';
 export * from './refill';
 export * from './status';
+export * from './visit';

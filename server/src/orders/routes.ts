@@ -2,6 +2,7 @@ import { orderingRoles, ordersApi } from '@dilasa/core/orders';
 import { roles } from '@dilasa/core/people';
 import { acrossCircles, inCircle, ownerOf } from '../access/policy';
 import { route } from '../http/route';
+import { bookVisit } from './book-visit';
 import { cancelOrder, changeOrder } from './change';
 import { listOrders, loadOrder } from './load';
 import { placeOrder } from './place';
@@ -26,6 +27,10 @@ export const orderRoutes = [
 
   route(ordersApi.change, itsCareManager, (work, { params, body, ...access }) =>
     changeOrder(work, access, params.id, body),
+  ),
+
+  route(ordersApi.bookVisit, itsCareManager, (work, { params, body, ...access }) =>
+    bookVisit(work, access, params.id, body),
   ),
 
   route(ordersApi.cancel, itsPatientOrCareManager, (work, { params, body, ...access }) =>

@@ -1,14 +1,12 @@
-import type { Appointment } from '@dilasa/core/appointments';
-import { isOpen, type Order } from '@dilasa/core/orders';
+import { isOpen, needsRebooking, type Order } from '@dilasa/core/orders';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppointmentRow } from '@/appointments/AppointmentRow';
-import { BookingSheet } from '@/appointments/booking/BookingSheet';
 import { useAppointment } from '@/appointments/queries';
 import { useUser } from '@/session/store';
-import { Button, ErrorBanner, QueryView, RowGroup, Section, Text } from '@/ui';
-import { useChangeOrder } from '../queries';
+import { Button, QueryView, RowGroup, Section, Text } from '@/ui';
+import { BookVisitSheet } from './BookVisitSheet';
 
 /** The appointment of a lab test order, or the action that books it. */
 export function LabVisit({ order }: { order: Order }) {
@@ -40,7 +38,6 @@ interface BookedVisitProps {
 function BookedVisit({ order, appointmentId, canBook }: BookedVisitProps) {
   const { t } = useTranslation();
   const query = useAppointment(appointmentId);
-  const needsRebooking = query.data?.status === 'missed' || query.data?.status === 'cancelled';
 
   return (
     <Section title={t('orders.visit.title')}>
@@ -51,7 +48,7 @@ function BookedVisit({ order, appointmentId, canBook }: BookedVisitProps) {
           </RowGroup>
         )}
       </QueryView>
-      {canBook && needsRebooking && (
+      {canBook && query.data && needsRebooking(query.data) && (
         <BookVisitButton order={order} label={t('orders.visit.bookAgain')} />
       )}
     </Section>
@@ -59,39 +56,16 @@ function BookedVisit({ order, appointmentId, canBook }: BookedVisitProps) {
 }
 
 function BookVisitButton({ order, label }: { order: Order; label: string }) {
-  const mutation = useChangeOrder(order);
   const [isSheetOpen, setSheetOpen] = useState(false);
-
-  function linkAppointment(appointment: Appointment) {
-    const status = order.status === 'requested' ? 'confirmed' : undefined;
-    mutation.mutate({ appointmentId: appointment.id, status });
-  }
-
-  // The appointment already exists, so retry only the link. Booking again would duplicate it.
-  if (mutation.isError) {
-    return (
-      <ErrorBanner error={mutation.error} onRetry={() => mutation.mutate(mutation.variables)} />
-    );
-  }
-
   return (
     <>
       <Button
         variant="outline"
         icon={CalendarPlus}
         label={label}
-        busy={mutation.isPending}
         onPress={() => setSheetOpen(true)}
       />
-      {isSheetOpen && (
-        <BookingSheet
-          patientId={order.patientId}
-          kind="lab_test"
-          note={order.items.map(({ name }) => name).join(', ')}
-          onBooked={linkAppointment}
-          onClose={() => setSheetOpen(false)}
-        />
-      )}
+      {isSheetOpen && <BookVisitSheet order={order} onClose={() => setSheetOpen(false)} />}
     </>
   );
 }

@@ -1,5 +1,7 @@
+import { randomUUID } from 'node:crypto';
 import { ordersApi } from '@dilasa/core/orders';
 import { roles } from '@dilasa/core/people';
+import { inMinutes } from '../../support/appointments';
 import { anOrder, placeOrder } from '../../support/orders';
 import { ofPatient, type AccessRow } from './row';
 
@@ -28,6 +30,14 @@ export const rows: AccessRow[] = [
     endpoint: ordersApi.change,
     allowed: ['care_manager'],
     request: onNewOrder({ status: 'confirmed', discountPct: 10 }),
+  },
+  {
+    endpoint: ordersApi.bookVisit,
+    allowed: ['care_manager'],
+    request: async (team, server) => ({
+      params: { id: (await placeOrder(team, { kind: 'lab_test' })).id },
+      body: { id: randomUUID(), startAt: inMinutes(server, 60) },
+    }),
   },
   { endpoint: ordersApi.cancel, allowed: ordering, request: onNewOrder({ stopRefill: true }) },
   {

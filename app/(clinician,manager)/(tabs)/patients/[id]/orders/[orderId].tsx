@@ -1,0 +1,3 @@
+import { createStaffScreen } from '@/root/create-staff-screen';
+
+export default createStaffScreen('RecordOrderScreen');
