@@ -46,7 +46,7 @@ export const firstAid = {
       steps: [
         'Call {{ambulance}}, even if you are unsure.',
         'Sit them down, loosen tight clothes and stay with them.',
-        'Unless ruled out below, have them chew 300 mg of plain aspirin.',
+        'Unless ruled out below, have them chew 300 mg of plain aspirin, once only.',
         'If they have their own under-the-tongue tablet, give it as prescribed, unless ruled out below.',
       ],
       warnings: [

@@ -61,7 +61,7 @@ export const errors: typeof english = {
   },
   notFound: {
     title: 'ऐसा कोई पेज नहीं है',
-    detail: 'लिंक पुराना या ग़लत हो सकता है।',
+    detail: 'लिंक पुराना या गलत हो सकता है।',
     action: 'होम स्क्रीन पर जाएँ',
   },
 };

@@ -10,7 +10,7 @@ export const training: typeof english = {
   firstAidDetail: 'फ़र्स्ट एड, बिना नेटवर्क के भी',
 
   start: 'शुरू करें, {{count}} मिनट',
-  continue: 'जारी रखें, {{count}} मिनट बाक़ी',
+  continue: 'जारी रखें, {{count}} मिनट बाकी',
   doneOn: '{{date}} को पूरा हुआ',
   statuses: { not_started: 'शुरू नहीं हुआ', under_way: 'चल रहा है', complete: 'पूरा' },
   doneOf: '{{total}} में से {{done}} पाठ पूरे',
@@ -61,7 +61,7 @@ export const training: typeof english = {
     wrong: 'यह सही नहीं। दूसरा चुनें।',
     score: '{{total}} में से {{right}} सही',
     allRight: 'तीनों हालात में आपको पता है कि क्या करना है।',
-    someWrong: 'ग़लती यहाँ हो जाए, यही अच्छा है। वजह पढ़ें और फिर से चुनें।',
+    someWrong: 'गलती यहाँ हो जाए, यही अच्छा है। वजह पढ़ें और फिर से चुनें।',
   },
 
   sources: {

@@ -37,7 +37,7 @@ steps:
       - Do not give it if they are allergic, were told not to take it, are drowsy, or have bled recently.
       - Do not give it with stroke signs, after an injury, or for a sudden tearing pain in the chest or back.
       - If they take warfarin, Acitrom, apixaban or a similar blood thinner, ask the ambulance line or the doctor first.
-      - Otherwise, once you have called, have them chew and swallow 300 mg of plain aspirin. Ask the cardiologist now which tablets to keep ready.
+      - Otherwise, once you have called, have them chew and swallow 300 mg of plain aspirin, one dose only. Ask the cardiologist now which tablets to keep ready.
   stroke-signs:
     title: Check for a stroke
     points:
