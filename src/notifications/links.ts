@@ -10,8 +10,7 @@ export const planHref = (role: Role, patientId: string) =>
 export const incidentHref = (role: Role, { id, patientId }: { id: string; patientId: string }) =>
   isStaff(role) ? `/incidents/${id}` : `/emergency?patient=${patientId}`;
 
-/** Puts a tab's list under its detail, or a tab first reached by a link would have no way to it. */
-export const openLink = (href: string) => router.navigate(href, { withAnchor: true });
+export const openLink = (href: string) => router.navigate(href);
 
 export const appointmentHref = (role: Role, id: string) =>
   isStaff(role) ? `/schedule/${id}` : '/care/appointments';
