@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { NoOpenAlerts } from '@/alerts/NoOpenAlerts';
 import { useAlertGroups } from '@/alerts/queries';
 import { useFormat } from '@/i18n/format';
+import { ConnectionLostBanner } from '@/realtime/ConnectionLostBanner';
 import { Screen, ScreenHeader, Segmented } from '@/ui';
 import { PagedList } from '@/ui/PagedList';
 import { OpenAlertCard } from './OpenAlertCard';
@@ -35,6 +36,7 @@ export function CaregiverAlertsScreen() {
         </>
       }
     >
+      <ConnectionLostBanner />
       {view === 'resolved' ? (
         <ResolvedAlerts nameOf={nameOf} />
       ) : (

@@ -11,6 +11,7 @@ import { CareTeam } from '@/patients/CareTeam';
 import { usePatient } from '@/patients/patient-query';
 import { CaregiverPlan } from '@/plan/CaregiverPlan';
 import { dial } from '@/platform/dialler';
+import { ConnectionLostBanner } from '@/realtime/ConnectionLostBanner';
 import { NotificationsBanner } from '@/settings/NotificationsBanner';
 import { TrainingSummary } from '@/training/TrainingSummary';
 import { Button, ErrorBanner } from '@/ui';
@@ -39,6 +40,7 @@ export function PatientOverview({ current, patients }: PatientOverviewProps) {
     <>
       <HomeHeader title={headlineOf(t, current, groups, now)} />
       {patients.length > 1 && <PatientSwitch patients={patients} currentId={current.id} />}
+      <ConnectionLostBanner />
       <ErrorBanner error={!alerts.data && alerts.error} onRetry={() => void alerts.refetch()} />
       {unescalated.map((group) => (
         <OpenAlertCard key={group.key} group={group} />

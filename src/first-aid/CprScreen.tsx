@@ -30,6 +30,7 @@ export function CprScreen() {
 
   return (
     <Screen
+      urgent
       scheme="dark"
       header={<ScreenHeader back title={t('firstAid.cpr.heading')} />}
       footer={<CallAmbulanceButton variant="danger" />}

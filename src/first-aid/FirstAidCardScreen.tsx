@@ -23,6 +23,7 @@ export function FirstAidCardScreen({ name }: { name: string }) {
 
   return (
     <Screen
+      urgent
       header={<ScreenHeader back eyebrow={t('firstAid.title')} title={words.title} />}
       footer={<CallAmbulanceButton variant="danger" />}
     >

@@ -7,6 +7,7 @@ export function FirstAidScreen() {
   const { t } = useTranslation();
   return (
     <Screen
+      urgent
       header={<ScreenHeader back eyebrow={t('firstAid.eyebrow')} title={t('firstAid.title')} />}
       footer={<CallAmbulanceButton variant="danger" />}
     >

@@ -1,12 +1,11 @@
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useTranslation } from 'react-i18next';
 import { PatientSwitch } from '@/caregiver/PatientSwitch';
 import { useCaredFor } from '@/caregiver/use-cared-for';
 import { CprCard } from '@/first-aid/CprCard';
 import { WhatToDoNow } from '@/first-aid/WhatToDoNow';
 import { useTodaysMedicines } from '@/prescriptions/queries';
-import { useLiveStatus } from '@/realtime/connection';
-import { Banner, ErrorBanner, Screen, ScreenHeader, Section } from '@/ui';
+import { ConnectionLostBanner } from '@/realtime/ConnectionLostBanner';
+import { ErrorBanner, Screen, ScreenHeader, Section } from '@/ui';
 import { AmbulanceFacts } from './AmbulanceFacts';
 import { CallForHelp } from './CallForHelp';
 import { CallPatientOrManager } from './CallPatientOrManager';
@@ -19,10 +18,9 @@ export function CaregiverEmergencyScreen() {
   const { query, patients, current } = useCaredFor();
   const { live, ended } = usePatientIncident(current?.id);
   const medicines = useTodaysMedicines(current?.id);
-  const isCutOff = useLiveStatus() === 'lost';
 
   return (
-    <Screen>
+    <Screen urgent>
       <ScreenHeader back title={t('incidents.emergency.title')} />
       {current && patients.length > 1 && (
         <PatientSwitch patients={patients} currentId={current.id} />
@@ -30,7 +28,7 @@ export function CaregiverEmergencyScreen() {
       {ended && <OutcomeBanner incident={ended} />}
       <CallForHelp incident={live} />
       <CprCard />
-      {live && isCutOff && <Banner tone="warning" icon={CloudOff} title={t('incidents.cutOff')} />}
+      {live && <ConnectionLostBanner />}
       {current ? (
         <>
           <CallPatientOrManager patient={current} responder={live?.responder} />

@@ -5,8 +5,9 @@ import { View } from 'react-native';
 import { SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AlarmHost } from '@/notifications/AlarmHost';
 import { NotificationHost } from '@/notifications/NotificationHost';
-import { ReadinessStrips } from '@/notifications/ReadinessStrips';
+import { NotLiveStrip } from '@/notifications/NotLiveStrip';
 import { preloadSiren } from '@/notifications/siren';
+import { SoundBlockedStrip } from '@/notifications/SoundBlockedStrip';
 import { useStripCount } from '@/notifications/Strip';
 import { useServerEvent } from '@/realtime/events';
 import { useUser } from '@/session/store';
@@ -32,9 +33,10 @@ export function EmergencyFrame({ children }: PropsWithChildren) {
           <>
             <AlarmHost />
             <LiveIncidentStrips />
+            {isStaff(role) && <NotLiveStrip />}
+            <SoundBlockedStrip />
           </>
         )}
-        {isStaff(role) && <ReadinessStrips />}
       </View>
       {/* Under a strip, the screens have no status bar to keep clear of. */}
       <SafeAreaProvider>{children}</SafeAreaProvider>

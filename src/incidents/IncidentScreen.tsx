@@ -28,7 +28,7 @@ export function IncidentScreen() {
   const canAct = isManager && query.data !== undefined && isRaised(query.data);
 
   return (
-    <Screen wide key={id}>
+    <Screen urgent wide key={id}>
       <ScreenHeader
         back={!isBesideBoard}
         eyebrow={query.data && wording.eyebrow(query.data)}

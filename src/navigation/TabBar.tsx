@@ -45,7 +45,7 @@ export function TabBar({ action, ...list }: TabListProps & { action?: ReactNode 
               <Tappable
                 key={tab.name}
                 {...control(tab)}
-                className={`h-14 min-w-11 shrink grow items-center justify-center rounded-full ${selected && crowded ? 'px-2.5' : 'px-0.5'} ${selected ? 'bg-accent-wash' : 'bg-card'}`}
+                className={`h-14 min-w-12 shrink grow items-center justify-center rounded-full ${selected && crowded ? 'px-2.5' : 'px-0.5'} ${selected ? 'bg-accent-wash' : 'bg-card'}`}
               >
                 <Icon icon={tab.icon} tone={tone} />
                 {(selected || allLabelled) && (

@@ -1,9 +1,9 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useState } from 'react';
 import { createQueryClient } from '@/api/query-client';
+import { GestureRoot } from '@/ui/GestureRoot';
 import { LookProvider } from '@/ui/theme/LookProvider';
 import { InvitationGate } from '@/video/InvitationGate';
-import { GestureRoot } from './GestureRoot';
 import { SessionGate } from './SessionGate';
 
 export function RootLayout() {

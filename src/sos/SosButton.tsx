@@ -1,40 +1,14 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Text } from '@/ui';
-import { FOCUS_RING } from '@/ui/Tappable';
 import { beginSos } from './actions';
-import { holdEquivalents } from './hold-equivalents';
-import { HoldDetector } from './HoldDetector';
+import { HoldButton } from './HoldButton';
 import { HoldHintSheet } from './HoldHintSheet';
-import { HoldProgress } from './HoldProgress';
 import { useHold } from './use-hold';
 
 export function SosButton() {
-  const { t } = useTranslation();
   const hold = useHold(() => beginSos('manual'));
-
   return (
     <View>
-      {hold.endsAt !== null && <HoldProgress endsAt={hold.endsAt} />}
-      <View
-        role="button"
-        aria-label={t('sos.button.label')}
-        tabIndex={0}
-        className={`rounded-full ${FOCUS_RING}`}
-        {...holdEquivalents(hold)}
-      >
-        <HoldDetector hold={hold}>
-          <View className="-m-1 rounded-full bg-sos/15 p-1">
-            <View
-              className={`h-[72px] w-[72px] items-center justify-center rounded-full ${hold.endsAt === null ? 'bg-sos' : 'bg-emergency'}`}
-            >
-              <Text variant="heading" tone="white" allowFontScaling={false}>
-                {t('sos.name')}
-              </Text>
-            </View>
-          </View>
-        </HoldDetector>
-      </View>
+      <HoldButton hold={hold} />
       {hold.wasCutShort && <HoldHintSheet onClose={hold.reset} />}
     </View>
   );

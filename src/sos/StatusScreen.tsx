@@ -1,11 +1,9 @@
 import type { Incident } from '@dilasa/core/incidents';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useTranslation } from 'react-i18next';
 import { useIncidentWording } from '@/incidents/wording';
-import { useLiveStatus } from '@/realtime/connection';
+import { ConnectionLostBanner } from '@/realtime/ConnectionLostBanner';
 import {
-  Banner,
   CallAmbulanceButton,
   IconButton,
   NumberedSteps,
@@ -23,7 +21,6 @@ export function StatusScreen({ incident }: { incident: Incident }) {
   const { t } = useTranslation();
   const wording = useIncidentWording();
   const headline = useHeadline(incident);
-  const isCutOff = useLiveStatus() === 'lost';
   const advice = [incident.trigger === 'fall' ? 'stayDown' : 'sit', 'door', 'phone'] as const;
 
   return (
@@ -36,7 +33,7 @@ export function StatusScreen({ incident }: { incident: Incident }) {
         }
       />
       <CallAmbulanceButton variant="danger" size="large" />
-      {isCutOff && <Banner urgent tone="warning" icon={CloudOff} title={t('incidents.cutOff')} />}
+      <ConnectionLostBanner />
       <StatusSteps incident={incident} />
       <Section title={t('sos.waiting.title')}>
         <NumberedSteps steps={advice.map((step) => t(`sos.waiting.${step}`))} />

@@ -8,7 +8,9 @@ import { Row, RowGroup, Tick } from '@/ui';
 export function StatusSteps({ incident }: { incident: Incident }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { lat, raisedAt, responder } = incident;
+  const { lat, raisedAt, awaitsResponse } = incident;
+  // A repeated SOS needs a new response, so the earlier one no longer completes the step.
+  const responder = awaitsResponse ? null : incident.responder;
   const viewers = sightingsOf(incident);
   const repeat = lastEntry(incident, 'raised', 'repeated');
 
@@ -24,7 +26,7 @@ export function StatusSteps({ incident }: { incident: Incident }) {
     },
     {
       title: responder ? t('incidents.responding', responder) : t('sos.steps.response'),
-      at: lastEntry(incident, 'responding')?.at,
+      at: responder && lastEntry(incident, 'responding')?.at,
     },
     { title: t('sos.steps.ambulance'), at: lastEntry(incident, 'called_ambulance')?.at },
   ];

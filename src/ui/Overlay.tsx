@@ -1,6 +1,7 @@
 import type { PropsWithChildren } from 'react';
 import { Modal, Platform, View } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
+import { GestureRoot } from './GestureRoot';
 
 interface OverlayProps extends PropsWithChildren {
   label: string;
@@ -35,7 +36,8 @@ export function Overlay({ label, transparent, onRequestClose, children }: Overla
       aria-label={label}
       onRequestClose={onRequestClose}
     >
-      {children}
+      {/* An Android Modal is a separate window, outside the app's gesture root. */}
+      <GestureRoot>{children}</GestureRoot>
     </Modal>
   );
 }

@@ -4,13 +4,17 @@ import { useReducedMotion } from './use-reduced-motion';
 
 interface RiseProps extends PropsWithChildren {
   distance?: number;
+  /** False renders the content fully visible on the first frame. */
+  animated?: boolean;
   /** Classes do not reach an animated view on the web. */
   style?: ViewStyle;
 }
 
 /** Fades its content in with a short rise, unless the user has asked for less motion. */
-export function Rise({ distance = 10, style, children }: RiseProps) {
-  const [arrival] = useState(() => new Animated.Value(useReducedMotion.getState() ? 1 : 0));
+export function Rise({ distance = 10, animated = true, style, children }: RiseProps) {
+  const [arrival] = useState(
+    () => new Animated.Value(animated && !useReducedMotion.getState() ? 0 : 1),
+  );
 
   useEffect(() => {
     const entry = Animated.timing(arrival, {

@@ -5,6 +5,7 @@ import { SafeAreaView, useSafeAreaFrame } from 'react-native-safe-area-context';
 import { columnClass, useBottomSpace } from './page-frame';
 import { PageGlow } from './PageGlow';
 import { Rise } from './Rise';
+import { InTakeoverContext } from './takeover-store';
 import { SchemeContext } from './theme/scheme';
 import { ThemeScope } from './theme/ThemeScope';
 import type { Scheme } from './theme/tokens';
@@ -18,6 +19,8 @@ interface ScreenProps extends PropsWithChildren, Pick<ScrollViewProps, 'onScroll
   scroll?: boolean;
   /** Lets a staff page grow past the phone-width column. */
   wide?: boolean;
+  /** Skips the entry animation, which can stall on a busy phone. Defaults to true in a `Takeover`. */
+  urgent?: boolean;
   scheme?: Scheme;
   scrollRef?: Ref<ScrollView>;
 }
@@ -28,6 +31,7 @@ const FILL = { flex: 1 };
 export function Screen(props: ScreenProps) {
   const { header, footer, scroll = true, wide = false, scrollRef, onScroll, children } = props;
   const scheme = props.scheme ?? use(SchemeContext);
+  const urgent = props.urgent ?? use(InTakeoverContext);
   const clearOfBars = { paddingBottom: useBottomSpace() };
   // Status strips push the screen down, and KeyboardAvoidingView measures only within its parent.
   const keyboardOffset = useSafeAreaFrame().y;
@@ -40,7 +44,7 @@ export function Screen(props: ScreenProps) {
       <PageGlow />
       <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={keyboardOffset} style={FILL}>
         <SafeAreaView edges={['top', 'left', 'right']} style={FILL}>
-          <Rise style={FILL}>
+          <Rise animated={!urgent} style={FILL}>
             {header ? <View className={`${column} pb-2 pt-6`}>{header}</View> : null}
             {scroll ? (
               <ScrollView

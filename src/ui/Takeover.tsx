@@ -2,7 +2,7 @@ import { useEffect, type PropsWithChildren } from 'react';
 import { AccessibilityInfo, Keyboard } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Overlay } from './Overlay';
-import { useTakenOver } from './takeover-store';
+import { InTakeoverContext, useTakenOver } from './takeover-store';
 import { usePreferredScheme } from './theme/scheme';
 import { ThemeScope } from './theme/ThemeScope';
 
@@ -29,7 +29,7 @@ export function Takeover({ label, onBack, children }: TakeoverProps) {
       <SafeAreaProvider>
         {/* It takes the focus itself, or a key that is still held would press its first button. */}
         <ThemeScope scheme={scheme} tabIndex={-1} className="flex-1 bg-page web:outline-none">
-          {children}
+          <InTakeoverContext value>{children}</InTakeoverContext>
         </ThemeScope>
       </SafeAreaProvider>
     </Overlay>

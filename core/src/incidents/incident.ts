@@ -87,6 +87,15 @@ export type Incident = z.infer<typeof incidentSchema>;
 export const isLive = ({ status }: Pick<Incident, 'status'>) =>
   liveStatuses.some((live) => live === status);
 
-/** Nobody has responded in time: the patient should call the ambulance. */
-export const isUnanswered = ({ status, raisedAt }: Incident, now: Moment) =>
-  status === 'raised' && raisedAt !== null && elapsed(raisedAt, now) >= SOS_TIMING.firstPageAfter;
+/** Whether an SOS, first or repeated, has had no response for `SOS_TIMING.firstPageAfter`. */
+export function isUnanswered(
+  { awaitsResponse, timeline }: Pick<Incident, 'awaitsResponse' | 'timeline'>,
+  now: Moment,
+) {
+  if (!awaitsResponse) return false;
+  const lastResponseIndex = timeline.map(({ kind }) => kind).lastIndexOf('responding');
+  return timeline
+    .slice(lastResponseIndex + 1)
+    .filter(({ kind }) => kind === 'raised' || kind === 'repeated')
+    .some(({ at }) => elapsed(at, now) >= SOS_TIMING.firstPageAfter);
+}
