@@ -3,6 +3,8 @@ import { noop } from '@tanstack/react-query';
 import { Asset } from 'expo-asset';
 import { useEffect, useState } from 'react';
 
+const SAMPLE_RATE = 44_100;
+
 // Web Audio loops with no gap, and its state tells whether the browser blocks sound.
 let context: AudioContext | undefined;
 const recordings = new Map<number, AudioBuffer>();
@@ -15,7 +17,9 @@ async function load(asset: number) {
   const loaded = recordings.get(asset);
   if (loaded) return loaded;
   const response = await fetch(Asset.fromModule(asset).uri);
-  const recording = await speaker().decodeAudioData(await response.arrayBuffer());
+  // An offline context decodes without opening the audio device, which would block startup.
+  const decoder = new OfflineAudioContext({ length: 1, sampleRate: SAMPLE_RATE });
+  const recording = await decoder.decodeAudioData(await response.arrayBuffer());
   recordings.set(asset, recording);
   return recording;
 }
