@@ -1,10 +1,10 @@
-import { useId } from 'react';
+import { memo, useId } from 'react';
 import { View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { useColors } from '@/ui';
 
 /** Fades the content into the page as it passes under the tab bar. */
-export function PageFade() {
+export const PageFade = memo(function PageFade() {
   const { page } = useColors();
   const id = useId();
   return (
@@ -20,4 +20,4 @@ export function PageFade() {
       </Svg>
     </View>
   );
-}
+});

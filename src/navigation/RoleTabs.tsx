@@ -2,6 +2,7 @@ import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 import { useWide } from '@/ui';
 import { TabBarClearance } from '@/ui/page-frame';
+import { DeferredMount } from './DeferredMount';
 import { Sidebar } from './Sidebar';
 import type { Tab, TabListProps } from './tab';
 import { TAB_BAR_HEIGHT, TabBar } from './TabBar';
@@ -36,6 +37,7 @@ export function RoleTabs({ tabs, action, sidebarUser }: RoleTabsProps) {
       <Tabs
         backBehavior="history"
         screenOptions={{ headerShown: false, tabBarPosition: sidebar ? 'left' : 'bottom' }}
+        screenLayout={({ children }) => <DeferredMount>{children}</DeferredMount>}
         tabBar={(bar) =>
           sidebar ? (
             <Sidebar {...listOf(tabs, bar)} userName={sidebarUser} />

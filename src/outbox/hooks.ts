@@ -1,5 +1,6 @@
-import { createContext, use, useMemo } from 'react';
+import { createContext, use } from 'react';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/shallow';
 import { isOfKind, type OutboxKind } from './item';
 import type { Outbox } from './outbox';
 
@@ -13,8 +14,11 @@ export function useOutbox(): Outbox {
 
 /** The unsent items of one kind, oldest first, refused ones included. */
 export function useUnsent<Payload>(kind: OutboxKind<Payload>) {
-  const items = useStore(useOutbox().queue, (state) => state.items);
-  return useMemo(() => items.filter((item) => isOfKind(item, kind)), [items, kind]);
+  // Compared shallowly, so that a change to another kind causes no render.
+  return useStore(
+    useOutbox().queue,
+    useShallow(({ items }) => items.filter((item) => isOfKind(item, kind))),
+  );
 }
 
 /** Undefined once the server has it. */

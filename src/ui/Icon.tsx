@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { useColors } from './theme/scheme';
 import type { ColorName } from './theme/tokens';
@@ -12,10 +13,10 @@ interface IconProps {
 }
 
 /** Icons are decoration: the word or the control around one carries its meaning. */
-export function Icon({ icon: Drawing, tone = 'ink', size = 22 }: IconProps) {
+export const Icon = memo(function Icon({ icon: Drawing, tone = 'ink', size = 22 }: IconProps) {
   return (
     <View aria-hidden>
       <Drawing color={useColors()[tone]} size={size} />
     </View>
   );
-}
+});

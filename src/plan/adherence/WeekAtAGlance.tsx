@@ -1,5 +1,6 @@
 import { reviewDays, type Plan } from '@dilasa/core/plan';
 import { weekOf } from '@dilasa/core/time';
+import { useDeferredValue, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useToday } from '@/api/clock';
@@ -9,7 +10,9 @@ import { WeekDay } from './WeekDay';
 export function WeekAtAGlance({ plan }: { plan: Plan }) {
   const { t } = useTranslation();
   const today = useToday();
-  const week = reviewDays(plan, weekOf(today));
+  // Deferred, so that a ticked task is painted before the week is recomputed.
+  const deferredPlan = useDeferredValue(plan);
+  const week = useMemo(() => reviewDays(deferredPlan, weekOf(today)), [deferredPlan, today]);
   const { dueCount: total = 0, undone = [] } = week.find(({ day }) => day === today) ?? {};
 
   return (

@@ -1,5 +1,6 @@
 import type { DayReview } from '@dilasa/core/plan';
 import type { Day } from '@dilasa/core/time';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormat } from '@/i18n/format';
@@ -7,7 +8,7 @@ import { ProgressRing, Text } from '@/ui';
 import { DayMark } from './DayMark';
 
 /** One day of the week. Today cannot be missed yet, so it shows how much is done. */
-export function WeekDay({ review, today }: { review: DayReview; today: Day }) {
+export const WeekDay = memo(function WeekDay({ review, today }: { review: DayReview; today: Day }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { day, dueCount: total, undone } = review;
@@ -38,4 +39,4 @@ export function WeekDay({ review, today }: { review: DayReview; today: Day }) {
       {day === today && <View className="h-1 w-4 rounded-full bg-accent" />}
     </View>
   );
-}
+});

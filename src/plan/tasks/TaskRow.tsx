@@ -1,0 +1,41 @@
+import { isDone, toggleTicks, type Task } from '@dilasa/core/plan';
+import type { Day } from '@dilasa/core/time';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { shallow } from 'zustand/shallow';
+import { useOutbox } from '@/outbox/hooks';
+import { Checkbox, showToast } from '@/ui';
+import { ITEM_ICONS } from '../icons';
+import { detailOf, titleOf } from '../wording';
+import { tickKind } from './tick-kind';
+
+interface TaskRowProps {
+  task: Task;
+  day: Day;
+}
+
+/** `task` is rebuilt at every tick, so it is compared by content. */
+const arePropsEqual = (previous: TaskRowProps, next: TaskRowProps) =>
+  previous.day === next.day &&
+  previous.task.item === next.task.item &&
+  shallow(previous.task.doneOn, next.task.doneOn);
+
+export const TaskRow = memo(function TaskRow({ task, day }: TaskRowProps) {
+  const { t } = useTranslation();
+  const outbox = useOutbox();
+
+  function toggleTask() {
+    const saving = toggleTicks(task, day).map((tick) => outbox.add(tickKind, tick));
+    Promise.all(saving).catch(() => showToast(t('plan.ticks.notStored'), 'failed'));
+  }
+
+  return (
+    <Checkbox
+      icon={ITEM_ICONS[task.item.kind]}
+      label={titleOf(t, task.item)}
+      detail={detailOf(t, task.item)}
+      value={isDone(task)}
+      onChange={toggleTask}
+    />
+  );
+}, arePropsEqual);
