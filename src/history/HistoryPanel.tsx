@@ -12,7 +12,7 @@ import { Legend } from './Legend';
 import { NoPoints } from './NoPoints';
 import { PointDetail } from './PointDetail';
 import { PointList } from './PointList';
-import { useHistory } from './queries';
+import { DEFAULT_PERIOD, useHistory } from './queries';
 
 interface HistoryPanelProps {
   patientId: string;
@@ -25,7 +25,7 @@ interface HistoryPanelProps {
 export function HistoryPanel({ patientId, vital, titled = false }: HistoryPanelProps) {
   const { t } = useTranslation();
   const wording = useVitalWording();
-  const [days, setDays] = useState<Period>(30);
+  const [days, setDays] = useState<Period>(DEFAULT_PERIOD);
   const [selectedId, select] = useState<string>();
   const { actionsFor, sheet } = useCorrections(patientId);
 

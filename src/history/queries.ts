@@ -7,11 +7,15 @@ import { useRecordWrite } from '@/api/record-write';
 import { keepReceipt } from '@/readings/receipts';
 import { useUser } from '@/session/store';
 
+export const DEFAULT_PERIOD: Period = 30;
+
 export const useHistory = (patientId: string, vital: Vital, days: Period) =>
   useQuery({
     queryKey: [...recordKey('history', ['readings', 'patient'], patientId), vital, days],
     queryFn: () => call(historyApi.get, { query: { patientId, vital, days } }),
     placeholderData: keepPreviousData,
+    // A chart is up to 100 KB, so the device stores one period of each vital.
+    meta: { persist: days === DEFAULT_PERIOD },
   });
 
 export const useEditReading = (id: string) =>
