@@ -85,6 +85,8 @@ export function createFormat(language: Language) {
     month: (moment: Moment) => formatDate(moment, 'MMMM'),
     /** `Today`, `Yesterday`, `7 Jan` */
     day,
+    /** `8:42`, for use under a heading that names the part of the day. */
+    timeWithoutPeriod: (moment: Moment) => format(toLocalTime(moment), 'h:mm', options),
     /** `Today, 8:42 am` */
     dayTime: (moment: Moment, now: Moment) => `${day(moment, now)}, ${time(moment)}`,
     /** `15 min`, from milliseconds */

@@ -151,7 +151,7 @@ test("the care manager books a free slot, and it reaches the patient's open list
     .getByRole('radiogroup', { name: 'Free times' })
     .getByRole('radio')
     .first();
-  await expect(firstSlot).toHaveText('10:15 am');
+  await expect(firstSlot).toHaveAccessibleName('10:15 am');
   await firstSlot.click();
   await expectAccessible(manager);
   await getButton(sheet, /^Book for/).click();

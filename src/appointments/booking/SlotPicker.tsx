@@ -6,8 +6,8 @@ import { useToday } from '@/api/clock';
 import { useFormat } from '@/i18n/format';
 import { Card, QueryView, RowGroup, Switch, Text } from '@/ui';
 import { WeekStrip } from '@/ui/form';
-import { PickerGrid } from '@/ui/form/PickerGrid';
 import { useFreeSlots } from '../queries';
+import { SlotGrid } from './SlotGrid';
 
 interface SlotPickerProps {
   search: Omit<SlotSearch, 'weekOf'>;
@@ -30,16 +30,12 @@ export function SlotPicker({ search, day, onDayChange, value, onChange }: SlotPi
     (query.data?.byDay[date] ?? []).filter(
       ({ startAt, isUsualHour }) => isUsualHour || showsOffHours || startAt === value,
     );
-  const options = freeOn(day).map(({ startAt }) => ({
-    value: startAt,
-    label: format.time(startAt),
-  }));
-  const label = t('appointments.booking.time');
+  const startTimes = freeOn(day).map(({ startAt }) => startAt);
 
   return (
     <>
       <Text variant="label" className="-mb-1.5">
-        {label}
+        {t('appointments.booking.time')}
       </Text>
       <WeekStrip
         value={day}
@@ -51,14 +47,8 @@ export function SlotPicker({ search, day, onDayChange, value, onChange }: SlotPi
       />
       <QueryView query={query}>
         {() =>
-          options.length > 0 ? (
-            <PickerGrid
-              label={label}
-              columns={3}
-              options={options}
-              value={value}
-              onChange={onChange}
-            />
+          startTimes.length > 0 ? (
+            <SlotGrid startTimes={startTimes} value={value} onChange={onChange} />
           ) : (
             <Card>
               <Text tone="muted">{t('appointments.booking.noneFree')}</Text>

@@ -75,6 +75,7 @@ export const appointments = {
     note: 'Note for the patient (optional)',
     noteHint: 'The place, or how to prepare.',
     time: 'Free times',
+    dayParts: { morning: 'Morning', afternoon: 'Afternoon', evening: 'Evening', night: 'Night' },
     free_one: '{{count}} free time',
     free_other: '{{count}} free times',
     noneFree: 'No free time on this day. Try another day.',

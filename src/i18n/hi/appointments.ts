@@ -52,7 +52,7 @@ export const appointments: typeof english = {
   schedule: {
     title: 'शेड्यूल',
     calendar: 'कैलेंडर',
-    toFollowUp: 'फ़ॉलो-अप',
+    toFollowUp: 'ध्यान दें',
     count_one: '{{count}} अपॉइंटमेंट',
     count_other: '{{count}} अपॉइंटमेंट',
     none: {
@@ -61,7 +61,7 @@ export const appointments: typeof english = {
         detail: 'जिस दिन अपॉइंटमेंट होते हैं, उसके नीचे उनकी गिनती दिखती है।',
       },
       toFollowUp: {
-        title: 'कोई फ़ॉलो-अप बाकी नहीं',
+        title: 'सब निपट चुका है',
         detail: 'छूटी कॉल, आम समय के बाहर की कॉल और बिना दर्ज विज़िट यहाँ दिखेंगी।',
       },
     },
@@ -77,6 +77,7 @@ export const appointments: typeof english = {
     note: 'मरीज़ के लिए नोट (ज़रूरी नहीं)',
     noteHint: 'जगह, या क्या तैयारी करनी है।',
     time: 'खाली समय',
+    dayParts: { morning: 'सुबह', afternoon: 'दोपहर', evening: 'शाम', night: 'रात' },
     free_one: '{{count}} खाली समय',
     free_other: '{{count}} खाली समय',
     noneFree: 'इस दिन कोई समय खाली नहीं है। कोई और दिन देखें।',
@@ -101,6 +102,6 @@ export const appointments: typeof english = {
     keep: 'रहने दें',
   },
   mark: { question: 'क्या यह हो गया?' },
-  followedUp: 'फ़ॉलो-अप हो गया',
+  followedUp: 'निपटा दिया',
   bookAgain: 'फिर से बुक करें',
 };

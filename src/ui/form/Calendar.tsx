@@ -8,6 +8,7 @@ import { serverNow } from '@/api/clock';
 import { useFormat } from '@/i18n/format';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
+import { CalendarCard } from './CalendarCard';
 import { firstDayOf, monthOf, nextMonth, previousMonth, weeksOf, yearOf } from './months';
 import type { Month } from './months';
 import { PickerCell } from './PickerCell';
@@ -42,7 +43,7 @@ export function Calendar({
   const weeks = weeksOf(month);
 
   return (
-    <View className="rounded-card border border-line bg-card p-1">
+    <CalendarCard>
       <View className="flex-row items-center">
         <IconButton
           variant="plain"
@@ -88,6 +89,6 @@ export function Calendar({
           ))}
         </View>
       ))}
-    </View>
+    </CalendarCard>
   );
 }

@@ -12,6 +12,7 @@ import { IconButton } from '../IconButton';
 import { Tappable } from '../Tappable';
 import { Text } from '../Text';
 import { Calendar, type DayLimits } from './Calendar';
+import { CalendarCard } from './CalendarCard';
 import { monthOf, yearOf } from './months';
 import { WeekStripDay } from './WeekStripDay';
 
@@ -50,7 +51,7 @@ export function WeekStrip({ value, onChange, countOn, describeCount, min, max }:
 
   if (showsMonth) return <Calendar value={value} min={min} max={max} onChange={pickFromMonth} />;
   return (
-    <View className="rounded-card border border-line bg-card p-1">
+    <CalendarCard>
       <View className="flex-row items-center">
         <IconButton variant="plain" icon={ChevronLeft} label={t('ui.previousWeek')} {...turn(-7)} />
         <Tappable
@@ -79,6 +80,6 @@ export function WeekStrip({ value, onChange, countOn, describeCount, min, max }:
           />
         ))}
       </View>
-    </View>
+    </CalendarCard>
   );
 }
