@@ -1,8 +1,8 @@
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { FamilyContacts } from '@/patients/FamilyContacts';
 import { QueryView, Screen, ScreenHeader, useWide } from '@/ui';
 import { EscalationView } from './EscalationView';
-import { FamilyContacts } from './FamilyContacts';
 import { NoteForm } from './NoteForm';
 import { useEscalation } from './queries';
 
@@ -24,7 +24,17 @@ export function EscalationScreen() {
         {(escalation) => (
           <>
             <EscalationView escalation={escalation}>
-              <FamilyContacts escalation={escalation} />
+              <FamilyContacts
+                patient={{
+                  id: escalation.patientId,
+                  name: escalation.patientName,
+                  phone: escalation.patientPhone,
+                }}
+                link={{
+                  label: t('plan.seePlan'),
+                  onPress: () => router.push(`/queues/${escalation.patientId}?section=plan`),
+                }}
+              />
             </EscalationView>
             <NoteForm key={id} escalation={escalation} />
           </>

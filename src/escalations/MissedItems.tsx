@@ -13,7 +13,7 @@ export function MissedItems({ alert }: { alert: Alert }) {
   if (!escalation) return null;
   return (
     <Text variant="detail" tone="ink">
-      {`${headlineOf(t, escalation)}: ${reasonOf(t, escalation)}`}
+      {`${headlineOf(t, escalation)}\n${reasonOf(t, escalation)}`}
     </Text>
   );
 }

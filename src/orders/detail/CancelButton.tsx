@@ -30,7 +30,7 @@ export function CancelButton({ order, nextRefillAt }: CancelButtonProps) {
     <>
       {canCancel(role, order.status) && (
         <Button
-          variant="outline"
+          variant="dangerOutline"
           className="mt-2"
           label={t('orders.cancel.action')}
           onPress={() => setSheetOpen(true)}

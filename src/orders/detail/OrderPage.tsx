@@ -1,10 +1,10 @@
 import { isStaff } from '@dilasa/core/people';
-import Phone from 'lucide-react-native/icons/phone';
 import { useTranslation } from 'react-i18next';
+import { openLink } from '@/notifications/links';
+import { FamilyContacts } from '@/patients/FamilyContacts';
 import { isAccessDenied, PatientUnavailable } from '@/patients/PatientUnavailable';
-import { dial } from '@/platform/dialler';
 import { useUser } from '@/session/store';
-import { IconButton, QueryView, Screen, ScreenHeader } from '@/ui';
+import { QueryView, Screen, ScreenHeader } from '@/ui';
 import { useOrder } from '../queries';
 import { OrderDetails } from './OrderDetails';
 
@@ -25,18 +25,7 @@ export function OrderPage({ orderId, hasBackButton }: OrderPageProps) {
   return (
     <Screen wide={isStaffUser}>
       {isStaffUser && order ? (
-        <ScreenHeader
-          back={hasBackButton}
-          eyebrow={title}
-          title={order.patientName}
-          action={
-            <IconButton
-              icon={Phone}
-              label={t('common.callPerson', { name: order.patientName })}
-              onPress={() => void dial(order.patientPhone)}
-            />
-          }
-        />
+        <ScreenHeader back={hasBackButton} eyebrow={title} title={order.patientName} />
       ) : (
         <ScreenHeader back={hasBackButton} title={title} />
       )}
@@ -44,6 +33,15 @@ export function OrderPage({ orderId, hasBackButton }: OrderPageProps) {
         <PatientUnavailable />
       ) : (
         <QueryView query={query}>{(data) => <OrderDetails key={data.id} order={data} />}</QueryView>
+      )}
+      {isStaffUser && order && (
+        <FamilyContacts
+          patient={{ id: order.patientId, name: order.patientName, phone: order.patientPhone }}
+          link={{
+            label: t('prescriptions.title'),
+            onPress: () => openLink(`/patients/${order.patientId}?section=prescriptions`),
+          }}
+        />
       )}
     </Screen>
   );
