@@ -27,6 +27,7 @@ export function useRowStatus(patient: PatientSummary): RowStatus {
   const now = useNow();
   const cause = useSosCause(topAlert);
   const offScale = standingOffScale(patient);
+  const overview = overviewOf(latest, now);
 
   const acknowledged = (reading: string, finding: Finding): RowStatus => ({
     detail: t('patients.row.acknowledged', { reading }),
@@ -38,7 +39,6 @@ export function useRowStatus(patient: PatientSummary): RowStatus {
       const { direction, severity } = offScale;
       return acknowledged(wording.subject(offScale), { direction, severity });
     }
-    const overview = overviewOf(latest, now);
     switch (overview.state) {
       case 'none':
         return { detail: t('patients.row.noReading') };
@@ -58,8 +58,12 @@ export function useRowStatus(patient: PatientSummary): RowStatus {
   }
 
   if (topAlert) {
+    const lines = [wording.withAge(topAlert, cause)];
+    // A silent patient usually has a missed plan alert too, which must not hide the silence.
+    if (overview.state === 'silent')
+      lines.push(t('patients.row.silentFor', { count: overview.days }));
     return {
-      detail: wording.withAge(topAlert, cause),
+      detail: lines.join('\n'),
       pill: <AlertPill urgency={urgencyOf(topAlert)} count={openAlerts} />,
     };
   }
