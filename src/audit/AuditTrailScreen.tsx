@@ -25,6 +25,7 @@ export function AuditTrailScreen() {
       ) : (
         <PagedList
           query={query}
+          tabIndex={0}
           keyOf={(entry) => entry.id}
           header={<Text variant="detail">{t('audit.appendOnly')}</Text>}
           renderItem={(entry) => <AuditEntryCard entry={entry} />}

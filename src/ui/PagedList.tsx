@@ -17,10 +17,13 @@ interface PagedListProps<Item> {
   empty: ReactNode;
   /** Scrolls away with the list. */
   header?: ReactNode;
+  /** Pass 0 when no item is focusable, so that a keyboard can scroll the list. */
+  tabIndex?: 0;
 }
 
 /** A long list that fetches its next page near the end. It goes in a `<Screen scroll={false}>`. */
-export function PagedList<Item>({ query, renderItem, keyOf, empty, header }: PagedListProps<Item>) {
+export function PagedList<Item>(props: PagedListProps<Item>) {
+  const { query, renderItem, keyOf, empty, header, tabIndex } = props;
   const paddingBottom = useBottomSpace();
   const items = useMemo(() => query.data?.pages.flatMap((page) => page.items) ?? [], [query.data]);
   const fetchMore = () => void query.fetchNextPage({ cancelRefetch: false });
@@ -29,6 +32,7 @@ export function PagedList<Item>({ query, renderItem, keyOf, empty, header }: Pag
     <View className="-mx-gutter -mt-1 flex-1">
       <FlashList
         data={items}
+        tabIndex={tabIndex}
         // Cells are keyed by place, or after a reorder Tab and screen readers would keep the old order.
         keyExtractor={(_, place) => String(place)}
         renderItem={({ item }) => (
