@@ -1,16 +1,14 @@
 import { View } from 'react-native';
 import { MissedItems } from '@/escalations/MissedItems';
 import { Icon, Text } from '@/ui';
-import { washClass } from '@/ui/theme/tones';
 import { GroupActions, type GroupActionsProps } from './GroupActions';
-import { ALERT_LOOKS, isQuiet, urgencyOfGroup } from './look';
+import { ALERT_LOOKS, getBannerClass, urgencyOfGroup } from './look';
 import { useAlertWording } from './wording';
 
 /** A group on its patient's page. */
 export function GroupBanner({ group, onResolve }: GroupActionsProps) {
   const wording = useAlertWording();
   const { tone, icon } = ALERT_LOOKS[urgencyOfGroup(group)];
-  const ground = isQuiet(group) ? 'border-line bg-card' : `border-transparent ${washClass[tone]}`;
   const summary = wording.summary(group);
   const worst = wording.worst(group);
   const seen = wording.seen(group.latest);
@@ -19,7 +17,7 @@ export function GroupBanner({ group, onResolve }: GroupActionsProps) {
     <View
       role="group"
       aria-label={summary}
-      className={`flex-row flex-wrap items-center gap-3 rounded-card border p-4 ${ground}`}
+      className={`flex-row flex-wrap items-center gap-3 rounded-card border p-4 ${getBannerClass(group)}`}
     >
       <View className="shrink grow-[99] basis-72 flex-row gap-3">
         <Icon icon={icon} tone={tone} />

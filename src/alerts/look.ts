@@ -2,6 +2,7 @@ import type { Alert, AlertGroup } from '@dilasa/core/alerts';
 import Bell from 'lucide-react-native/icons/bell';
 import Siren from 'lucide-react-native/icons/siren';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { washClass } from '@/ui/theme/tones';
 
 export const ALERT_LOOKS = {
   sos: { tone: 'critical', icon: Siren },
@@ -20,3 +21,9 @@ export const urgencyOfGroup = ({ latest, severity }: AlertGroup) =>
 /** An acknowledged group steps back, but an SOS stays loud until its incident closes. */
 export const isQuiet = ({ latest, waitingCount }: AlertGroup) =>
   waitingCount === 0 && latest.kind !== 'sos';
+
+/** Returns the border and background classes of the banner for `group`. */
+export function getBannerClass(group: AlertGroup) {
+  const { tone } = ALERT_LOOKS[urgencyOfGroup(group)];
+  return isQuiet(group) ? 'border-line bg-card' : `border-transparent ${washClass[tone]}`;
+}

@@ -9,7 +9,7 @@ import { OrderRow } from './OrderRow';
 import { useOrders } from './queries';
 import { openNewOrderForPatient, openPatientOrder } from './routes';
 
-/** The Orders tab of the staff patient page. It is read-only for every role but `care_manager`. */
+/** The Orders section of the staff patient page. It is read-only for every role but `care_manager`. */
 export function OrdersSection({ patient }: { patient: Patient }) {
   const { t } = useTranslation();
   const canOrder = useUser().role === 'care_manager';

@@ -1,13 +1,11 @@
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { Badge } from './Badge';
 import type { ChoiceProps, OptionValue } from './option';
+import { ScrollableTabs } from './ScrollableTabs';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 import { useOptionScroll } from './use-option-scroll';
 import { useWide } from './use-wide';
-
-/** More options than this may wrap, and stretching a partial last row would misalign it. */
-const MAX_STRETCHED_OPTIONS = 5;
 
 /**
  * Switches between views of one thing. Labels that do not fit scroll on a phone, and wrap on a
@@ -16,7 +14,6 @@ const MAX_STRETCHED_OPTIONS = 5;
 export function Segmented<Value extends OptionValue>(props: ChoiceProps<Value>) {
   const { label, options, value, onChange } = props;
   const isWide = useWide();
-  const isStretched = !isWide || options.length <= MAX_STRETCHED_OPTIONS;
   const { scrollViewRef, scrollToOption } = useOptionScroll();
 
   const tabs = (
@@ -34,7 +31,7 @@ export function Segmented<Value extends OptionValue>(props: ChoiceProps<Value>) 
             aria-selected={selected}
             onPress={() => onChange(option.value)}
             onLayout={selected ? scrollToOption : undefined}
-            className={`min-w-12 rounded-full py-1 web:focus-visible:-outline-offset-2 ${isStretched ? 'grow' : ''}`}
+            className="min-w-12 grow rounded-full py-1 web:focus-visible:-outline-offset-2"
           >
             <View
               className={`min-h-10 flex-row items-center justify-center gap-1.5 rounded-full px-3 ${selected ? 'bg-ink' : 'bg-card'}`}
@@ -52,19 +49,7 @@ export function Segmented<Value extends OptionValue>(props: ChoiceProps<Value>) 
 
   return (
     <View className="overflow-hidden rounded-sheet border border-line bg-card">
-      {isWide ? (
-        tabs
-      ) : (
-        <ScrollView
-          ref={scrollViewRef}
-          className="grow-0"
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          contentContainerClassName="grow"
-        >
-          {tabs}
-        </ScrollView>
-      )}
+      {isWide ? tabs : <ScrollableTabs scrollViewRef={scrollViewRef}>{tabs}</ScrollableTabs>}
     </View>
   );
 }

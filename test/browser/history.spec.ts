@@ -53,7 +53,7 @@ test('a narrowed range reaches the open chart, and judges a reading that is then
     await expect(phone.getByRole('dialog')).toContainText('Your target is up to 130/80.');
     await button(phone, 'Done').click();
     await expect(selected(phone)).toContainText(/135\/78.*High/);
-    await expect(desk.getByRole('group', { name: 'Blood pressure above range' })).toBeVisible();
+    await expect(button(desk, 'Blood pressure above range')).toBeVisible();
 
     await chart(phone).click({ position: { x: 50, y: 30 } });
     await expect(selected(phone)).toContainText(/136\/78.*In range.*target of that time/);
@@ -67,7 +67,8 @@ test('a narrowed range reaches the open chart, and judges a reading that is then
     await fillAndSave(phone, { 'Upper (SYS)': '125' });
     await expect(phone.getByRole('dialog', { name: '125/78 is saved.' })).toContainText('In range');
     await button(phone, 'Done').click();
-    await tab(desk, 'History').click();
+    await tab(desk, 'Profile').click();
+    await desk.getByRole('radio', { name: 'History' }).click();
     await expect(desk.getByText('The reading was corrected.')).toBeVisible();
   });
 

@@ -30,7 +30,13 @@ export const patients = {
   years_other: '{{count}} years',
   day: 'Day {{day}}',
   risk: { low: 'Low risk', moderate: 'Moderate risk', high: 'High risk' },
-  sections: { vitals: 'Vitals', profile: 'Profile', people: 'Team' },
+  sections: {
+    label: 'Section',
+    vitals: 'Vitals',
+    profile: 'Profile',
+    people: 'Team',
+    bookings: 'Bookings',
+  },
   fields: {
     name: 'Full name',
     phone: 'Mobile number',

@@ -3,6 +3,7 @@ export const ui = {
   waiting: '{{label}}, {{count}} waiting',
   decrement: '{{name}}: one fewer',
   increment: '{{name}}: one more',
+  moreTabs: 'More tabs',
   showMore: 'Show more',
   clear: 'Clear',
   choose: 'Choose',

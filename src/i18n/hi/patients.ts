@@ -32,7 +32,13 @@ export const patients: typeof english = {
   years_other: '{{count}} साल',
   day: 'दिन {{day}}',
   risk: { low: 'कम जोखिम', moderate: 'मध्यम जोखिम', high: 'ज़्यादा जोखिम' },
-  sections: { vitals: 'रीडिंग', profile: 'जानकारी', people: 'टीम' },
+  sections: {
+    label: 'हिस्सा',
+    vitals: 'रीडिंग',
+    profile: 'जानकारी',
+    people: 'टीम',
+    bookings: 'बुकिंग',
+  },
   fields: {
     name: 'पूरा नाम',
     phone: 'मोबाइल नंबर',

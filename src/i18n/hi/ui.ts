@@ -5,6 +5,7 @@ export const ui: typeof english = {
   waiting: '{{label}}, {{count}} बाकी',
   decrement: '{{name}}: एक कम करें',
   increment: '{{name}}: एक बढ़ाएँ',
+  moreTabs: 'और टैब',
   showMore: 'और दिखाएँ',
   clear: 'मिटाएँ',
   choose: 'चुनें',

@@ -23,16 +23,21 @@ export function PatientHeader({ patient }: { patient: Patient }) {
     .filter(Boolean)
     .join(' · ');
 
+  const callLabel = t('common.callPerson', { name });
   const calls = (
     <View className="shrink flex-row flex-wrap justify-end gap-2">
-      <Button
-        size="small"
-        variant="outline"
-        icon={Phone}
-        label={t('common.call')}
-        accessibilityLabel={t('common.callPerson', { name })}
-        onPress={() => dial(phone)}
-      />
+      {wide ? (
+        <Button
+          size="small"
+          variant="outline"
+          icon={Phone}
+          label={t('common.call')}
+          accessibilityLabel={callLabel}
+          onPress={() => dial(phone)}
+        />
+      ) : (
+        <IconButton icon={Phone} label={callLabel} onPress={() => dial(phone)} />
+      )}
       <TodaysCallButton patientId={patient.id} />
     </View>
   );

@@ -1,6 +1,8 @@
 import type { Patient } from '@dilasa/core/patients';
 import { overviewOf, vitals } from '@dilasa/core/readings';
+import { router } from 'expo-router';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
+import Ruler from 'lucide-react-native/icons/ruler';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,7 +13,7 @@ import { HistoryPanel } from '@/history/HistoryPanel';
 import { AdherenceStrip } from '@/plan/adherence/AdherenceStrip';
 import { VitalsGrid } from '@/readings/VitalsGrid';
 import { useUser } from '@/session/store';
-import { RowGroup } from '@/ui';
+import { Row, RowGroup } from '@/ui';
 import { FactRow } from './FactRow';
 
 /** From this window width, three tiles fit beside the sidebar and the list. */
@@ -26,7 +28,7 @@ function mostTelling({ latest }: Patient) {
 
 interface VitalsSectionProps {
   patient: Patient;
-  /** Limits the tiles to two columns, for a side panel. */
+  /** For a side panel: two columns of tiles, and no link to another section. */
   narrow?: boolean;
 }
 
@@ -50,6 +52,13 @@ export function VitalsSection({ patient, narrow = false }: VitalsSectionProps) {
       <RowGroup>
         <FactRow icon={HeartPulse} label={t('patients.fields.condition')} value={condition} />
         <FactRow icon={ShieldAlert} label={t('patients.fields.allergies')} value={allergies} />
+        {!narrow && (
+          <Row
+            icon={Ruler}
+            title={t('ranges.tab')}
+            onPress={() => router.setParams({ section: 'ranges' })}
+          />
+        )}
       </RowGroup>
       {isCardiologist && <EcgStrips patientId={patient.id} />}
     </>
