@@ -42,9 +42,6 @@ export function PatientOverview({ current, patients }: PatientOverviewProps) {
       {patients.length > 1 && <PatientSwitch patients={patients} currentId={current.id} />}
       <ConnectionLostBanner />
       <ErrorBanner error={!alerts.data && alerts.error} onRetry={() => void alerts.refetch()} />
-      {unescalated.map((group) => (
-        <OpenAlertCard key={group.key} group={group} />
-      ))}
       {current.topAlert?.severity === 'critical' && (
         <Button
           icon={Phone}
@@ -52,6 +49,9 @@ export function PatientOverview({ current, patients }: PatientOverviewProps) {
           onPress={() => dial(current.phone)}
         />
       )}
+      {unescalated.map((group) => (
+        <OpenAlertCard key={group.key} group={group} />
+      ))}
       <CaregiverEscalations patientId={current.id} />
       <NotificationsBanner />
       <PatientReadings patient={current} ranges={record?.ranges} />

@@ -17,7 +17,7 @@ export function ResolvedAlerts({ nameOf }: { nameOf: (patientId: string) => stri
           alert={alert}
           patientName={nameOf(alert.patientId)}
           outcome={t(`caregiver.resolutions.${alert.resolution ?? 'by_staff'}`)}
-          pill={<StatusPill tone="muted" icon={Check} label={t('caregiver.views.resolved')} />}
+          pill={<StatusPill tone="muted" icon={Check} label={t('caregiver.resolvedStatus')} />}
         />
       )}
       empty={

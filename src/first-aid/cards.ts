@@ -17,3 +17,5 @@ export const FIRST_AID_CARDS = [
   { name: 'low-sugar', icon: Droplet, picture: PICTURES.lowSugar },
   { name: 'bleeding', icon: Bandage, picture: PICTURES.bleeding },
 ] as const;
+
+export type FirstAidCard = (typeof FIRST_AID_CARDS)[number];

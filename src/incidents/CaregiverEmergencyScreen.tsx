@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { PatientSwitch } from '@/caregiver/PatientSwitch';
 import { useCaredFor } from '@/caregiver/use-cared-for';
 import { CprCard } from '@/first-aid/CprCard';
+import { SuggestedCard } from '@/first-aid/SuggestedCard';
 import { WhatToDoNow } from '@/first-aid/WhatToDoNow';
 import { useTodaysMedicines } from '@/prescriptions/queries';
 import { ConnectionLostBanner } from '@/realtime/ConnectionLostBanner';
@@ -28,6 +29,7 @@ export function CaregiverEmergencyScreen() {
       {ended && <OutcomeBanner incident={ended} />}
       <CallForHelp incident={live} />
       <CprCard />
+      {live && <SuggestedCard incident={live} />}
       {live && <ConnectionLostBanner />}
       {current ? (
         <>

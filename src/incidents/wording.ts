@@ -24,9 +24,10 @@ export function useIncidentWording() {
     const { responder, awaitsResponse } = incident;
     const closer = lastEntry(incident, 'closed')?.by;
     if (closer) return t('incidents.timeline.closed', closer);
-    if (responder)
-      return awaitsResponse ? t('incidents.calledAgain') : t('incidents.responding', responder);
-    return t(isUnanswered(incident, now) ? 'incidents.unanswered' : 'incidents.waiting');
+    const isOverdue = isUnanswered(incident, now);
+    if (!responder) return t(isOverdue ? 'incidents.unanswered' : 'incidents.waiting');
+    if (!awaitsResponse) return t('incidents.responding', responder);
+    return t(isOverdue ? 'incidents.repeatUnanswered' : 'incidents.calledAgain');
   }
 
   function account(incident: Incident) {

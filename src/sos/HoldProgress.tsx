@@ -18,7 +18,7 @@ export function HoldProgress({ endsAt }: { endsAt: number }) {
   return (
     <ThemeScope
       scheme="emergency"
-      className="pointer-events-none absolute bottom-[88px] right-0 w-[296px] flex-row items-center gap-4 rounded-sheet bg-page p-4"
+      className="pointer-events-none absolute bottom-[88px] right-0 w-[280px] flex-row items-center gap-4 rounded-sheet bg-page p-4"
     >
       <ProgressRing value={1 - left / SOS_TIMING.hold} label={label} size={76}>
         <Text variant="title" allowFontScaling={false}>

@@ -25,6 +25,7 @@ export const caregiver = {
       "Ask the patient's care manager to add you as their caregiver. Give them this number:\n{{phone}}",
   },
   views: { open: 'Open', resolved: 'Resolved' },
+  resolvedStatus: 'Resolved',
   resolutions: {
     by_staff: 'The care team dealt with it.',
     reading_edited: 'The reading was corrected.',

@@ -17,6 +17,7 @@ export const incidents = {
   unanswered: 'Nobody has responded yet',
   responding: '{{name}} is responding',
   calledAgain: 'Another SOS has come in',
+  repeatUnanswered: 'Nobody has responded to the new SOS',
   silent: 'Did not answer the countdown',
   saidFine: 'Said “I’m OK” at {{time}}',
   notYet: 'Not yet',

@@ -19,6 +19,7 @@ export const incidents: typeof english = {
   unanswered: 'अभी किसी ने जवाब नहीं दिया',
   responding: '{{name}} ने ज़िम्मा लिया है',
   calledAgain: 'एक और SOS आया है',
+  repeatUnanswered: 'नए SOS का अभी किसी ने जवाब नहीं दिया',
   silent: 'उलटी गिनती में जवाब नहीं दिया',
   saidFine: '“मैं ठीक हूँ” कहा ({{time}})',
   notYet: 'अभी नहीं',

@@ -16,7 +16,7 @@ export const sos: typeof english = {
   hint: {
     title: 'SOS को 3 सेकंड दबाकर रखें',
     message: 'गोला पूरा होने तक लाल बटन पर उँगली रखें। फिर हम {{people}} तक खबर पहुँचाएँगे।',
-    helpNow: 'मुझे अभी मदद चाहिए',
+    helpNow: 'अभी मदद चाहिए',
   },
   location: {
     invite: 'SOS के लिए लोकेशन चालू करें',

@@ -2,8 +2,8 @@ import type { training as english } from '../en/training';
 
 export const training: typeof english = {
   tab: 'सीखें',
-  eyebrow: 'सीखें · {{total}} में से {{done}} पूरे',
-  title: '{{name}} की देखभाल',
+  eyebrow: 'पूरे हुए पाठ: {{total}} में से {{done}}',
+  title: '{{name}} जी की देखभाल',
   titleForAll: 'घर पर देखभाल',
   groups: { emergency: 'इमरजेंसी में', everyday: 'हर दिन', recovery: 'सेहत की ओर' },
   beReady: 'तैयार रहें',
@@ -13,7 +13,7 @@ export const training: typeof english = {
   continue: 'जारी रखें, {{count}} मिनट बाकी',
   doneOn: '{{date}} को पूरा हुआ',
   statuses: { not_started: 'शुरू नहीं हुआ', under_way: 'चल रहा है', complete: 'पूरा' },
-  doneOf: '{{total}} में से {{done}} पाठ पूरे',
+  doneOf: 'पूरे हुए पाठ: {{total}} में से {{done}}',
 
   notSaved: 'आपकी प्रगति इस फ़ोन में सेव नहीं हो पाई।',
   unsent: {
