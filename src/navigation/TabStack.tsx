@@ -7,8 +7,9 @@ export function TabStack({ animated = true }: { animated?: boolean }) {
     <Stack
       screenOptions={{ headerShown: false, animation: animated ? 'default' : 'none' }}
       screenListeners={({ navigation }) => ({
-        // A notification can lead straight to a detail, which needs the index put under it.
-        focus() {
+        // A link can open a detail directly, which needs the index inserted under it. The router's
+        // `withAnchor` option would do that, but it adds `?initial=false` to the URL.
+        state() {
           const state = navigation.getState();
           if (state.routes[0]?.name === 'index') return;
           const routes = [{ name: 'index' }, ...state.routes];
