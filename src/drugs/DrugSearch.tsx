@@ -13,6 +13,12 @@ interface DrugSearchProps {
   children?: (search: { typed: string; matches: Drug[] }) => ReactNode;
 }
 
+/** The matched name, then the others: Dolo is better known as paracetamol than as acetaminophen. */
+function formatOtherNames({ knownAs }: Drug, otherNames: string[]) {
+  const unmatchedNames = otherNames.filter((name) => name !== knownAs);
+  return (knownAs ? [knownAs, ...unmatchedNames] : unmatchedNames).join(', ');
+}
+
 /** Finds a drug by ingredient or brand, or takes it as typed. Only a press ever picks one. */
 export function DrugSearch({ onPick, autoFocus, children }: DrugSearchProps) {
   const { t } = useTranslation();
@@ -40,7 +46,7 @@ export function DrugSearch({ onPick, autoFocus, children }: DrugSearchProps) {
             <Row
               key={drug.name}
               title={drugName(drug)}
-              detail={drug.knownAs ?? otherNames.join(', ')}
+              detail={formatOtherNames(drug, otherNames)}
               onPress={() => onPick(drug)}
             />
           ))}
