@@ -52,7 +52,9 @@ export function ThreadCard({ thread, title, leading, selected, onPress }: Thread
         trailing={
           lastMessage && (
             <View className="items-end gap-1">
-              <Text variant="caption">{format.age(lastMessage.sentAt, now)}</Text>
+              <Text variant="caption" maxFontSizeMultiplier={1.3}>
+                {format.age(lastMessage.sentAt, now)}
+              </Text>
               <Badge count={unread} />
             </View>
           )

@@ -10,6 +10,9 @@ const LOOKS = {
   warning: { fill: 'bg-warning-wash', ink: 'warning' },
 } as const;
 
+/** A strip does not scroll, so larger text would leave little room for the screen under it. */
+const MAX_FONT_SCALE = 1.4;
+
 export const useStripCount = create<number>(() => 0);
 
 interface StripProps {
@@ -32,11 +35,11 @@ export function Strip({ tone, icon, title, detail, onPress }: StripProps) {
     <View className="min-h-12 flex-row items-center gap-3 px-gutter py-2">
       <Icon icon={icon} tone={ink} />
       <View className="flex-1 gap-x-3 md:flex-row md:flex-wrap md:items-baseline">
-        <Text variant="label" tone={ink}>
+        <Text variant="label" tone={ink} maxFontSizeMultiplier={MAX_FONT_SCALE}>
           {title}
         </Text>
         {detail ? (
-          <Text variant="detail" tone={ink}>
+          <Text variant="detail" tone={ink} maxFontSizeMultiplier={MAX_FONT_SCALE}>
             {detail}
           </Text>
         ) : null}

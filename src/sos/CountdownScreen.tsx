@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { showIfInBackground } from '@/notifications/background';
 import { useRinging } from '@/notifications/use-ringing';
-import { Button, Screen, Text } from '@/ui';
+import { Button, Screen, Text, useLargeText } from '@/ui';
 import { cancelSos, sendSos } from './actions';
 import { CountdownRing } from './CountdownRing';
 import type { SosRequest } from './store';
@@ -15,6 +15,8 @@ export function CountdownScreen({ request }: { request: SosRequest }) {
   const { id, trigger, deadline, phase } = request;
   const title = t('sos.countdown.title');
   const body = t('sos.countdown.message', { people: useWhoIsAlerted() });
+  const isLargeText = useLargeText();
+  const ring = <CountdownRing deadline={phase === 'sending' ? 0 : deadline} />;
 
   useRinging(phase === 'counting');
   useEffect(() => showIfInBackground({ id, title, body, href: '/' }), [id, title, body]);
@@ -48,11 +50,13 @@ export function CountdownScreen({ request }: { request: SosRequest }) {
           <Text variant="hero" role="heading" className="text-center">
             {title}
           </Text>
+          {/* Large text would push the ring below the fold, so it goes before the message. */}
+          {isLargeText && ring}
           <Text variant="lead" aria-live="polite" className="text-center">
             {phase === 'sending' || phase === 'cancelling' ? t(`sos.${phase}`) : body}
           </Text>
         </View>
-        <CountdownRing deadline={phase === 'sending' ? 0 : deadline} />
+        {!isLargeText && ring}
       </View>
     </Screen>
   );

@@ -7,6 +7,7 @@ import HeartCrack from 'lucide-react-native/icons/heart-crack';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Wind from 'lucide-react-native/icons/wind';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import {
   Button,
   CallAmbulanceButton,
@@ -30,17 +31,21 @@ const ICONS: Record<KnownSymptom, Glyph> = {
   one_sided_weakness: Hand,
 };
 
+/** Under this window height, full-size cards would push the last two labels below the fold. */
+const COMPACT_BELOW_HEIGHT = 720;
+
 export function SymptomScreen({ request }: { request: SosRequest }) {
   const { t } = useTranslation();
   const { symptoms, deadline, phase } = request;
   const count = Math.ceil(useTimeLeft(deadline, SECOND / 2) / SECOND);
+  const isCompact = useWindowDimensions().height < COMPACT_BELOW_HEIGHT;
   const isUnderWay = phase === 'sending' || phase === 'cancelling';
 
   return (
     <Screen
       footer={
         <>
-          <Text role="timer" className="text-center">
+          <Text role="timer" maxFontSizeMultiplier={1.3} className="text-center">
             {isUnderWay ? t(`sos.${phase}`) : t('sos.picker.sendsIn', { count })}
           </Text>
           <Button
@@ -69,13 +74,16 @@ export function SymptomScreen({ request }: { request: SosRequest }) {
           />
         }
       />
-      <Text tone="muted">{t('sos.picker.hint')}</Text>
+      <Text tone="muted" maxFontSizeMultiplier={1.3}>
+        {t('sos.picker.hint')}
+      </Text>
       <Grid>
         {knownSymptoms.map((symptom) => (
           <ChoiceCard
             key={symptom}
             role="checkbox"
             tone="critical"
+            compact={isCompact}
             icon={ICONS[symptom]}
             label={t(`incidents.symptoms.${symptom}`)}
             selected={symptoms.includes(symptom)}

@@ -19,8 +19,8 @@ export function TodayScreen() {
     <Screen>
       <Greeting enrolledAt={patient?.enrolledAt} />
       <OpenCallBanner />
-      <NotificationsBanner />
       <UnsentReadings />
+      <NotificationsBanner />
       <LatestReadings />
       <TodayTasks />
       <NextAppointments patientId={id} count={1} />

@@ -21,16 +21,27 @@ interface ChoiceCardProps {
   /** `checkbox` where several cards can be chosen at once. */
   role?: 'radio' | 'checkbox';
   disabled?: boolean;
+  /** Reduces the gap under `icon`, for a short window. */
+  compact?: boolean;
 }
 
 export function ChoiceCard(props: ChoiceCardProps) {
-  const { label, selected, detail, icon, tone = 'accent', role = 'radio', ...control } = props;
+  const {
+    label,
+    selected,
+    detail,
+    icon,
+    compact,
+    tone = 'accent',
+    role = 'radio',
+    ...control
+  } = props;
   const ink = selected ? tone : 'ink';
   return (
     <Tappable
       role={role}
       aria-checked={selected}
-      className={`grow justify-between gap-5 rounded-card ${selected ? `border-2 p-[13px] ${chosen[tone]}` : 'border border-line bg-card p-3.5'}`}
+      className={`grow justify-between rounded-card ${compact ? 'gap-0.5' : 'gap-5'} ${selected ? `border-2 p-[13px] ${chosen[tone]}` : 'border border-line bg-card p-3.5'}`}
       {...control}
     >
       {icon && <Icon icon={icon} tone={ink} size={28} />}

@@ -8,6 +8,7 @@ import { IconTile } from './IconTile';
 import { Tappable, type TappableProps } from './Tappable';
 import { Text } from './Text';
 import type { Tone } from './theme/tones';
+import { useLargeText } from './use-large-text';
 
 export const InRowGroup = createContext(false);
 
@@ -40,7 +41,7 @@ export function Row({
   detail,
   icon,
   tone,
-  leading = icon && <IconTile icon={icon} tone={tone} />,
+  leading,
   onPress,
   'aria-expanded': expanded,
   trailing = onPress && <Icon icon={chevronFor(expanded)} />,
@@ -48,10 +49,13 @@ export function Row({
   children,
   ...control
 }: RowProps) {
+  // Large text needs the tile's width, or a word such as a drug name would break in the middle.
+  const isLargeText = useLargeText();
+  const iconTile = icon && !isLargeText && <IconTile icon={icon} tone={tone} />;
   const content = (
     <>
       {use(InRowGroup) && <View className="absolute left-4 right-4 top-0 h-px bg-line" />}
-      {leading}
+      {leading ?? iconTile}
       <View className="flex-1">
         <Text variant="strong">{title}</Text>
         {detail ? <Text variant="detail">{detail}</Text> : null}

@@ -2,6 +2,7 @@ import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
 import { Text } from './Text';
 import { TextLink, type TextLinkProps } from './TextLink';
+import { useLargeText } from './use-large-text';
 
 interface SectionProps extends PropsWithChildren {
   title: string;
@@ -10,6 +11,7 @@ interface SectionProps extends PropsWithChildren {
 
 /** A part of a screen: a small capital line, a rule and at most one link, then its content. */
 export function Section({ title, link, children }: SectionProps) {
+  const isLargeText = useLargeText();
   return (
     <View className="mt-2 gap-3">
       <View className="flex-row items-center gap-2.5">
@@ -17,8 +19,9 @@ export function Section({ title, link, children }: SectionProps) {
           {title}
         </Text>
         <View className="h-px min-w-2 flex-1 bg-line" />
-        {link && <TextLink {...link} className="-my-3 shrink justify-end" />}
+        {link && !isLargeText && <TextLink {...link} className="-my-3 shrink justify-end" />}
       </View>
+      {link && isLargeText && <TextLink {...link} className="-mt-2 self-start" />}
       {children}
     </View>
   );

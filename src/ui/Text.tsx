@@ -1,7 +1,7 @@
 import { Children } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { textClass, type TextTone } from './theme/tones';
-import { maxGrowth, typeStyle, type TextVariant } from './theme/typography';
+import { getMaxFontScale, typeStyle, type TextVariant } from './theme/typography';
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -22,7 +22,7 @@ export function Text({
     <NativeText
       className={`${textClass[tone]} ${className}`}
       style={[typeStyle(variant, words.join('')), style]}
-      maxFontSizeMultiplier={maxGrowth(variant)}
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
       {...text}
     />
   );

@@ -50,5 +50,6 @@ export { ThemeScope } from './theme/ThemeScope';
 export type { Tone } from './theme/tones';
 export { Tick } from './Tick';
 export { showToast } from './toast';
+export { useLargeText } from './use-large-text';
 export { useReducedMotion } from './use-reduced-motion';
 export { useWide } from './use-wide';

@@ -24,9 +24,9 @@ export const ui: typeof english = {
   hour: 'घंटा',
   minute: 'मिनट',
   discard: {
-    title: 'भरी हुई जानकारी छोड़ दें?',
+    title: 'भरी हुई जानकारी मिटा दें?',
     detail: 'यह अभी सेव नहीं हुई है।',
-    confirm: 'छोड़ दें',
+    confirm: 'मिटा दें',
     stay: 'भरना जारी रखें',
   },
 };

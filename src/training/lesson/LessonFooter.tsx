@@ -28,9 +28,9 @@ export function LessonFooter({ module, course }: LessonFooterProps) {
   }
 
   return (
-    <View className="flex-row items-center gap-2.5">
+    <View className="flex-row flex-wrap items-center gap-2.5">
       <Tick done />
-      <Text variant="label" tone="good" role="alert" aria-live="polite" className="flex-1">
+      <Text variant="label" tone="good" role="alert" aria-live="polite" className="grow-[99]">
         {t('training.lesson.completed')}
       </Text>
       {next ? (
@@ -38,7 +38,7 @@ export function LessonFooter({ module, course }: LessonFooterProps) {
           icon={ArrowRight}
           label={t('training.lesson.next')}
           onPress={() => router.replace(lessonHref(next.id))}
-          className="max-w-[60%]"
+          className="max-w-full grow"
         />
       ) : (
         <Button variant="outline" label={t('common.done')} onPress={goBack} />

@@ -1,7 +1,7 @@
 import { use } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import { SchemeContext, useColors } from '../theme/scheme';
-import { inputStyle, maxGrowth, type TextVariant } from '../theme/typography';
+import { inputStyle, getMaxFontScale, type TextVariant } from '../theme/typography';
 import type { FieldProps } from './field-props';
 
 export type TypedFieldProps = FieldProps<string> &
@@ -42,7 +42,7 @@ export function Input({
       placeholderTextColor={colors.muted}
       keyboardAppearance={use(SchemeContext) === 'dark' ? 'dark' : 'light'}
       cursorColor={colors.accent}
-      maxFontSizeMultiplier={maxGrowth(variant)}
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
       className={`min-w-0 px-0 text-ink web:outline-none web:placeholder:text-muted web:placeholder-shown:text-muted ${className}`}
       style={inputStyle(variant, value || input.placeholder || '')}
       {...input}

@@ -56,8 +56,12 @@ const styles = { latin, devanagari };
 
 export const typeStyle = (variant: TextVariant, text: string) => styles[scriptOf(text)][variant];
 
-/** Body text may double with the phone's text size; what is large already grows less. */
-export const maxGrowth = (variant: TextVariant) => (scale[variant].size > 20 ? 1.4 : 2);
+/** Body text may double with the system font scale. Larger variants scale less. */
+export function getMaxFontScale(variant: TextVariant) {
+  const { size } = scale[variant];
+  if (size <= scale.body.size) return 2;
+  return size <= scale.lead.size ? 1.7 : 1.4;
+}
 
 /** An input takes no line height, with which iOS would draw its text off centre. */
 export function inputStyle(variant: TextVariant, text: string): TextStyle {
