@@ -76,5 +76,6 @@ test("the caregiver's emergency screen has the medicines with no network", async
   await userEvent.press(await screen.findByRole('button', { name: 'Emergency' }));
 
   await screen.findByText('Tell the ambulance');
-  expect(screen.getByText('Warfarin 5 mg · 0-0-½')).toBeOnTheScreen();
+  expect(screen.getByText('Warfarin 5 mg')).toBeOnTheScreen();
+  expect(screen.getByText('0-0-½')).toBeOnTheScreen();
 });
