@@ -15,6 +15,12 @@ export function QueuesScreen() {
   const path = usePathname();
   const linked = queues.find(({ value }) => path.startsWith(`${TAB}/${value}/`));
   const [chosen, setChosen] = useState(linked?.value);
+  // This screen stays mounted, so a notification's link must also switch the queue.
+  const [previousPath, setPreviousPath] = useState(path);
+  if (path !== previousPath) {
+    setPreviousPath(path);
+    if (linked) setChosen(linked.value);
+  }
   const open = queues.find(({ value }) => value === chosen) ?? queues[0];
 
   return (

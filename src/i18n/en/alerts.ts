@@ -1,6 +1,10 @@
 export const alerts = {
   title: 'Alerts',
   queues: 'Queues',
+  queuePlaceholder: {
+    title: 'Choose from a queue',
+    detail: 'The alert, escalation or order opens here.',
+  },
   waiting: '{{count}} waiting for you',
   nothingWaiting: 'Nothing waiting',
   none: {

@@ -3,6 +3,7 @@ import type { alerts as english } from '../en/alerts';
 export const alerts: typeof english = {
   title: 'अलर्ट',
   queues: 'बाकी काम',
+  queuePlaceholder: { title: 'कोई काम चुनें', detail: 'अलर्ट, फ़ॉलो-अप या ऑर्डर यहाँ खुलेगा।' },
   waiting: '{{count}} देखना बाकी',
   nothingWaiting: 'कुछ बाकी नहीं',
   none: {

@@ -1,5 +1,5 @@
 import { ListDetailStack } from '@/navigation/ListDetailStack';
-import { PatientPlaceholder } from '@/patients/PatientPlaceholder';
+import { QueuePlaceholder } from '@/queues/QueuePlaceholder';
 import { createStaffScreen } from '@/root/create-staff-screen';
 
 const QueuesScreen = createStaffScreen('QueuesScreen');
@@ -7,5 +7,5 @@ const QueuesScreen = createStaffScreen('QueuesScreen');
 export const unstable_settings = { anchor: 'index' };
 
 export default function QueuesLayout() {
-  return <ListDetailStack list={<QueuesScreen />} placeholder={<PatientPlaceholder />} />;
+  return <ListDetailStack list={<QueuesScreen />} placeholder={<QueuePlaceholder />} />;
 }
