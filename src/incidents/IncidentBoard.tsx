@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { ListPane } from '@/navigation/ListPane';
 import { useDetail } from '@/navigation/use-detail';
+import { FirstPatientBanner } from '@/patients/FirstPatientBanner';
 import { NotificationsBanner } from '@/settings/NotificationsBanner';
 import { EmptyState, QueryView, Segmented, useBottomSpace } from '@/ui';
 import { PagedList } from '@/ui/PagedList';
@@ -59,6 +60,7 @@ export function IncidentBoard() {
       ) : (
         <ScrollView className="-mx-gutter -mt-1" contentContainerClassName="grow">
           <View className="grow gap-2.5 px-gutter pt-1" style={{ paddingBottom }}>
+            {count === 0 && <FirstPatientBanner />}
             <QueryView query={live}>
               {(incidents) => (count > 0 ? [...incidents].sort(mostUrgentFirst).map(row) : empty)}
             </QueryView>

@@ -7,7 +7,6 @@ export function IncidentPlaceholder() {
   return (
     <Screen>
       <EmptyState
-        tone="muted"
         icon={Siren}
         title={t('incidents.board.choose')}
         message={t('incidents.board.chooseDetail')}

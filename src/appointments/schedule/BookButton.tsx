@@ -21,7 +21,12 @@ export function BookButton({ onBooked }: Pick<BookingSheetProps, 'onBooked'>) {
       {draft?.patientId ? (
         <BookingSheet patientId={draft.patientId} onBooked={onBooked} onClose={close} />
       ) : (
-        <Sheet visible={draft !== undefined} title={t('appointments.booking.who')} onClose={close}>
+        <Sheet
+          tall
+          visible={draft !== undefined}
+          title={t('appointments.booking.who')}
+          onClose={close}
+        >
           <PatientPicker onPick={({ id }) => setDraft({ patientId: id })} />
         </Sheet>
       )}
