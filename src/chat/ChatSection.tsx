@@ -34,7 +34,9 @@ export function ChatSection({ patient: { id } }: { patient: Patient }) {
 
   return (
     <Section title={t('chat.recent')} link={{ label: linkLabel, onPress: openThread }}>
-      <QueryView query={query}>{() => messages.length === 0 && <EmptyThread />}</QueryView>
+      <QueryView query={query}>
+        {() => messages.length === 0 && <EmptyThread threadId={id} />}
+      </QueryView>
       <View role="log" aria-label={t('chat.recent')}>
         {recentMessages.map((message, index) => (
           <MessageRow

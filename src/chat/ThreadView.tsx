@@ -51,7 +51,7 @@ export function ThreadView({ threadId, header, wide }: ThreadViewProps) {
         footer={<UnsentMessages threadId={threadId} sentMessages={messages} />}
         emptyState={
           <View className="grow">
-            <QueryView query={query}>{() => <EmptyThread />}</QueryView>
+            <QueryView query={query}>{() => <EmptyThread threadId={threadId} />}</QueryView>
           </View>
         }
         onOldestReached={query.hasNextPage && !query.isError ? fetchOlder : undefined}
