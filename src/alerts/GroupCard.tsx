@@ -1,7 +1,8 @@
 import Eye from 'lucide-react-native/icons/eye';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Card, ListAvatar, Row, StatusPill, Text } from '@/ui';
+import { PatientStatusRow } from '@/patients/PatientStatusRow';
+import { Card, StatusPill, Text } from '@/ui';
 import { AlertPill } from './AlertPill';
 import { GroupActions, type GroupActionsProps } from './GroupActions';
 import { isQuiet, urgencyOfGroup } from './look';
@@ -24,11 +25,10 @@ export function GroupCard({ group, selected, onOpenPatient, onResolve }: GroupCa
 
   return (
     <Card flush selected={selected} accessibilityLabel={`${patientName}: ${summary}`}>
-      <Row
-        leading={<ListAvatar name={patientName} />}
-        title={patientName}
+      <PatientStatusRow
+        name={patientName}
         detail={wording.withAge(latest, cause)}
-        trailing={
+        pill={
           isQuiet(group) ? (
             <StatusPill
               tone={severity === 'critical' ? 'critical' : 'muted'}

@@ -1,5 +1,6 @@
 import type { PatientSummary } from '@dilasa/core/patients';
-import { Card, ListAvatar, Row } from '@/ui';
+import { Card } from '@/ui';
+import { PatientStatusRow } from './PatientStatusRow';
 import { useRowStatus } from './use-row-status';
 
 interface PatientRowProps {
@@ -12,12 +13,7 @@ export function PatientRow({ patient, selected, onPress }: PatientRowProps) {
   const { detail, pill } = useRowStatus(patient);
   return (
     <Card flush selected={selected} onPress={onPress}>
-      <Row
-        leading={<ListAvatar name={patient.name} />}
-        title={patient.name}
-        detail={detail}
-        trailing={pill}
-      />
+      <PatientStatusRow name={patient.name} detail={detail} pill={pill} />
     </Card>
   );
 }

@@ -4,23 +4,26 @@ import type { ChoiceProps, OptionValue } from './option';
 import { ScrollableTabs } from './ScrollableTabs';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
+import { useLargeText } from './use-large-text';
 import { useOptionScroll } from './use-option-scroll';
 import { useWide } from './use-wide';
 
 /**
- * Switches between views of one thing. Labels that do not fit scroll on a phone, and wrap on a
- * wide window, since a mouse wheel does not scroll horizontally.
+ * Switches between views of one thing. Labels that do not fit scroll on a phone. They wrap with
+ * large text, and on a wide window, since a mouse wheel does not scroll horizontally.
  */
 export function Segmented<Value extends OptionValue>(props: ChoiceProps<Value>) {
   const { label, options, value, onChange } = props;
   const isWide = useWide();
+  const isLargeText = useLargeText();
+  const shouldWrap = isWide || isLargeText;
   const { scrollViewRef, scrollToOption } = useOptionScroll();
 
   const tabs = (
     <View
       role="tablist"
       aria-label={label}
-      className={`grow flex-row px-1 ${isWide ? 'flex-wrap' : ''}`}
+      className={`grow flex-row px-1 ${shouldWrap ? 'flex-wrap' : ''}`}
     >
       {options.map((option) => {
         const selected = option.value === value;
@@ -49,7 +52,7 @@ export function Segmented<Value extends OptionValue>(props: ChoiceProps<Value>) 
 
   return (
     <View className="overflow-hidden rounded-sheet border border-line bg-card">
-      {isWide ? tabs : <ScrollableTabs scrollViewRef={scrollViewRef}>{tabs}</ScrollableTabs>}
+      {shouldWrap ? tabs : <ScrollableTabs scrollViewRef={scrollViewRef}>{tabs}</ScrollableTabs>}
     </View>
   );
 }
