@@ -3,7 +3,6 @@ import type { Day } from '@dilasa/core/time';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToday } from '@/api/clock';
-import { useFormat } from '@/i18n/format';
 import { Card, QueryView, RowGroup, Switch, Text } from '@/ui';
 import { WeekStrip } from '@/ui/form';
 import { useFreeSlots } from '../queries';
@@ -21,7 +20,6 @@ interface SlotPickerProps {
 /** A calendar of the times at which both the patient and the host are free. */
 export function SlotPicker({ search, day, onDayChange, value, onChange }: SlotPickerProps) {
   const { t } = useTranslation();
-  const format = useFormat();
   const today = useToday();
   const [showsOffHours, setShowsOffHours] = useState(false);
   const query = useFreeSlots(search, day);
