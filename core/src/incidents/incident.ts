@@ -89,11 +89,13 @@ export const isLive = ({ status }: Pick<Incident, 'status'>) =>
 
 /** Whether an SOS, first or repeated, has had no response for `SOS_TIMING.firstPageAfter`. */
 export function isUnanswered(
-  { awaitsResponse, timeline }: Pick<Incident, 'awaitsResponse' | 'timeline'>,
+  { status, awaitsResponse, timeline }: Pick<Incident, 'status' | 'awaitsResponse' | 'timeline'>,
   now: Moment,
 ) {
   if (!awaitsResponse) return false;
-  const lastResponseIndex = timeline.map(({ kind }) => kind).lastIndexOf('responding');
+  // Deactivating the responder returns the status to `raised`, and voids their response.
+  const lastResponseIndex =
+    status === 'responding' ? timeline.map(({ kind }) => kind).lastIndexOf('responding') : -1;
   return timeline
     .slice(lastResponseIndex + 1)
     .filter(({ kind }) => kind === 'raised' || kind === 'repeated')
