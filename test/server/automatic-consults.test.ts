@@ -131,6 +131,19 @@ test('a full diary puts the consult outside usual hours, and the care manager is
   expect(await eventsTold(server, team.careManager)).toEqual(['out_of_hours']);
 });
 
+test('alerts share one consult when no slot is free within 48 hours', async ({ server, team }) => {
+  await server.query(
+    `insert into appointments (patient_id, kind, host_id, start_at, end_at, origin)
+    values ($1, 'clinic', $2, $3, $3::timestamptz + interval '3 days', 'by_hand')`,
+    [team.patient.id, team.cardiologist.id, server.clock.now()],
+  );
+
+  await saveReadings(team.patient, bloodPressure(190, 110));
+  await saveReadings(team.patient, bloodPressure(195, 110));
+
+  expect(await alertConsults(server, team.patient)).toHaveLength(1);
+});
+
 test('readings and an SOS go through while the diaries are held', async ({
   server,
   team: { patient },

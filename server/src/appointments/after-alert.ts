@@ -8,8 +8,9 @@ import {
   WAKING_HOURS,
   WORKING_HOURS,
 } from '@dilasa/core/appointments';
-import { and, between, eq, notInArray } from 'drizzle-orm';
+import { and, eq, gte, lte, notInArray, or, sql } from 'drizzle-orm';
 import { circleOf, type Circle } from '../access/circle';
+import { prepared } from '../db/database';
 import { enqueue, type JobPayloads } from '../jobs/queue';
 import type { Services } from '../services';
 import { transact, withoutTransaction, type Work } from '../work';
@@ -30,15 +31,31 @@ export async function askForConsult(
   await enqueue(db, [{ task: 'book_alert_consult', payload, urgent: false }]);
 }
 
-async function needsConsult({ db, now }: Work, { patientId, alertedAt }: Cause) {
-  const deadline = alertConsultDeadline(alertedAt);
-  const servesTheAlert = and(
-    eq(appointments.patientId, patientId),
-    eq(appointments.kind, 'teleconsult'),
-    between(appointments.startAt, alertedAt, deadline),
-    notInArray(appointments.status, ['cancelled', 'missed']),
-  );
-  return now < deadline && (await db.$count(appointments, servesTheAlert)) === 0;
+const findCoveringConsult = prepared('find_covering_consult', (db) =>
+  db
+    .select({ id: appointments.id })
+    .from(appointments)
+    .where(
+      and(
+        eq(appointments.patientId, sql.placeholder('patientId')),
+        eq(appointments.kind, 'teleconsult'),
+        notInArray(appointments.status, ['cancelled', 'missed']),
+        gte(appointments.startAt, sql.placeholder('alertedAt')),
+        // A full calendar can push an earlier alert's consult past this deadline.
+        or(
+          lte(appointments.startAt, sql.placeholder('deadline')),
+          eq(appointments.origin, 'alert'),
+        ),
+      ),
+    )
+    .limit(1),
+);
+
+async function needsConsult({ db, now }: Work, cause: Cause) {
+  const deadline = alertConsultDeadline(cause.alertedAt);
+  if (now >= deadline) return false;
+  const [consult] = await findCoveringConsult(db).execute({ ...cause, deadline });
+  return !consult;
 }
 
 async function bookBy(work: Work, circle: Circle, deadline: string) {
