@@ -10,6 +10,7 @@ import { alerts, isUnresolved } from './tables';
 import { urgency, waitsFor } from './urgency';
 
 const PAGE_SIZE = 100;
+const GROUP_PAGE_SIZE = 50;
 
 export async function listAlerts(
   db: Db,
@@ -57,7 +58,7 @@ function unresolvedGroups(db: Db, { actor, scope }: AcrossCircles) {
 }
 
 export async function listAlertGroups(db: Db, access: AcrossCircles, cursor: string | undefined) {
-  const page = pageByRank(PAGE_SIZE, cursor);
+  const page = pageByRank(GROUP_PAGE_SIZE, cursor);
   const groups = unresolvedGroups(db, access);
   const rows = await db
     .select({

@@ -11,6 +11,8 @@ import { latestVitals } from '../readings/latest';
 import { profileColumns } from './load';
 import { patients } from './tables';
 
+const PAGE_SIZE = 50;
+
 const containing = (text: string) => `%${text.replace(/[\\%_]/g, '\\$&')}%`;
 
 /** Part of a phone number however it is spaced, or words of a name in any order. */
@@ -25,7 +27,7 @@ export async function listPatients(
   { actor, scope }: AcrossCircles,
   { search, cursor }: { search?: string; cursor?: string },
 ) {
-  const page = pageByRank(100, cursor);
+  const page = pageByRank(PAGE_SIZE, cursor);
   const open = db
     .select({
       count: count().as('open_count'),
