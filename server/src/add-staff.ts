@@ -24,7 +24,7 @@ if (!staff.ok) {
 const { DATABASE_URL } = readEnvironment(environmentSchema.pick({ DATABASE_URL: true }));
 const log = createLog('error');
 await migrate(DATABASE_URL, log);
-const database = openDatabase(DATABASE_URL, log);
+const database = openDatabase(DATABASE_URL, 1, log);
 try {
   const { name, phone } = await database.transaction((db) =>
     addStaff({ db, now: systemClock.now() }, null, staff.value),

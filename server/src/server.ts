@@ -14,11 +14,14 @@ import { admitSockets } from './realtime/admit';
 import { serveClientEvents } from './realtime/client-events';
 import { fanOut } from './realtime/fan-out';
 import { apiRoutes, eventRoutes } from './routes';
-import type { Services } from './services';
+import { getEmergencyServices, type Services } from './services';
 import type { Settings } from './settings';
 import type { SmsSender } from './sms/sms-sender';
 import { readCatalogue } from './training/catalogue';
 import { serveRooms } from './video/signalling';
+
+const POOL_SIZE = 10;
+const EMERGENCY_POOL_SIZE = 5;
 
 export interface ServerOptions {
   settings: Settings;
@@ -36,7 +39,8 @@ export async function startServer(options: ServerOptions) {
   const catalogue = readCatalogue(settings);
   const log = createLog(settings.logLevel);
   await migrate(settings.databaseUrl, log);
-  const database = openDatabase(settings.databaseUrl, log);
+  const database = openDatabase(settings.databaseUrl, POOL_SIZE, log);
+  const emergencyDatabase = openDatabase(settings.databaseUrl, EMERGENCY_POOL_SIZE, log);
 
   const io = new SocketServer({
     transports: ['websocket'],
@@ -52,6 +56,7 @@ export async function startServer(options: ServerOptions) {
     clock,
     log,
     database,
+    emergencyDatabase,
     smsSender,
     live: sockets.live,
     relayMonitor: sockets.relayMonitor,
@@ -73,13 +78,13 @@ export async function startServer(options: ServerOptions) {
   await extend?.(app, services);
   await sockets.relayMonitor.waitUntilListening();
   const url = await app.listen({ host: settings.host, port: settings.port });
-  const stopWatching = startWatching(services);
+  const stopWatching = startWatching(getEmergencyServices(services));
 
   /** Finishes the calls and jobs in hand, then lets go of the database. */
   async function close() {
     await Promise.all([app.close(), stopWatching(), stopJobs()]);
     await sockets.close();
-    await database.pool.end();
+    await Promise.all([database.pool.end(), emergencyDatabase.pool.end()]);
   }
 
   return { url, services, close };

@@ -14,9 +14,16 @@ export interface Services {
   clock: Clock;
   log: Log;
   database: Database;
+  /** The same database through its own pool, so that no backlog of requests delays an SOS. */
+  emergencyDatabase: Database;
   smsSender: SmsSender;
   live: Live;
   relayMonitor: RelayMonitor;
   jobPulse: Pulse;
   catalogue: Catalogue;
 }
+
+export const getEmergencyServices = (services: Services): Services => ({
+  ...services,
+  database: services.emergencyDatabase,
+});

@@ -88,7 +88,7 @@ test('a database connection that stops responding times out and is not reused', 
 }) => {
   const proxy = await startTcpProxy(server.databaseUrl);
   proxy.url.searchParams.set('query_timeout', '750');
-  const database = openDatabase(proxy.url.href, server.services.log);
+  const database = openDatabase(proxy.url.href, 1, server.services.log);
   onTestFinished(() => database.pool.end());
   const runTransaction = () => database.transaction((db) => db.execute('select'));
   (await database.pool.connect()).release();
@@ -97,4 +97,17 @@ test('a database connection that stops responding times out and is not reused', 
 
   await expect(runTransaction()).rejects.toThrow('Query read timeout');
   expect(await runTransaction()).toMatchObject({ rowCount: 1 });
+});
+
+test('an SOS is raised while every connection of the request pool is in use', async ({
+  server,
+  team,
+}) => {
+  const { pool } = server.services.database;
+  const clients = await Promise.all(Array.from({ length: pool.options.max }, () => pool.connect()));
+  const releaseClients = () => clients.forEach((client) => client.release());
+
+  const incident = await sendSos(team.patient).finally(releaseClients);
+
+  expect(incident.status).toBe('raised');
 });

@@ -42,8 +42,7 @@ export const draftAlert = (
 /** Stores alerts and shows them, live, to the care team and the caregiver. */
 export async function openAlerts(work: Work, circle: Circle, drafts: AlertRow[]) {
   const { db, live } = work;
-  await insertAlerts(db, drafts);
-  await askForConsult(work, circle, drafts);
+  await Promise.all([insertAlerts(db, drafts), askForConsult(work, circle, drafts)]);
   const watchers = membersOf(circle, ['caregiver', ...staffRoles]);
   for (const draft of drafts) live.emit(watchers, 'alert:new', alertSchema.parse(draft));
 }

@@ -3,8 +3,6 @@ import type pg from 'pg';
 import type { Log } from '../log';
 import { openPool } from './pool';
 
-const POOL_SIZE = 12;
-
 export type Db = NodePgDatabase;
 
 export interface Database {
@@ -32,16 +30,16 @@ export const prepared = <Statement>(
   build: (db: Db) => { prepare(name: string): Statement },
 ) => oncePer((db: Db) => build(db).prepare(name));
 
-export function openDatabase(url: string, log: Log): Database {
-  const pool = openPool(url, POOL_SIZE, log);
+export function openDatabase(url: string, poolSize: number, log: Log): Database {
+  // In pipeline mode, concurrent queries on one connection share a round trip and run in order.
+  const pool = openPool(url, poolSize, log, { pipeline: true });
 
   // Drizzle's own transactions make a new session each time, which would defeat `prepared`.
   async function transaction<T>(run: (db: Db) => Promise<T>): Promise<T> {
     const client = await pool.connect();
     let isBroken = false;
     try {
-      await client.query('begin');
-      const result = await run(dbOn(client));
+      const [, result] = await Promise.all([client.query('begin'), run(dbOn(client))]);
       await client.query('commit');
       return result;
     } catch (error) {

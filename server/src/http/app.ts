@@ -1,10 +1,12 @@
+import type { Endpoint } from '@dilasa/core/api';
 import { authApi } from '@dilasa/core/auth';
+import { incidentsApi } from '@dilasa/core/incidents';
 import { MINUTE } from '@dilasa/core/time';
 import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { findSession } from '../auth/sessions';
-import type { Services } from '../services';
+import { getEmergencyServices, type Services } from '../services';
 import { serveMedia } from '../training/media';
 import { withoutTransaction } from '../work';
 import { answerError } from './errors';
@@ -12,6 +14,7 @@ import type { Route } from './route';
 import { CONTENT_POLICY, serveWebApp } from './web-app';
 
 const MAX_BODY_BYTES = 512 * 1024;
+const EMERGENCY_ENDPOINTS: Endpoint[] = [incidentsApi.open, incidentsApi.change];
 
 /** Many clients label every call as JSON, also one that has no body. */
 function acceptEmptyJson(app: FastifyInstance): void {
@@ -28,14 +31,17 @@ function serveApi(app: FastifyInstance, services: Services, routes: readonly Rou
   for (const route of routes) {
     const { endpoint } = route;
     const isSignIn = endpoint === authApi.requestCode || endpoint === authApi.verifyCode;
+    const routeServices = EMERGENCY_ENDPOINTS.includes(endpoint)
+      ? getEmergencyServices(services)
+      : services;
     app.route({
       method: endpoint.method,
       url: `/api${endpoint.path}`,
       config: { rateLimit: isSignIn && signInLimit },
       async handler(request, reply) {
         const token = request.headers.authorization?.replace(/^Bearer +/i, '');
-        const session = await findSession(withoutTransaction(services), token);
-        const answer = await route.answer(services, request, session);
+        const session = await findSession(withoutTransaction(routeServices), token);
+        const answer = await route.answer(routeServices, request, session);
         reply.header('cache-control', 'no-store');
         // Parsing drops every column that the endpoint does not declare.
         return endpoint.response.parse(answer);

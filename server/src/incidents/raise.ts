@@ -45,4 +45,6 @@ export const raiseOverdueCountdowns = sweepOf(
   async (work, circle, { id }) => {
     if (await raise(work, circle, id)) await publishIncident(work, circle, id);
   },
+
+  { concurrency: 4 },
 );

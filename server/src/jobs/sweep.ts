@@ -13,14 +13,19 @@ export const sweepOf =
   <Row extends { patientId: string }>(
     findDue: (work: Work) => Promise<Row[]>,
     settle: (work: Work, circle: Circle, row: Row) => Promise<unknown>,
+    { concurrency = 1 } = {},
   ): Sweep =>
   async (services) => {
-    for (const row of await findDue(withoutTransaction(services))) {
-      await transact(services, async (work) =>
+    const settleRow = (row: Row) =>
+      transact(services, async (work) =>
         settle(work, await circleOf(work, row.patientId), row),
       ).catch((err: unknown) => {
         // The row stays due for the next run, and must not hold up other patients meanwhile.
         services.log.error({ err }, 'A sweep could not settle a row');
       });
+
+    const rows = await findDue(withoutTransaction(services));
+    for (let index = 0; index < rows.length; index += concurrency) {
+      await Promise.all(rows.slice(index, index + concurrency).map(settleRow));
     }
   };

@@ -27,10 +27,13 @@ export async function notify(
     smsTries: 0,
     smsSentAt: null,
   }));
-  const ids = [...(await insertNotifications(db, rows))];
+  const ids = rows.map(({ id }) => id);
 
   const smsJobs = bySms
     ? ids.map((id): Job => ({ task: 'send_sms', payload: { id }, urgent }))
     : [];
-  await enqueue(db, [{ task: 'push_notifications', payload: { ids }, urgent }, ...smsJobs]);
+  await Promise.all([
+    insertNotifications(db, rows),
+    enqueue(db, [{ task: 'push_notifications', payload: { ids }, urgent }, ...smsJobs]),
+  ]);
 }
