@@ -11,7 +11,10 @@ export const settings = {
   themes: { system: 'Auto', light: 'Light', dark: 'Dark' },
   permissions: {
     title: 'Permissions',
-    notifications: { name: 'Notifications', why: 'So that alerts reach you while you use another app.' },
+    notifications: {
+      name: 'Notifications',
+      why: 'So that alerts reach you while you use another app.',
+    },
     location: { name: 'Location', why: 'Shared only with an SOS, so that help can find you.' },
     status: { granted: 'Allowed', denied: 'Blocked', undetermined: 'Not allowed yet' },
     allow: 'Allow',
