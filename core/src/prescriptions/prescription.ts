@@ -4,7 +4,6 @@ import { line } from '../input';
 import { courseSchema } from './course';
 
 export const doseTimes = ['morning', 'afternoon', 'night'] as const;
-export type DoseTime = (typeof doseTimes)[number];
 
 /** How many of the prescribed strength one dose may be. */
 export const doseAmounts = [0, 0.5, 1, 2] as const;

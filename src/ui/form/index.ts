@@ -1,5 +1,4 @@
 export { BirthDateField } from './BirthDateField';
-export { Calendar } from './Calendar';
 export { ChipField } from './ChipField';
 export { DayField } from './DayField';
 export { DiscardGuard } from './DiscardGuard';
