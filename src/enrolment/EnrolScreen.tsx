@@ -1,5 +1,4 @@
 import { riskLevels, type Enrolment } from '@dilasa/core/patients';
-import { languages } from '@dilasa/core/people';
 import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { FormProvider } from 'react-hook-form';
@@ -7,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useLanguage } from '@/i18n/format';
 import { useEnrol } from '@/patients/queries';
 import { useUser } from '@/session/store';
-import { languageNames } from '@/settings/language-names';
+import { languageOptions } from '@/settings/language-names';
 import { showToast } from '@/ui';
 import { ChipField, Field, showFieldRefusals, useSchemaForm } from '@/ui/form';
 import { CaregiverFields } from './CaregiverFields';
@@ -73,11 +72,7 @@ export function EnrolScreen() {
             <PersonFields>
               <Field form={form} name="language">
                 {(field) => (
-                  <ChipField
-                    {...field}
-                    label={t('enrolment.language')}
-                    options={languages.map((value) => ({ value, label: languageNames[value] }))}
-                  />
+                  <ChipField {...field} label={t('enrolment.language')} options={languageOptions} />
                 )}
               </Field>
             </PersonFields>

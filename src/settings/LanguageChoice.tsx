@@ -1,10 +1,7 @@
-import { languages } from '@dilasa/core/people';
 import { useTranslation } from 'react-i18next';
 import { setLanguage, usePreferences } from '@/preferences/store';
 import { ChoiceCards, Section, Text } from '@/ui';
-import { languageNames } from './language-names';
-
-const options = languages.map((value) => ({ value, label: languageNames[value] }));
+import { languageOptions } from './language-names';
 
 export function LanguageChoice() {
   const { t } = useTranslation();
@@ -12,7 +9,12 @@ export function LanguageChoice() {
   const title = t('settings.language');
   return (
     <Section title={title}>
-      <ChoiceCards label={title} options={options} value={language} onChange={setLanguage} />
+      <ChoiceCards
+        label={title}
+        options={languageOptions}
+        value={language}
+        onChange={setLanguage}
+      />
       <Text variant="detail">{t('settings.languageDetail')}</Text>
     </Section>
   );

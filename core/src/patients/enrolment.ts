@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { daySchema, idSchema, problem } from '../api';
 import { line, nameInput, paragraph, phoneInput } from '../input';
-import { languages } from '../people';
+import { languages, type StaffRole } from '../people';
 import { patientStatuses, riskLevels } from './patient';
 
 const profileInput = z.object({
@@ -29,3 +29,10 @@ export const patientChangeSchema = profileInput
   .extend({ careManagerId: idSchema, status: z.enum(patientStatuses) })
   .partial();
 export type PatientChange = z.infer<typeof patientChangeSchema>;
+
+/** Maps each staff role to the patient field that holds its user id. */
+export const TEAM_FIELDS = {
+  cardiologist: 'cardiologistId',
+  coach: 'coachId',
+  care_manager: 'careManagerId',
+} as const satisfies Record<StaffRole, keyof PatientChange>;

@@ -1,15 +1,9 @@
-import type { PatientChange } from '@dilasa/core/patients';
-import { staffRoles, type Language, type StaffRole } from '@dilasa/core/people';
+import { TEAM_FIELDS, type PatientChange } from '@dilasa/core/patients';
+import { staffRoles, type Language } from '@dilasa/core/people';
 import type { Db } from '../db/database';
 import { requireActiveStaff } from '../people/staff';
 import { createUser, findUserByPhone } from '../people/users';
 import type { Work } from '../work';
-
-export const TEAM_FIELDS = {
-  cardiologist: 'cardiologistId',
-  coach: 'coachId',
-  care_manager: 'careManagerId',
-} as const satisfies Record<StaffRole, keyof PatientChange>;
 
 /** Refuses a team that names anyone but active staff of the right role. */
 export async function checkTeam({ db }: Work, team: PatientChange): Promise<void> {

@@ -1,3 +1,4 @@
+import { TEAM_FIELDS } from '@dilasa/core/patients';
 import { isStaff, type User } from '@dilasa/core/people';
 import { and, eq } from 'drizzle-orm';
 import { seatsPerson } from '../access/policy';
@@ -5,7 +6,6 @@ import { audit } from '../audit/audit';
 import { signOutEverywhere } from '../auth/sessions';
 import { invalid, Refused } from '../http/refusal';
 import { releaseIncidentsOf } from '../incidents/paging';
-import { TEAM_FIELDS } from '../patients/care-team';
 import { changePatient } from '../patients/change';
 import { patients } from '../patients/tables';
 import type { Work } from '../work';
