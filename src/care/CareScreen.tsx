@@ -2,8 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { NextAppointments } from '@/appointments/NextAppointments';
 import { MyThreadSection } from '@/chat/MyThreadSection';
 import { MyOrders } from '@/orders/MyOrders';
-import { usePatient } from '@/patients/patient-query';
-import { useUser } from '@/session/store';
+import { useOwnRecord } from '@/readings/own-record';
 import { QueryView, Screen, ScreenHeader } from '@/ui';
 import { MyCareTeam } from './MyCareTeam';
 
@@ -12,7 +11,7 @@ export function CareScreen() {
   return (
     <Screen>
       <ScreenHeader eyebrow={t('care.eyebrow')} title={t('care.title')} />
-      <QueryView query={usePatient(useUser().id)}>
+      <QueryView query={useOwnRecord()}>
         {(patient) => (
           <>
             <MyThreadSection patientId={patient.id} />

@@ -1,7 +1,6 @@
 import type { DeviceKind } from '@dilasa/core/devices';
 import { traceSchema } from '@dilasa/core/ecg';
 import { usableValues } from '@dilasa/core/readings';
-import { useQuery } from '@tanstack/react-query';
 import { usePathname } from 'expo-router';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,7 +16,7 @@ import { sittingKind, streamKind } from '../outbox-kinds';
 import { SittingResult } from '../result/SittingResult';
 import { ADD_READING, leaveAddReading } from '../routes';
 import { newSitting, type Sitting } from '../sitting';
-import { devicesOptions } from './queries';
+import { usePairedDevices } from './queries';
 
 type Outcome = { saved: OutboxItem<Sitting> } | { failed: DeviceKind };
 
@@ -27,7 +26,7 @@ export function DeviceResults() {
   const outbox = useOutbox();
   const pathname = usePathname();
   const { deviceBridge } = getAdapters();
-  const devices = useQuery({ ...devicesOptions(useUser().id), enabled: Boolean(deviceBridge) });
+  const devices = usePairedDevices(useUser().id);
   const [outcome, setOutcome] = useState<Outcome | null>(null);
 
   async function save({ kind, serial, values, trace, takenAt }: DeviceResult) {

@@ -1,10 +1,9 @@
-import { useQuery } from '@tanstack/react-query';
 import Watch from 'lucide-react-native/icons/watch';
 import { useTranslation } from 'react-i18next';
 import { getAdapters } from '@/platform/adapters';
 import { useUser } from '@/session/store';
 import { Banner } from '@/ui';
-import { devicesOptions, useBluetoothPermission } from './queries';
+import { useBluetoothPermission, usePairedDevices } from './queries';
 
 /** Tells a patient or their caregiver that no tracker would report a fall. Otherwise draws nothing. */
 export function FallDetectionNote({ patientId }: { patientId: string }) {
@@ -12,7 +11,7 @@ export function FallDetectionNote({ patientId }: { patientId: string }) {
   const isOwn = useUser().id === patientId;
   const hasBridge = getAdapters().deviceBridge !== undefined;
   const { data: permission } = useBluetoothPermission();
-  const { data: devices } = useQuery({ ...devicesOptions(patientId), enabled: hasBridge });
+  const { data: devices } = usePairedDevices(patientId);
 
   const hasNoTracker = devices?.every(({ kind }) => kind !== 'tracker');
   const isOff = !hasBridge || hasNoTracker || (isOwn && permission === 'denied');

@@ -1,6 +1,5 @@
 import type { Device } from '@dilasa/core/devices';
 import { ENTRY_FIELDS, vitalOf } from '@dilasa/core/readings';
-import { useQuery } from '@tanstack/react-query';
 import Bluetooth from 'lucide-react-native/icons/bluetooth';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,7 +9,7 @@ import { useUser } from '@/session/store';
 import { QueryView, Row, RowGroup, Section, Text, TextLink } from '@/ui';
 import { VITAL_ICONS } from '../icons';
 import { openAddReading } from '../routes';
-import { devicesOptions } from './queries';
+import { usePairedDevices } from './queries';
 import { UnpairSheet } from './UnpairSheet';
 
 /** The signed-in patient's devices. Draws nothing in an app that cannot reach any. */
@@ -18,7 +17,7 @@ export function PairedDevices() {
   const { t } = useTranslation();
   const format = useFormat();
   const { deviceBridge } = getAdapters();
-  const query = useQuery({ ...devicesOptions(useUser().id), enabled: Boolean(deviceBridge) });
+  const query = usePairedDevices(useUser().id);
   const [leaving, setLeaving] = useState<Device>();
   if (!deviceBridge) return null;
 

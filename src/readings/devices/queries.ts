@@ -10,6 +10,10 @@ export const devicesOptions = (patientId: string) =>
     queryFn: async () => (await call(devicesApi.list, { query: { patientId } })).items,
   });
 
+/** The patient's paired devices. The query is disabled in an app without a `DeviceBridge`. */
+export const usePairedDevices = (patientId: string) =>
+  useQuery({ ...devicesOptions(patientId), enabled: getAdapters().deviceBridge !== undefined });
+
 /** Whether Bluetooth is permitted. It has no data in an app without a `DeviceBridge`. */
 export function useBluetoothPermission() {
   const { deviceBridge } = getAdapters();
