@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { readingTypes, type NewReading } from '@dilasa/core/readings';
+import { listValues, type NewReading } from '@dilasa/core/readings';
 import { after, DAY, elapsed, HOUR, MINUTE } from '@dilasa/core/time';
 import type { InCircle } from '@dilasa/server/access/policy';
 import { acknowledgeAlerts, resolveByStaff } from '@dilasa/server/alerts/settle';
@@ -15,10 +15,7 @@ import { access, at, type Seed } from './seed';
 const RECENT = 2 * DAY;
 
 const readingsOf = ({ takenAt, source, values }: Sitting): NewReading[] =>
-  readingTypes.flatMap((type) => {
-    const value = values[type];
-    return value === undefined ? [] : { id: randomUUID(), type, value, source, takenAt };
-  });
+  listValues(values).map((value) => ({ ...value, id: randomUUID(), source, takenAt }));
 
 async function settleAlerts(work: Work, doctor: InCircle) {
   const theirs = eq(alerts.patientId, doctor.circle.patientId);

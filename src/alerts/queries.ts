@@ -8,6 +8,7 @@ import {
 import { call } from '@/api/call';
 import { byCursor } from '@/api/paging';
 import { recordKey, refreshRecord } from '@/api/record';
+import { waitMilliseconds } from '@/platform/timers';
 import { useServerEvent } from '@/realtime/events';
 
 /** The longest gap between the two halves of a double tap, in milliseconds. */
@@ -52,7 +53,7 @@ export function useSettleGroup(
     onError,
     async onSettled(_changed, _error, { latest }) {
       refreshRecord(client, { patientId: latest.patientId, topic: 'alerts' });
-      if (action === 'acknowledge') await new Promise((resolve) => setTimeout(resolve, DOUBLE_TAP));
+      if (action === 'acknowledge') await waitMilliseconds(DOUBLE_TAP);
     },
   });
 }

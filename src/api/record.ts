@@ -1,5 +1,6 @@
 import type { Topic } from '@dilasa/core/realtime';
 import { noop, type Query, type QueryClient } from '@tanstack/react-query';
+import { waitMilliseconds } from '@/platform/timers';
 
 const EVERY_PATIENT = 'all';
 
@@ -22,7 +23,7 @@ async function refreshSoon(client: QueryClient, query: Query) {
   // A fetch under way may have read the record before the change.
   await query.promise?.catch(noop);
   const rest = Math.min(REST, query.state.dataUpdatedAt + REST - Date.now());
-  if (rest > 0) await new Promise((resolve) => setTimeout(resolve, rest));
+  if (rest > 0) await waitMilliseconds(rest);
   due.delete(query);
   await client.invalidateQueries({ predicate: (other) => other === query });
 }

@@ -4,6 +4,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { refreshProgramme, useProgramme } from '@/api/programme';
 import { i18n, loadLanguage } from '@/i18n/i18n';
 import { installAdapters, type Adapters } from '@/platform/adapters';
+import { waitMilliseconds } from '@/platform/timers';
 import { usePreferences } from '@/preferences/store';
 import { refreshProfile } from '@/session/actions';
 import { useSession } from '@/session/store';
@@ -26,10 +27,7 @@ async function showPreferredLanguage() {
 async function checkEnrolment() {
   const { token, user } = useSession.getState();
   if (!token || user) return;
-  await Promise.race([
-    refreshProfile().catch(noop),
-    new Promise((resolve) => setTimeout(resolve, LONGEST_WAIT_FOR_PROFILE)),
-  ]);
+  await Promise.race([refreshProfile().catch(noop), waitMilliseconds(LONGEST_WAIT_FOR_PROFILE)]);
 }
 
 async function restore(adapters: Adapters) {
