@@ -5,7 +5,6 @@ import { startTestServer, type TestServer } from '../support/server';
 /** One server for each file, back at the true time for each test, and a new care team on request. */
 export const test = base.extend<{ fileServer: TestServer; server: TestServer; team: CareTeam }>({
   fileServer: [
-    // eslint-disable-next-line no-empty-pattern -- Vitest reads a fixture's needs from this pattern.
     async ({}, provide) => {
       const server = await startTestServer();
       await provide(server);

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { alertsApi } from '@dilasa/core/alerts';
 import { incidentsApi } from '@dilasa/core/incidents';
-import { before, HOUR, MINUTE, SECOND } from '@dilasa/core/time';
+import { before, HOUR, SECOND } from '@dilasa/core/time';
 import { expect } from 'vitest';
 import { enrol } from '../support/people';
 import { reading, saveReadings } from '../support/readings';
