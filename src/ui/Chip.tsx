@@ -9,18 +9,15 @@ interface ChipProps extends Pick<TappableProps, 'onLayout'> {
   onPress: () => void;
   icon?: Glyph;
   badge?: number;
-  /** `checkbox` where several chips can be on at once. */
-  role?: 'radio' | 'checkbox';
-  disabled?: boolean;
 }
 
-export function Chip({ label, selected, icon, badge, role = 'radio', ...control }: ChipProps) {
+export function Chip({ label, selected, icon, badge, ...control }: ChipProps) {
   const tone = selected ? 'onInk' : 'ink';
   return (
     <Tappable
-      role={role}
+      role="radio"
       aria-checked={selected}
-      className={`min-h-12 min-w-12 max-w-full flex-row items-center justify-center gap-2 rounded-full border px-[18px] py-1 ${selected ? 'border-ink bg-ink' : 'border-line bg-card'} ${control.disabled ? 'opacity-40' : ''}`}
+      className={`min-h-12 min-w-12 max-w-full flex-row items-center justify-center gap-2 rounded-full border px-[18px] py-1 ${selected ? 'border-ink bg-ink' : 'border-line bg-card'}`}
       {...control}
     >
       {icon && <Icon icon={icon} tone={tone} size={18} />}
