@@ -3,9 +3,8 @@ import Activity from 'lucide-react-native/icons/activity';
 import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNow } from '@/api/clock';
-import { itemsOf } from '@/api/paging';
 import { useFormat } from '@/i18n/format';
-import { QueryView, Row, RowGroup, Section, ShowMore } from '@/ui';
+import { PagedRows, Row, Section } from '@/ui';
 import { OpenStrip } from './OpenStrip';
 import { useStrips } from './queries';
 
@@ -14,10 +13,9 @@ export function EcgStrips({ patientId }: { patientId: string }) {
   const format = useFormat();
   const now = useNow();
   const query = useStrips(patientId);
-  const strips = itemsOf(query.data);
   const [openId, setOpenId] = useState<string>();
 
-  const rowOf = ({ id, takenAt, heartRate, seconds }: Strip) => (
+  const renderRow = ({ id, takenAt, heartRate, seconds }: Strip) => (
     <Fragment key={id}>
       <Row
         icon={Activity}
@@ -32,24 +30,13 @@ export function EcgStrips({ patientId }: { patientId: string }) {
 
   return (
     <Section title={t('ecg.title')}>
-      <QueryView query={query}>
-        {() => (
-          <>
-            <RowGroup>
-              {strips.map(rowOf)}
-              {strips.length === 0 && (
-                <Row
-                  icon={Activity}
-                  tone="muted"
-                  title={t('ecg.none')}
-                  detail={t('ecg.noneDetail')}
-                />
-              )}
-            </RowGroup>
-            <ShowMore query={query} />
-          </>
-        )}
-      </QueryView>
+      <PagedRows
+        query={query}
+        renderRow={renderRow}
+        emptyRow={
+          <Row icon={Activity} tone="muted" title={t('ecg.none')} detail={t('ecg.noneDetail')} />
+        }
+      />
     </Section>
   );
 }

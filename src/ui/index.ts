@@ -22,6 +22,7 @@ export { LoadingState } from './LoadingState';
 export { Logo } from './Logo';
 export { NumberedSteps } from './NumberedSteps';
 export { useBottomSpace } from './page-frame';
+export { PagedRows } from './PagedRows';
 export { Picture } from './Picture';
 export { Points } from './Points';
 export { ProgressBar } from './ProgressBar';

@@ -1,13 +1,13 @@
+import type { Alert } from '@dilasa/core/alerts';
 import Archive from 'lucide-react-native/icons/archive';
 import { useTranslation } from 'react-i18next';
 import { ALERT_LOOKS, urgencyOf } from '@/alerts/look';
 import { useResolvedAlerts } from '@/alerts/queries';
 import { useAlertWording } from '@/alerts/wording';
 import { useNow } from '@/api/clock';
-import { itemsOf } from '@/api/paging';
 import { useFormat } from '@/i18n/format';
 import { StandingPill } from '@/readings/StandingPill';
-import { QueryView, Row, RowGroup, Section, ShowMore, Text } from '@/ui';
+import { PagedRows, Row, Section, Text } from '@/ui';
 
 export function PastAlerts({ patientId }: { patientId: string }) {
   const { t } = useTranslation();
@@ -15,9 +15,8 @@ export function PastAlerts({ patientId }: { patientId: string }) {
   const wording = useAlertWording();
   const now = useNow();
   const query = useResolvedAlerts(patientId);
-  const alerts = itemsOf(query.data);
 
-  const rows = alerts.map((alert) => {
+  function renderRow(alert: Alert) {
     const { id, direction, severity, gain, takenAt, resolution } = alert;
     const outcome = t(`caregiver.resolutions.${resolution ?? 'by_staff'}`);
     return (
@@ -33,24 +32,15 @@ export function PastAlerts({ patientId }: { patientId: string }) {
         </Text>
       </Row>
     );
-  });
+  }
 
   return (
     <Section title={t('history.events.alerts')}>
-      <QueryView query={query}>
-        {() => (
-          <>
-            <RowGroup>
-              {rows.length > 0 ? (
-                rows
-              ) : (
-                <Row icon={Archive} tone="muted" title={t('history.events.noAlerts')} />
-              )}
-            </RowGroup>
-            <ShowMore query={query} />
-          </>
-        )}
-      </QueryView>
+      <PagedRows
+        query={query}
+        renderRow={renderRow}
+        emptyRow={<Row icon={Archive} tone="muted" title={t('history.events.noAlerts')} />}
+      />
     </Section>
   );
 }
