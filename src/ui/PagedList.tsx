@@ -3,6 +3,7 @@ import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Page } from '@dilasa/core/api';
+import { itemsOf } from '@/api/paging';
 import { ErrorBanner } from './ErrorBanner';
 import { LoadingState } from './LoadingState';
 import { useBottomSpace } from './page-frame';
@@ -25,7 +26,7 @@ interface PagedListProps<Item> {
 export function PagedList<Item>(props: PagedListProps<Item>) {
   const { query, renderItem, keyOf, empty, header, tabIndex } = props;
   const paddingBottom = useBottomSpace();
-  const items = useMemo(() => query.data?.pages.flatMap((page) => page.items) ?? [], [query.data]);
+  const items = useMemo(() => itemsOf(query.data), [query.data]);
   const fetchMore = () => void query.fetchNextPage({ cancelRefetch: false });
 
   return (
