@@ -2,32 +2,50 @@ import type { Db } from './db/database';
 import type { Live } from './realtime/live';
 import type { Services } from './services';
 
+type Effect = (services: Services) => void | Promise<void>;
+
 /** One unit of work: a request, or one step of a sweep. Feature functions take it first. */
 export interface Work {
   db: Db;
   now: string;
   live: Live;
   inTransaction: boolean;
+  /** Runs `effect` once the work has committed. Its failure is logged and does not fail the work. */
+  runAfterCommit(effect: Effect): void;
+}
+
+async function runEffect(services: Services, effect: Effect): Promise<void> {
+  try {
+    await effect(services);
+  } catch (err) {
+    services.log.error({ err }, 'A post-commit effect failed');
+  }
 }
 
 /** Work whose statements each stand alone. */
-export const withoutTransaction = ({ database, clock, live }: Services): Work => ({
-  db: database.db,
-  now: clock.now(),
-  live,
+export const withoutTransaction = (services: Services): Work => ({
+  db: services.database.db,
+  now: services.clock.now(),
+  live: services.live,
   inTransaction: false,
+  runAfterCommit: (effect) => void runEffect(services, effect),
 });
 
 /** Work that commits whole or not at all. Sockets hear of it only once it has committed. */
 export async function transact<T>(services: Services, run: (work: Work) => Promise<T>): Promise<T> {
-  const afterCommit: (() => void)[] = [];
+  const socketEffects: Effect[] = [];
+  const otherEffects: Effect[] = [];
   const live: Live = {
-    emit: (...event) => afterCommit.push(() => services.live.emit(...event)),
-    disconnect: (id) => afterCommit.push(() => services.live.disconnect(id)),
+    emit: (...event) => socketEffects.push(() => services.live.emit(...event)),
+    disconnect: (id) => socketEffects.push(() => services.live.disconnect(id)),
   };
+  const runAfterCommit = (effect: Effect) => otherEffects.push(effect);
   const result = await services.database.transaction((db) =>
-    run({ db, now: services.clock.now(), live, inTransaction: true }),
+    run({ db, now: services.clock.now(), live, inTransaction: true, runAfterCommit }),
   );
-  for (const effect of afterCommit) effect();
+  // Socket effects start first, so that a client has an entity before a notification about it.
+  await Promise.all(
+    [...socketEffects, ...otherEffects].map((effect) => runEffect(services, effect)),
+  );
   return result;
 }

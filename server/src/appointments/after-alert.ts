@@ -13,7 +13,7 @@ import { circleOf, type Circle } from '../access/circle';
 import { prepared } from '../db/database';
 import { enqueue, type JobPayloads } from '../jobs/queue';
 import type { Services } from '../services';
-import { transact, withoutTransaction, type Work } from '../work';
+import { transact, type Work } from '../work';
 import { firstFreeSlot, freeAmong, lockDiaries, partyFor } from './diary';
 import { insertAppointment, tell } from './record';
 import { appointments } from './tables';
@@ -22,13 +22,14 @@ type Cause = JobPayloads['book_alert_consult'];
 
 /** Only queues the booking, so that no reading or SOS waits for a diary, or fails with one. */
 export async function askForConsult(
-  { db, now }: Work,
+  work: Work,
   { patientId, riskLevel }: Circle,
   alerts: readonly Pick<Alert, 'kind' | 'severity'>[],
 ): Promise<void> {
   if (!alerts.some((alert) => isHighRiskAlert(alert, riskLevel))) return;
-  const payload = { patientId, alertedAt: now };
-  await enqueue(db, [{ task: 'book_alert_consult', payload, urgent: false }]);
+  const payload = { patientId, alertedAt: work.now };
+  if (!(await needsConsult(work, payload))) return;
+  await enqueue(work.db, [{ task: 'book_alert_consult', payload, urgent: false }]);
 }
 
 const findCoveringConsult = prepared('find_covering_consult', (db) =>
@@ -76,8 +77,6 @@ async function bookBy(work: Work, circle: Circle, deadline: string) {
 }
 
 export async function bookAlertConsult(services: Services, cause: Cause): Promise<void> {
-  // Alerts come in runs, and all but the first end here, without a lock.
-  if (!(await needsConsult(withoutTransaction(services), cause))) return;
   await transact(services, async (work) => {
     await lockDiaries(work);
     if (!(await needsConsult(work, cause))) return;

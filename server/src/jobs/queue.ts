@@ -2,7 +2,6 @@ import { sql } from 'drizzle-orm';
 import { prepared, type Db } from '../db/database';
 
 export interface JobPayloads {
-  push_notifications: { ids: string[] };
   send_sms: { id: string };
   book_alert_consult: { patientId: string; alertedAt: string };
 }

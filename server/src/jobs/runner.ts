@@ -3,14 +3,13 @@ import { SECOND } from '@dilasa/core/time';
 import { Logger, parseCronItems, run, type Task, type TaskList } from 'graphile-worker';
 import { bookAlertConsult } from '../appointments/after-alert';
 import { openPool } from '../db/pool';
-import { pushNotifications } from '../notifications/push';
 import { runSmsJob } from '../notifications/send-sms';
 import type { Services } from '../services';
 import type { JobPayloads } from './queue';
 import type { Sweep } from './sweep';
 
 // Each lane keeps one connection for listening.
-const POOL_SIZE = 9;
+const POOL_SIZE = 6;
 const POLL_INTERVAL = SECOND;
 
 const task = <Name extends keyof JobPayloads>(
@@ -36,7 +35,7 @@ export async function startJobRunner(services: Services, sweeps: Record<string, 
     if (level === 'error') log.error({ err: meta?.error }, 'A job failed');
   });
 
-  /** A lane has its own workers, so neither a hung gateway nor a long sweep holds up a push. */
+  /** A lane has its own workers, so a hung gateway, a booking and a long sweep do not block each other. */
   const lane = (concurrency: number, taskList: TaskList, everyMinute: string[] = []) =>
     run({
       pgPool,
@@ -49,26 +48,22 @@ export async function startJobRunner(services: Services, sweeps: Record<string, 
     });
 
   const sweepTasks = Object.entries(sweeps).map(([name, sweep]) => [name, () => sweep(services)]);
-  const pushes = await lane(
-    4,
-    task('push_notifications', ({ ids }) => pushNotifications(services, ids)),
+  const smsLane = await lane(
+    10,
+    task('send_sms', ({ id }) => runSmsJob(services, id)),
   );
   const lanes = [
-    pushes,
-    await lane(
-      10,
-      task('send_sms', ({ id }) => runSmsJob(services, id)),
-    ),
+    smsLane,
     await lane(
       1,
       task('book_alert_consult', (cause) => bookAlertConsult(services, cause)),
     ),
     await lane(3, Object.fromEntries(sweepTasks), Object.keys(sweeps)),
   ];
-  pushes.events.on('worker:getJob:empty', jobPulse.beat).on('job:start', jobPulse.beat);
+  smsLane.events.on('worker:getJob:empty', jobPulse.beat).on('job:start', jobPulse.beat);
 
   // What fell due while no server ran does not wait for the next minute.
-  for (const name of Object.keys(sweeps)) await pushes.addJob(name, {}, sweepOptions(name));
+  for (const name of Object.keys(sweeps)) await smsLane.addJob(name, {}, sweepOptions(name));
 
   return async () => {
     await Promise.all(lanes.map((runner) => runner.stop()));

@@ -3,13 +3,17 @@ import type { NotificationPayload } from '@dilasa/core/notifications';
 import { rowInserter } from '../db/insert-rows';
 import { enqueue, type Job } from '../jobs/queue';
 import type { Work } from '../work';
+import { pushNotifications } from './push';
 import { notifications } from './tables';
 
 const insertNotifications = rowInserter(notifications);
 
-/** Stores a row for each recipient and queues its delivery, all in the cause's transaction. */
+/**
+ * Stores a row for each recipient and queues any SMS in the cause's transaction, then pushes the
+ * rows to open sockets. `undelivered.ts` retries a push that a crash prevented.
+ */
 export async function notify(
-  { db, now }: Work,
+  { db, now, runAfterCommit }: Work,
   userIds: readonly string[],
   payload: NotificationPayload,
   { bySms }: { bySms: boolean },
@@ -27,13 +31,13 @@ export async function notify(
     smsTries: 0,
     smsSentAt: null,
   }));
-  const ids = rows.map(({ id }) => id);
+  const smsJobs = rows.map(({ id }): Job => ({ task: 'send_sms', payload: { id }, urgent }));
 
-  const smsJobs = bySms
-    ? ids.map((id): Job => ({ task: 'send_sms', payload: { id }, urgent }))
-    : [];
-  await Promise.all([
-    insertNotifications(db, rows),
-    enqueue(db, [{ task: 'push_notifications', payload: { ids }, urgent }, ...smsJobs]),
-  ]);
+  await Promise.all([insertNotifications(db, rows), bySms && enqueue(db, smsJobs)]);
+  runAfterCommit((services) =>
+    pushNotifications(
+      services,
+      rows.map((row) => ({ ...row, hasAccess: true })),
+    ),
+  );
 }

@@ -1,7 +1,7 @@
 import { after, DAY, elapsed, SECOND } from '@dilasa/core/time';
 import { and, eq, getTableColumns, isNotNull, isNull, lte, sql } from 'drizzle-orm';
-import type { Db } from '../db/database';
-import { only } from '../db/rows';
+import { alias } from 'drizzle-orm/pg-core';
+import { prepared, type Db } from '../db/database';
 import { incidents } from '../incidents/tables';
 import { users } from '../people/tables';
 import type { Services } from '../services';
@@ -25,42 +25,76 @@ async function isOutdated(db: Db, now: string, { payload, createdAt }: Notificat
   return (await db.$count(incidents, isAnswered)) > 0;
 }
 
-/** Sends a notification's SMS if it is due and nobody else is sending it. Rejects on failure. */
-export async function sendNotificationSms(services: Services, id: string): Promise<void> {
+const recipient = alias(users, 'recipient');
+const hasId = eq(notifications.id, sql.placeholder('id'));
+
+const claimSms = prepared('claim_sms', (db) =>
+  db
+    .update(notifications)
+    .set({
+      smsDueAt: sql`${sql.placeholder('leaseEnd')}`,
+      smsTries: sql`${notifications.smsTries} + 1`,
+    })
+    .from(recipient)
+    .where(
+      and(
+        hasId,
+        lte(notifications.smsDueAt, sql.placeholder('now')),
+        eq(recipient.id, notifications.userId),
+      ),
+    )
+    .returning({
+      ...getTableColumns(notifications),
+      hasAccess: recipientHasAccess,
+      phone: recipient.phone,
+      language: recipient.language,
+    }),
+);
+
+const releaseSms = prepared('release_sms', (db) =>
+  db
+    .update(notifications)
+    .set({
+      smsDueAt: sql`${sql.placeholder('dueAt')}`,
+      smsSentAt: sql`${sql.placeholder('sentAt')}`,
+    })
+    .where(hasId),
+);
+
+/**
+ * Sends a notification's SMS, or drops it if it is outdated. Returns false if it is not due or
+ * another sender holds its lease, and rejects if the gateway fails.
+ */
+export async function sendNotificationSms(services: Services, id: string): Promise<boolean> {
   const { clock, settings, smsSender } = services;
   const { db } = services.database;
-  const record = (change: Partial<NotificationRow>) =>
-    db.update(notifications).set(change).where(eq(notifications.id, id));
+  const now = clock.now();
+  const releaseLease = (times?: { dueAt: string } | { sentAt: string }) =>
+    releaseSms(db).execute({ id, dueAt: null, sentAt: null, ...times });
 
-  const [claimed] = await db
-    .update(notifications)
-    .set({ smsDueAt: after(clock.now(), LEASE), smsTries: sql`${notifications.smsTries} + 1` })
-    .where(and(eq(notifications.id, id), lte(notifications.smsDueAt, clock.now())))
-    .returning({ ...getTableColumns(notifications), hasAccess: recipientHasAccess });
-  if (!claimed) return;
-  if (!claimed.hasAccess || (await isOutdated(db, clock.now(), claimed))) {
-    await record({ smsDueAt: null });
-    return;
+  const [claimed] = await claimSms(db).execute({ id, now, leaseEnd: after(now, LEASE) });
+  if (!claimed) return false;
+  if (!claimed.hasAccess || (await isOutdated(db, now, claimed))) {
+    await releaseLease();
+    return true;
   }
 
   try {
-    const { phone, language } = only(
-      await db.select().from(users).where(eq(users.id, claimed.userId)),
-    );
     await smsSender.send({
-      to: phone,
-      ...notificationSms(language, claimed, settings.ambulanceNumber),
+      to: claimed.phone,
+      ...notificationSms(claimed.language, claimed, settings.ambulanceNumber),
     });
   } catch (error) {
-    await record({ smsDueAt: after(clock.now(), pauseAfterFailure(claimed)) });
+    await releaseLease({ dueAt: after(clock.now(), pauseAfterFailure(claimed)) });
     throw error;
   }
-  await record({ smsDueAt: null, smsSentAt: clock.now() });
+  await releaseLease({ sentAt: clock.now() });
+  return true;
 }
 
 /** Fails for as long as the SMS is owed, so that the queue brings it back. An SOS has its watch. */
 export async function runSmsJob(services: Services, id: string): Promise<void> {
-  await sendNotificationSms(services, id);
+  if (await sendNotificationSms(services, id)) return;
   const isOwed = and(
     eq(notifications.id, id),
     isNotNull(notifications.smsDueAt),

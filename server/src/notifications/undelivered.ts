@@ -1,9 +1,11 @@
-// Delivers notifications whose job is locked by a dead worker, backing off or behind a slow gateway.
+// Retries pushes that a crash prevented, and SMS whose job is locked by a dead worker, backing off
+// or behind a slow gateway.
 import { before, SECOND } from '@dilasa/core/time';
-import { and, isNull, lte, type SQL } from 'drizzle-orm';
+import { and, getTableColumns, isNull, lte, type SQL } from 'drizzle-orm';
 import type { Sweep } from '../jobs/sweep';
 import type { Services } from '../services';
 import { pushNotifications } from './push';
+import { recipientHasAccess } from './recipient';
 import { sendNotificationSms } from './send-sms';
 import { isUndelivered, isUndeliveredSos, notifications } from './tables';
 
@@ -12,26 +14,24 @@ const BATCH_SIZE = 50;
 /** Until this age, a notification other than an SOS is left to its job. */
 const JOB_GRACE_PERIOD = 30 * SECOND;
 
-async function findIds({ database }: Services, conditions: SQL[]): Promise<string[]> {
-  const rows = await database.db
-    .select({ id: notifications.id })
+const findPending = ({ database }: Services, conditions: SQL[]) =>
+  database.db
+    .select({ ...getTableColumns(notifications), hasAccess: recipientHasAccess })
     .from(notifications)
     .where(and(...conditions))
     .orderBy(notifications.smsTries, notifications.createdAt)
     .limit(BATCH_SIZE);
-  return rows.map(({ id }) => id);
-}
 
 async function pushPending(services: Services, ...conditions: SQL[]) {
-  const ids = await findIds(services, [...conditions, isNull(notifications.pushedAt)]);
-  if (ids.length > 0) await pushNotifications(services, ids);
+  const rows = await findPending(services, [...conditions, isNull(notifications.pushedAt)]);
+  if (rows.length > 0) await pushNotifications(services, rows);
 }
 
 async function sendPendingSms(services: Services, ...conditions: SQL[]) {
   const isDue = lte(notifications.smsDueAt, services.clock.now());
-  const ids = await findIds(services, [...conditions, isDue]);
+  const rows = await findPending(services, [...conditions, isDue]);
   const logFailure = (err: unknown) => services.log.error({ err }, 'An SMS was not sent');
-  await Promise.all(ids.map((id) => sendNotificationSms(services, id).catch(logFailure)));
+  await Promise.all(rows.map(({ id }) => sendNotificationSms(services, id).catch(logFailure)));
 }
 
 export const pushPendingSos: Sweep = (services) => pushPending(services, isUndeliveredSos);
