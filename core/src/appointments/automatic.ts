@@ -1,7 +1,15 @@
 import type { Alert } from '../alerts';
 import type { RiskLevel } from '../patients';
 import { after, dayOf, daysBetween, eachDay, HOUR, shiftDay, type Day, type Moment } from '../time';
-import { slotsOn, WAKING_HOURS, WORKING_HOURS, type Hours, type Slot } from './slots';
+import {
+  isFree,
+  listStartTimes,
+  slotAt,
+  WAKING_HOURS,
+  WORKING_HOURS,
+  type Hours,
+  type Slot,
+} from './slots';
 
 export const CONSULT_MINUTES = 15;
 
@@ -26,11 +34,18 @@ export const isHighRiskAlert = (alert: Pick<Alert, 'kind' | 'severity'>, riskLev
 
 export const alertConsultDeadline = (alertedAt: Moment) => after(alertedAt, ALERT_CONSULT.within);
 
-/** Where the consult after a high-risk alert may go, best first. The night is the last resort. */
-export function alertConsultSlots(deadline: string, now: Moment): Slot[] {
-  const earliest = after(now, ALERT_CONSULT.notice);
+/** The best free slot before `deadline` for the consult after an alert. Night is the last resort. */
+export function findAlertConsultSlot(deadline: string, now: string, booked: readonly Slot[]) {
+  const earliest = Date.parse(now) + ALERT_CONSULT.notice;
+  const latest = Date.parse(deadline);
   const days = eachDay(dayOf(now), dayOf(deadline));
-  return [WORKING_HOURS, WAKING_HOURS, ANY_HOUR]
-    .flatMap((hours) => days.flatMap((day) => slotsOn(day, hours, CONSULT_MINUTES)))
-    .filter(({ startAt }) => startAt >= earliest && startAt <= deadline);
+  const startTimes = [WORKING_HOURS, WAKING_HOURS, ANY_HOUR]
+    .flatMap((hours) => days.flatMap((day) => listStartTimes(day, hours, CONSULT_MINUTES)))
+    .filter((startTime) => startTime >= earliest && startTime <= latest);
+
+  for (const startTime of new Set(startTimes)) {
+    const slot = slotAt(startTime, CONSULT_MINUTES);
+    if (isFree(slot, booked)) return slot;
+  }
+  return undefined;
 }

@@ -27,14 +27,18 @@ export const minutesOf = ({ startAt, endAt }: Slot) => elapsed(startAt, endAt) /
 export const overlaps = (one: Slot, other: Slot) =>
   one.startAt < other.endAt && other.startAt < one.endAt;
 
-/** Every slot of this length that starts on a quarter hour and fits within a day's hours. */
-export function slotsOn(day: Day, { from, to }: Hours, minutes: number): Slot[] {
-  const opening = momentOn(day, from);
+export const isFree = (slot: Slot, booked: readonly Slot[]) =>
+  !booked.some((other) => overlaps(slot, other));
+
+/** Each quarter hour of `day`, in epoch milliseconds, at which `minutes` fit within the hours. */
+export function listStartTimes(day: Day, { from, to }: Hours, minutes: number): number[] {
+  const opening = momentOn(day, from).getTime();
   const length = Math.floor(((to - from) * 60 - minutes) / STEP_MINUTES) + 1;
-  return Array.from({ length }, (_, step) =>
-    slotAt(after(opening, step * STEP_MINUTES * MINUTE), minutes),
-  );
+  return Array.from({ length }, (_, step) => opening + step * STEP_MINUTES * MINUTE);
 }
+
+export const slotsOn = (day: Day, hours: Hours, minutes: number): Slot[] =>
+  listStartTimes(day, hours, minutes).map((startTime) => slotAt(startTime, minutes));
 
 export function isWithinHours({ startAt, endAt }: Slot, { from, to }: Hours) {
   const day = dayOf(startAt);

@@ -66,10 +66,11 @@ export async function raiseOffRange(
       remindAt: cause.severity === 'critical' ? after(work.now, CRITICAL_REMINDERS[0]) : null,
     }),
   );
-  await openAlerts(work, circle, drafts);
-  for (const alert of drafts.filter(({ notifiedIds }) => notifiedIds.length > 0)) {
-    await notifyOffRange(work, circle, alert, { reminder: false });
-  }
+  const notifying = drafts.filter(({ notifiedIds }) => notifiedIds.length > 0);
+  await Promise.all([
+    openAlerts(work, circle, drafts),
+    ...notifying.map((alert) => notifyOffRange(work, circle, alert, { reminder: false })),
+  ]);
   return drafts;
 }
 

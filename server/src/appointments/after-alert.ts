@@ -1,10 +1,11 @@
 import type { Alert } from '@dilasa/core/alerts';
 import {
   alertConsultDeadline,
-  alertConsultSlots,
   CONSULT_MINUTES,
+  findAlertConsultSlot,
   isHighRiskAlert,
   isWithinHours,
+  slotAt,
   WAKING_HOURS,
   WORKING_HOURS,
 } from '@dilasa/core/appointments';
@@ -14,7 +15,7 @@ import { prepared } from '../db/database';
 import { enqueue, type JobPayloads } from '../jobs/queue';
 import type { Services } from '../services';
 import { transact, type Work } from '../work';
-import { firstFreeSlot, freeAmong, lockDiaries, partyFor } from './diary';
+import { bookedDuring, firstFreeSlot, lockDiaries, partyFor } from './diary';
 import { insertAppointment, tell } from './record';
 import { appointments } from './tables';
 
@@ -61,7 +62,9 @@ async function needsConsult({ db, now }: Work, cause: Cause) {
 
 async function bookBy(work: Work, circle: Circle, deadline: string) {
   const party = partyFor(circle, 'teleconsult');
-  const [inTime] = await freeAmong(work.db, party, alertConsultSlots(deadline, work.now));
+  const { endAt } = slotAt(deadline, CONSULT_MINUTES);
+  const booked = await bookedDuring(work.db, party, { startAt: work.now, endAt });
+  const inTime = findAlertConsultSlot(deadline, work.now, booked);
   const late = { from: deadline, hours: WAKING_HOURS, minutes: CONSULT_MINUTES };
   const slot = inTime ?? (await firstFreeSlot(work.db, [party], late));
 

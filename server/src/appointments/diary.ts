@@ -1,7 +1,7 @@
 import {
   HOST_ROLES,
+  isFree,
   isWithinHours,
-  overlaps,
   slotsOn,
   USUAL,
   WAKING_HOURS,
@@ -42,7 +42,7 @@ export async function lockDiaries({ db }: Work): Promise<void> {
 /** The party's pending appointments that overlap a span of time. */
 export const bookedDuring = (db: Db, { patientId, hostId, exceptId }: Party, span: Slot) =>
   db
-    .select()
+    .select({ startAt: appointments.startAt, endAt: appointments.endAt })
     .from(appointments)
     .where(
       and(
@@ -62,7 +62,7 @@ export async function freeAmong(db: Db, party: Party, slots: readonly Slot[]): P
   const [startAt, endAt] = [times[0], times.at(-1)];
   if (!startAt || !endAt) return [];
   const booked = await bookedDuring(db, party, { startAt, endAt });
-  return slots.filter((slot) => !booked.some((other) => overlaps(slot, other)));
+  return slots.filter((slot) => isFree(slot, booked));
 }
 
 /** The first slot in which all these parties are free, however many days on that is. */

@@ -2,9 +2,9 @@ import type { Endpoint } from '@dilasa/core/api';
 import { authApi } from '@dilasa/core/auth';
 import { incidentsApi } from '@dilasa/core/incidents';
 import { MINUTE } from '@dilasa/core/time';
-import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import helmet from 'helmet';
 import { findSession } from '../auth/sessions';
 import { getEmergencyServices, type Services } from '../services';
 import { serveMedia } from '../training/media';
@@ -23,6 +23,14 @@ function acceptEmptyJson(app: FastifyInstance): void {
     'application/json',
     { parseAs: 'string' },
     (request, body, done) => (body === '' ? done(null) : parseJson(request, body, done)),
+  );
+}
+
+/** Uses Helmet directly, because `@fastify/helmet` rebuilds the middleware for every request. */
+function addSecurityHeaders(app: FastifyInstance): void {
+  const setHeaders = helmet({ contentSecurityPolicy: { directives: CONTENT_POLICY } });
+  app.addHook('onRequest', (request, reply, done) =>
+    setHeaders(request.raw, reply.raw, () => done()),
   );
 }
 
@@ -69,7 +77,7 @@ export async function createApp(services: Services, routes: readonly Route[]) {
     done();
   });
   acceptEmptyJson(app);
-  await app.register(helmet, { contentSecurityPolicy: { directives: CONTENT_POLICY } });
+  addSecurityHeaders(app);
   await app.register(rateLimit, { global: false });
   serveApi(app, services, routes);
   await serveMedia(app, contentRoot);

@@ -26,7 +26,11 @@ const insertReadings = rowInserter(readings);
 function judgedRows({ now }: Work, patientId: string, halves: Halves<NewReading>, ranges: Ranges) {
   const finding = judgeMeasurement(halves, ranges);
   return halves.map((half): ReadingRow => ({
-    ...half,
+    id: half.id,
+    type: half.type,
+    value: half.value,
+    source: half.source,
+    takenAt: half.takenAt,
     patientId,
     measurementId: halves[0].id,
     deviceId: half.deviceId ?? null,

@@ -8,7 +8,7 @@ import type { Live } from './live';
 import { monitorRelay } from './relay-monitor';
 
 const POOL_SIZE = 4;
-const RELAY_WINDOW_MS = 20;
+const RELAY_WINDOW_MS = 10;
 
 type Delivery = [rooms: string[], name: string, ...payload: unknown[]];
 
