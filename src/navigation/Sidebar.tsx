@@ -38,7 +38,7 @@ export function Sidebar({ userName, ...list }: TabListProps & { userName: string
                 <Text variant={selected ? 'strong' : 'body'} tone={tone} className="flex-1">
                   {tab.label}
                 </Text>
-                <Badge count={tab.badge} />
+                <Badge count={tab.badge} isUrgent={tab.isUrgent} />
               </Tappable>
             );
           })}

@@ -54,7 +54,7 @@ export function TabBar({ action, ...list }: TabListProps & { action?: ReactNode 
                   </Text>
                 )}
                 <View className="absolute left-1/2 top-0 ml-1">
-                  <Badge count={tab.badge} />
+                  <Badge count={tab.badge} isUrgent={tab.isUrgent} />
                 </View>
               </Tappable>
             );

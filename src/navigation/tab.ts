@@ -8,6 +8,7 @@ export interface Tab {
   icon: Glyph;
   /** How many things wait there. */
   badge?: number;
+  isUrgent?: boolean;
 }
 
 export interface TabListProps {

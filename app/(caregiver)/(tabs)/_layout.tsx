@@ -9,7 +9,13 @@ export default function CaregiverTabs() {
   const { t } = useTranslation();
   const tabs = [
     { name: 'index', label: t('caregiver.home'), icon: House },
-    { name: 'alerts', label: t('alerts.title'), icon: Bell, badge: useWaitingAlertCount() },
+    {
+      name: 'alerts',
+      label: t('alerts.title'),
+      icon: Bell,
+      badge: useWaitingAlertCount(),
+      isUrgent: true,
+    },
     { name: 'learn', label: t('training.tab'), icon: GraduationCap },
   ];
   return <RoleTabs tabs={tabs} />;

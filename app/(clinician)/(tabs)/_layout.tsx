@@ -12,7 +12,13 @@ export default function ClinicianTabs() {
   const { t } = useTranslation();
   const tabs = [
     { name: 'patients', label: t('patients.title'), icon: UsersRound },
-    { name: 'alerts', label: t('alerts.title'), icon: Bell, badge: useWaitingAlertCount() },
+    {
+      name: 'alerts',
+      label: t('alerts.title'),
+      icon: Bell,
+      badge: useWaitingAlertCount(),
+      isUrgent: true,
+    },
     { name: 'schedule', label: t('appointments.schedule.title'), icon: CalendarDays },
     {
       name: 'messages',

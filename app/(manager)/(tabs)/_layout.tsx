@@ -15,8 +15,20 @@ export default function ManagerTabs() {
   const { t } = useTranslation();
   const liveCount = useLiveIncidents().data?.length;
   const tabs = [
-    { name: 'incidents', label: t('incidents.board.title'), icon: Siren, badge: liveCount },
-    { name: 'queues', label: t('alerts.queues'), icon: Inbox, badge: useQueuedCount() },
+    {
+      name: 'incidents',
+      label: t('incidents.board.title'),
+      icon: Siren,
+      badge: liveCount,
+      isUrgent: true,
+    },
+    {
+      name: 'queues',
+      label: t('alerts.queues'),
+      icon: Inbox,
+      badge: useQueuedCount(),
+      isUrgent: true,
+    },
     { name: 'patients', label: t('patients.title'), icon: UsersRound },
     {
       name: 'schedule',
