@@ -10,7 +10,7 @@ async function signIn(number: string) {
   fireEvent.changeText(await screen.findByLabelText('6-digit code'), server.codes.get(number));
 }
 
-test('acceptance 11: a number with no profile is told that it awaits enrolment', async () => {
+test('acceptance check 11: a number with no profile is told that it awaits enrolment', async () => {
   await signIn('+919123456780');
 
   expect(await screen.findByText('Awaiting enrolment by your care manager')).toBeOnTheScreen();

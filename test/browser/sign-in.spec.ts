@@ -16,7 +16,7 @@ async function askForCode(page: Page, typed: string) {
   await page.keyboard.press('Enter');
 }
 
-test('acceptance 11: a number with no profile is told that it awaits enrolment', async ({
+test('acceptance check 11: a number with no profile is told that it awaits enrolment', async ({
   open,
   server,
   team,
