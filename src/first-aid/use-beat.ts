@@ -1,8 +1,8 @@
 import { SECOND } from '@dilasa/core/time';
-import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { useKeepAwake } from 'expo-keep-awake';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useState } from 'react';
+import { pulse } from '@/notifications/vibration';
 import { loopSound } from '@/platform/loop-sound';
 import { BEAT_SOUND } from './media';
 import { startMetronome } from './metronome';
@@ -13,7 +13,7 @@ function startBeat(onBeat: () => void) {
 
   const stopMetronome = startMetronome(
     () => {
-      void impactAsync(ImpactFeedbackStyle.Heavy);
+      pulse();
       onBeat();
     },
     () => sound.position() * SECOND,
