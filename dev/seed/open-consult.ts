@@ -12,8 +12,10 @@ import {
   rescheduledTo,
   updateAppointment,
 } from '@dilasa/server/appointments/record';
+import { appointments } from '@dilasa/server/appointments/tables';
 import { findUserByPhone } from '@dilasa/server/people/users';
 import type { Work } from '@dilasa/server/work';
+import { inArray } from 'drizzle-orm';
 import { samplePeople } from '../samples/people';
 
 const ROUNDED_TO = 5 * MINUTE;
@@ -27,7 +29,11 @@ export async function openSampleConsult(work: Work): Promise<void> {
   const slot = slotAt(Math.ceil(Date.parse(work.now) / ROUNDED_TO) * ROUNDED_TO, 45);
 
   await lockDiaries(work);
-  const inTheWay = await bookedDuring(work.db, party, slot);
+  const clashIds = (await bookedDuring(work.db, party, slot)).map(({ id }) => id);
+  const inTheWay = await work.db
+    .select()
+    .from(appointments)
+    .where(inArray(appointments.id, clashIds));
   const hasOne = inTheWay.some(
     ({ patientId, kind, startAt }) =>
       patientId === ramesh.id && kind === 'teleconsult' && startAt <= slot.startAt,

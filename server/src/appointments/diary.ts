@@ -42,7 +42,7 @@ export async function lockDiaries({ db }: Work): Promise<void> {
 /** The party's pending appointments that overlap a span of time. */
 export const bookedDuring = (db: Db, { patientId, hostId, exceptId }: Party, span: Slot) =>
   db
-    .select({ startAt: appointments.startAt, endAt: appointments.endAt })
+    .select({ id: appointments.id, startAt: appointments.startAt, endAt: appointments.endAt })
     .from(appointments)
     .where(
       and(
