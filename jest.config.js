@@ -11,14 +11,14 @@ const UNTRANSPILED = [
   '@shopify/flash-list',
 ];
 
-function projectOf(preset) {
+function createProject(preset, roots) {
   // Jest takes watch plugins only at the top level.
   delete preset.watchPlugins;
   const [babelJest, options] = preset.transform[SOURCE];
   const babel = [babelJest, { ...options, plugins: ['./test/app/support/metro-syntax.cjs'] }];
   return {
     ...preset,
-    roots: ['<rootDir>/src', '<rootDir>/test/app'],
+    roots,
     transform: { ...preset.transform, [SOURCE]: babel, '\\.mjs$': babel },
     transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED.join('|')})`],
     resolver: 'react-native-worklets/jest/resolver',
@@ -30,7 +30,11 @@ function projectOf(preset) {
 }
 
 module.exports = {
-  projects: [getIOSPreset(), getAndroidPreset()].map(projectOf),
+  projects: [
+    createProject(getIOSPreset(), ['<rootDir>/test/app']),
+    // The unit tests in src/ use no platform API, so one preset runs them.
+    createProject(getAndroidPreset(), ['<rootDir>/test/app', '<rootDir>/src']),
+  ],
   // The first test of a cold run also transforms React Native.
   testTimeout: 240_000,
 };

@@ -3,6 +3,20 @@ import which from 'which';
 
 const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'chrome'];
 
+const DISABLED_FEATURES = [
+  // The address bar's popups cost a second of CPU time for each browser context.
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  // This flag replaces Playwright's own list, whose paint and network entries are repeated here.
+  'PaintHolding',
+  'AimEnabled',
+  'HttpsUpgrades',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PreconnectToSearch',
+];
+
 const executablePath =
   process.env.CHROMIUM_PATH ||
   CHROMIUM_NAMES.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
@@ -25,8 +39,12 @@ export default defineConfig({
     screenshot: 'only-on-failure',
     launchOptions: {
       executablePath,
-      // A synthetic camera, and calls between two pages of one machine.
-      args: ['--use-fake-device-for-media-stream', '--allow-loopback-in-peer-connection'],
+      args: [
+        // A synthetic camera, and calls between two pages of one machine.
+        '--use-fake-device-for-media-stream',
+        '--allow-loopback-in-peer-connection',
+        `--disable-features=${DISABLED_FEATURES.join()}`,
+      ],
     },
   },
 });

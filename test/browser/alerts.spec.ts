@@ -14,7 +14,10 @@ test('alerts arrive live, are grouped, acknowledged and resolved', async ({
   const other = await enrol(server, team, { name: 'Anil Deshmukh' });
   await saveReadings(other.patient, bloodPressure(120, 80));
   const page = await open(cardiologist, '/', DESK);
-  const rows = page.getByRole('button', { name: /^(Anil Deshmukh|Ramesh Sharma) (BP|Last|No) / });
+  const outsideBanners = page.locator(':not([aria-live] *)');
+  const rows = page
+    .getByRole('button', { name: /^(Anil Deshmukh|Ramesh Sharma) (BP|Last|No) / })
+    .and(outsideBanners);
   await expect(rows).toHaveText([/Anil.*In range/, /Ramesh.*No reading yet/]);
 
   await saveReadings(patient, bloodPressure(176, 98));
