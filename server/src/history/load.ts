@@ -15,7 +15,7 @@ import { only } from '../db/rows';
 import { dayTotals } from '../readings/step-days';
 import type { Work } from '../work';
 import { everyPoint, MOST_SHOWN_WHOLE, thinnedPoints, toPoints } from './points';
-import { slicesOf, type Span } from './slices';
+import { loadSlices, type Span } from './slices';
 
 type Frame = Pick<VitalHistory, 'vital' | 'firstDay' | 'lastDay' | 'target'>;
 type Content = Omit<VitalHistory, keyof Frame>;
@@ -40,7 +40,7 @@ async function stepsByDay({ db, now }: Work, patientId: string, frame: Frame): P
 
 async function survey(db: Db, span: Span, type: ReadingType, target: Ranges) {
   // A weight may have arrived before any target, so having no finding does not put it in range.
-  const slices = await slicesOf(db, span, type, target.weight);
+  const slices = await loadSlices(db, span, type, target.weight);
   const count = total(slices, 'count');
   const mean = Number((total(slices, 'sum') / count).toFixed(takesDecimals(type) ? 1 : 0));
   return { slices, count, inRange: count - total(slices, 'outside'), mean };

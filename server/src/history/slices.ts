@@ -7,6 +7,9 @@ import { keptReadingsOf, readings } from '../readings/tables';
 /** About one for every two points of a phone's chart. */
 export const SLICES = 150;
 
+// PostgreSQL runs this query on one core, so concurrent queries divide the scan of a dense span.
+const SLICES_PER_QUERY = 50;
+
 export interface Span {
   patientId: string;
   from: string;
@@ -15,18 +18,19 @@ export interface Span {
 
 const { takenAt, value, finding, measurementId } = readings;
 
-/**
- * Cuts a span into equal slices, and gives the totals, the trough and the peak of each that holds a
- * reading. All but those two rows are read from the index alone.
- */
-export function slicesOf(db: Db, span: Span, type: ReadingType, mustLieIn?: Range) {
-  const length = elapsed(span.from, span.to) / SLICES;
-  const edges = Array.from({ length: SLICES + 1 }, (_, index) => after(span.from, index * length));
+/** Reads the slices between `edges`. All but each trough and peak come from the index alone. */
+function selectSlices(
+  db: Db,
+  patientId: string,
+  edges: string[],
+  type: ReadingType,
+  mustLieIn?: Range,
+) {
   const slices = sql`unnest(
     ${sql.param(edges.slice(0, -1))}::timestamptz[], ${sql.param(edges.slice(1))}::timestamptz[]
   ) as slice (starts, ends)`;
   const inSlice = and(
-    keptReadingsOf(span.patientId, [type]),
+    keptReadingsOf(patientId, [type]),
     gte(takenAt, sql`slice.starts`),
     lt(takenAt, sql`slice.ends`),
   );
@@ -70,4 +74,16 @@ export function slicesOf(db: Db, span: Span, type: ReadingType, mustLieIn?: Rang
     .crossJoinLateral(peak);
 }
 
-export type Slice = Awaited<ReturnType<typeof slicesOf>>[number];
+/** Cuts a span into equal slices, with the totals, trough and peak of each that holds a reading. */
+export async function loadSlices(db: Db, span: Span, type: ReadingType, mustLieIn?: Range) {
+  const length = elapsed(span.from, span.to) / SLICES;
+  const edges = Array.from({ length: SLICES + 1 }, (_, index) => after(span.from, index * length));
+  const queries = [];
+  for (let index = 0; index < SLICES; index += SLICES_PER_QUERY) {
+    const queryEdges = edges.slice(index, index + SLICES_PER_QUERY + 1);
+    queries.push(selectSlices(db, span.patientId, queryEdges, type, mustLieIn));
+  }
+  return (await Promise.all(queries)).flat();
+}
+
+export type Slice = Awaited<ReturnType<typeof loadSlices>>[number];
