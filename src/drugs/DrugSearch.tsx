@@ -26,6 +26,19 @@ export function DrugSearch({ onPick, autoFocus, children }: DrugSearchProps) {
   const [text, setText] = useState('');
   const typed = useDeferredValue(text.trim());
   const matches = useMemo(() => reference?.searchDrugs(typed) ?? [], [reference, typed]);
+  // Memoised, so that a keystroke renders the field at once and these rows only when deferred.
+  const matchRows = useMemo(
+    () =>
+      matches.map(({ drug, otherNames }) => (
+        <Row
+          key={drug.name}
+          title={drugName(drug)}
+          detail={formatOtherNames(drug, otherNames)}
+          onPress={() => onPick(drug)}
+        />
+      )),
+    [matches, onPick],
+  );
   const asTyped = drugSchema.safeParse({ name: typed }).data;
 
   return (
@@ -42,14 +55,7 @@ export function DrugSearch({ onPick, autoFocus, children }: DrugSearchProps) {
       {asTyped && isFetching && <LoadingState />}
       {asTyped ? (
         <RowGroup>
-          {matches.map(({ drug, otherNames }) => (
-            <Row
-              key={drug.name}
-              title={drugName(drug)}
-              detail={formatOtherNames(drug, otherNames)}
-              onPress={() => onPick(drug)}
-            />
-          ))}
+          {matchRows}
           <Row
             icon={PenLine}
             tone="muted"
