@@ -29,8 +29,11 @@ export function fanOut(io: Server, databaseUrl: string, log: Log) {
   releaseEndedConnections(pool);
   io.adapter(createAdapter(pool, { errorHandler: (err) => log.warn({ err }, 'A relay failed') }));
 
-  const deliver = ([rooms, name, ...payload]: Delivery) =>
-    io.local.to(rooms).emit(name, ...payload);
+  function deliver([rooms, name, ...payload]: Delivery) {
+    // Socket.IO would encode the packet even with no recipient on this server.
+    const hasRecipient = rooms.some((room) => io.sockets.adapter.rooms.has(room));
+    if (hasRecipient) io.local.to(rooms).emit(name, ...payload);
+  }
   io.on('relay', (batch: Delivery[]) => batch.forEach(deliver));
 
   const relayMonitor = monitorRelay(pool, {
