@@ -31,8 +31,12 @@ export const prepared = <Statement>(
 ) => oncePer((db: Db) => build(db).prepare(name));
 
 export function openDatabase(url: string, poolSize: number, log: Log): Database {
-  // In pipeline mode, concurrent queries on one connection share a round trip and run in order.
-  const pool = openPool(url, poolSize, log, { pipeline: true });
+  const pool = openPool(url, poolSize, log, {
+    // Concurrent queries on one connection share a round trip, and still run in order.
+    pipeline: true,
+    // The default of 4 assumes a spinning disk, and makes one team's list scan whole tables.
+    onConnect: (client) => client.query('set random_page_cost = 1.1'),
+  });
 
   // Drizzle's own transactions make a new session each time, which would defeat `prepared`.
   async function transaction<T>(run: (db: Db) => Promise<T>): Promise<T> {

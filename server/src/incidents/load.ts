@@ -2,7 +2,7 @@ import type { Incident } from '@dilasa/core/incidents';
 import type { User } from '@dilasa/core/people';
 import { and, eq, getTableColumns, inArray, not } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
-import { showsIncidentTo } from '../access/policy';
+import { seatsPerson, showsIncidentTo } from '../access/policy';
 import type { Db } from '../db/database';
 import { pageByTime } from '../db/paging';
 import { groupBy, only } from '../db/rows';
@@ -49,8 +49,6 @@ export async function loadIncident(db: Db, id: string): Promise<Incident> {
   return only(await withTimelines(db, await incidentQuery(db).where(eq(incidents.id, id))));
 }
 
-const STATES = { live: isLiveIncident, ended: not(isLiveIncident) };
-
 export async function listIncidents(
   db: Db,
   actor: User,
@@ -64,12 +62,14 @@ export async function listIncidents(
     { table: incidents, time: 'createdAt', first: 'newest', size: 100 },
     cursor,
   );
+  // Paging grants no access to an ended incident, so `seatsPerson` only lets an index apply.
+  const states = { live: isLiveIncident, ended: and(not(isLiveIncident), seatsPerson(actor)) };
   const rows = await incidentQuery(db)
     .where(
       and(
         showsIncidentTo(actor),
         patientId ? eq(incidents.patientId, patientId) : undefined,
-        state && STATES[state],
+        state && states[state],
         page.where,
       ),
     )
