@@ -52,11 +52,7 @@ export async function loadIncident(db: Db, id: string): Promise<Incident> {
 export async function listIncidents(
   db: Db,
   actor: User,
-  {
-    patientId,
-    state,
-    cursor,
-  }: { patientId?: string; state?: keyof typeof STATES; cursor?: string },
+  { patientId, state, cursor }: { patientId?: string; state?: 'live' | 'ended'; cursor?: string },
 ) {
   const page = pageByTime(
     { table: incidents, time: 'createdAt', first: 'newest', size: 100 },
