@@ -10,6 +10,7 @@ import { startJobRunner } from './jobs/runner';
 import { SWEEPS } from './jobs/schedule';
 import { startWatching } from './jobs/watch';
 import { createLog } from './log';
+import { startSmsWorker } from './notifications/sms-worker';
 import { admitSockets } from './realtime/admit';
 import { serveClientEvents } from './realtime/client-events';
 import { fanOut } from './realtime/fan-out';
@@ -78,11 +79,18 @@ export async function startServer(options: ServerOptions) {
   await extend?.(app, services);
   await sockets.relayMonitor.waitUntilListening();
   const url = await app.listen({ host: settings.host, port: settings.port });
-  const stopWatching = startWatching(getEmergencyServices(services));
+  const emergencyServices = getEmergencyServices(services);
+  const stopFunctions = [
+    () => app.close(),
+    stopJobs,
+    startWatching(emergencyServices),
+    startSmsWorker(emergencyServices, 'sos'),
+    startSmsWorker(services, 'other'),
+  ];
 
   /** Finishes the calls and jobs in hand, then lets go of the database. */
   async function close() {
-    await Promise.all([app.close(), stopWatching(), stopJobs()]);
+    await Promise.all(stopFunctions.map((stop) => stop()));
     await sockets.close();
     await Promise.all([database.pool.end(), emergencyDatabase.pool.end()]);
   }

@@ -1,3 +1,4 @@
+import type { BulkWrite } from './db/bulk-write';
 import type { Db } from './db/database';
 import type { Live } from './realtime/live';
 import type { Services } from './services';
@@ -10,6 +11,8 @@ export interface Work {
   now: string;
   live: Live;
   inTransaction: boolean;
+  /** Writes `rows`. `runOptimistically` defers this to its commit, so no query may depend on them. */
+  write<Row>(statement: BulkWrite<Row>, rows: readonly Row[]): Promise<void>;
   /** Runs `effect` once the work has committed. Its failure is logged and does not fail the work. */
   runAfterCommit(effect: Effect): void;
 }
@@ -22,17 +25,8 @@ async function runEffect(services: Services, effect: Effect): Promise<void> {
   }
 }
 
-/** Work whose statements each stand alone. */
-export const withoutTransaction = (services: Services): Work => ({
-  db: services.database.db,
-  now: services.clock.now(),
-  live: services.live,
-  inTransaction: false,
-  runAfterCommit: (effect) => void runEffect(services, effect),
-});
-
-/** Work that commits whole or not at all. Sockets hear of it only once it has committed. */
-export async function transact<T>(services: Services, run: (work: Work) => Promise<T>): Promise<T> {
+/** Holds back socket events and other effects until `runEffects`. */
+export function deferEffects(services: Services) {
   const socketEffects: Effect[] = [];
   const otherEffects: Effect[] = [];
   const live: Live = {
@@ -40,12 +34,31 @@ export async function transact<T>(services: Services, run: (work: Work) => Promi
     disconnect: (id) => socketEffects.push(() => services.live.disconnect(id)),
   };
   const runAfterCommit = (effect: Effect) => otherEffects.push(effect);
-  const result = await services.database.transaction((db) =>
-    run({ db, now: services.clock.now(), live, inTransaction: true, runAfterCommit }),
-  );
   // Socket effects start first, so that a client has an entity before a notification about it.
-  await Promise.all(
-    [...socketEffects, ...otherEffects].map((effect) => runEffect(services, effect)),
+  const runEffects = () =>
+    Promise.all([...socketEffects, ...otherEffects].map((effect) => runEffect(services, effect)));
+  return { live, runAfterCommit, runEffects };
+}
+
+const createWork = (services: Services, db: Db): Work => ({
+  db,
+  now: services.clock.now(),
+  live: services.live,
+  inTransaction: false,
+  write: (statement, rows) => statement.execute(db, rows),
+  runAfterCommit: (effect) => void runEffect(services, effect),
+});
+
+/** Work whose statements each stand alone. */
+export const withoutTransaction = (services: Services) =>
+  createWork(services, services.database.db);
+
+/** Work that commits whole or not at all. Sockets hear of it only once it has committed. */
+export async function transact<T>(services: Services, run: (work: Work) => Promise<T>): Promise<T> {
+  const { live, runAfterCommit, runEffects } = deferEffects(services);
+  const result = await services.database.transaction((db) =>
+    run({ ...createWork(services, db), inTransaction: true, live, runAfterCommit }),
   );
+  await runEffects();
   return result;
 }

@@ -1,98 +1,135 @@
 import { patientsApi } from '@dilasa/core/patients';
-import { MINUTE, SECOND } from '@dilasa/core/time';
+import { DAY, elapsed, MINUTE, SECOND } from '@dilasa/core/time';
 import { SWEEPS } from '@dilasa/server/jobs/schedule';
-import { notify } from '@dilasa/server/notifications/notify';
-import { transact } from '@dilasa/server/work';
-import { expect } from 'vitest';
+import { expect, onTestFinished } from 'vitest';
 import { reading, saveReadings } from '../support/readings';
 import { sendSos } from '../support/sos';
 import { test } from './fixtures';
 
-const LOCK_ALL_JOBS = `update graphile_worker._private_jobs set locked_at = now(), locked_by = 'dead'`;
+const RECIPIENT_COUNT = 3;
+const MAX_IN_FLIGHT = 50;
 
-function breakGateway(server) {
-  const tried = new Set();
-  server.sms.gateway = async ({ to }) => {
-    tried.add(to);
-    throw new Error('The gateway is down, as this test intends');
-  };
-  return tried;
+const saveCriticalReading = ({ patient }) => saveReadings(patient, reading('spo2', 85));
+
+const getSentTemplates = (server, { phone }) => server.sms.to(phone).map((sms) => sms.template);
+
+const removeCaregiver = ({ careManager, patient }) =>
+  careManager.call(patientsApi.change, { params: patient, body: { caregiver: null } });
+
+function suspendGateway(server) {
+  const gateway = server.sms.suspend();
+  onTestFinished(gateway.resume);
+  return gateway;
 }
 
-test('a failing SMS gateway is retried, for those who still have access', async ({
-  server,
-  team,
-}) => {
-  const tried = breakGateway(server);
-  await saveReadings(team.patient, reading('spo2', 85));
-  await expect.poll(() => tried.size).toBe(3);
-  await sendSos(team.patient);
-  await team.careManager.call(patientsApi.change, {
-    params: team.patient,
-    body: { caregiver: null },
-  });
-  const owed = 'select from notifications where user_id = $1 and sms_due_at is not null';
-  await expect.poll(() => server.query(owed, [team.caregiver.id])).toEqual([]);
+/** Saves a critical reading, and fails the first attempt of each of its SMS. */
+async function failFirstAttempts(server, team) {
+  server.sms.gateway = () => Promise.reject(new Error('Simulated gateway failure'));
+  await saveCriticalReading(team);
+  // A claim moves `sms_due_at` 12 seconds ahead, and a first failure only 2.
+  const countFailed = async () => {
+    const rows = await server.query('select sms_due_at from notifications where sms_tries > 0');
+    return rows.filter((row) => elapsed(server.clock.now(), row.sms_due_at) < 3 * SECOND).length;
+  };
+  await expect.poll(countFailed).toBe(RECIPIENT_COUNT);
+}
+
+/** Leaves the notifications as a crash between the commit and the push would. */
+const resetPushes = (server) => server.query('update notifications set pushed_at = null');
+
+test('an SMS that the gateway refused is retried', async ({ server, team }) => {
+  await failFirstAttempts(server, team);
 
   server.sms.gateway = undefined;
+  server.clock.advance(MINUTE);
   await server.delivered();
-  const templatesTo = ({ phone }) => server.sms.to(phone).map(({ template }) => template);
-  expect(templatesTo(team.cardiologist).sort()).toEqual(['critical_alert', 'sos']);
-  expect(templatesTo(team.caregiver)).toEqual([]);
+
+  expect(getSentTemplates(server, team.cardiologist)).toEqual(['critical_alert']);
 });
 
-test('a gateway that hangs delays no socket event, and an SOS passes the backlog', async ({
+test('an SMS is not retried for a recipient who has lost access', async ({ server, team }) => {
+  await failFirstAttempts(server, team);
+  await removeCaregiver(team);
+
+  server.sms.gateway = undefined;
+  server.clock.advance(MINUTE);
+  await server.delivered();
+
+  expect(getSentTemplates(server, team.caregiver)).toEqual([]);
+});
+
+test('an SMS is dropped after a day', async ({ server, team }) => {
+  await failFirstAttempts(server, team);
+
+  server.clock.advance(DAY + MINUTE);
+  server.sms.gateway = undefined;
+  await server.delivered();
+
+  expect(getSentTemplates(server, team.cardiologist)).toEqual([]);
+});
+
+test('an SMS whose sender never finishes is sent again when its lease ends', async ({
   server,
   team,
 }) => {
-  let recover;
-  const recovered = new Promise((resolve) => (recover = resolve));
-  server.sms.gateway = async ({ template }) => template === 'sos' || recovered;
-  const doctor = await team.cardiologist.connect();
-
-  for (let sent = 0; sent < 8; sent++) await saveReadings(team.patient, reading('spo2', 85));
+  const { pending } = suspendGateway(server);
   await sendSos(team.patient);
-  await expect.poll(() => doctor.heard('notification:new')).toHaveLength(9);
+  await expect.poll(() => pending).toHaveLength(RECIPIENT_COUNT);
+
+  server.sms.gateway = undefined;
+  server.clock.advance(12 * SECOND);
+  await server.delivered();
+
+  expect(getSentTemplates(server, team.caregiver)).toEqual(['sos']);
+});
+
+test('a hung gateway delays no socket event', async ({ server, team }) => {
+  suspendGateway(server);
+  const cardiologist = await team.cardiologist.connect();
+
+  await saveCriticalReading(team);
+
+  await expect.poll(() => cardiologist.heard('notification:new')).toHaveLength(1);
+});
+
+test('an SOS SMS is sent while other SMS fill every gateway slot', async ({ server, team }) => {
+  const { pending } = suspendGateway(server);
+  for (let smsCount = 0; smsCount <= MAX_IN_FLIGHT; smsCount += RECIPIENT_COUNT) {
+    await saveCriticalReading(team);
+  }
+  await expect.poll(() => pending).toHaveLength(MAX_IN_FLIGHT);
+
+  server.sms.gateway = undefined;
+  await sendSos(team.patient);
+
+  await expect.poll(() => getSentTemplates(server, team.cardiologist)).toEqual(['sos']);
+});
+
+test('an SOS that was stored but not pushed is pushed at once', async ({ server, team }) => {
+  await sendSos(team.patient);
+  const caregiver = await team.caregiver.connect();
+
+  await resetPushes(server);
+
   await expect
-    .poll(() => server.sms.to(team.cardiologist.phone))
-    .toMatchObject([{ template: 'sos' }]);
-
-  recover();
-  await server.delivered();
-  expect(server.sms.to(team.cardiologist.phone)).toHaveLength(9);
+    .poll(() => caregiver.heard('notification:new'))
+    .toMatchObject([{ payload: { kind: 'sos' } }]);
 });
 
-test('an SOS is delivered even when its jobs stay locked by a dead worker', async ({
+test('a sweep pushes a stored alert only to those who still have access', async ({
   server,
   team,
 }) => {
-  const tried = breakGateway(server);
-  await sendSos(team.patient);
-  await expect.poll(() => tried.size).toBe(3);
-  await server.query(LOCK_ALL_JOBS);
-
-  server.sms.gateway = undefined;
-  server.clock.advance(5 * SECOND);
-  await server.delivered();
-  expect(server.sms.to(team.caregiver.phone)).toHaveLength(1);
-});
-
-test('a sweep delivers a critical alert whose jobs are locked by a dead worker', async ({
-  server,
-  team,
-}) => {
-  await saveReadings(team.patient, reading('spo2', 85));
-  const [payload] = await server.notified(team.cardiologist);
-  await server.delivered();
-  const coach = await team.coach.connect();
-  await transact(server.services, async (work) => {
-    await notify(work, [team.coach.id], payload, { bySms: true });
-    await work.db.execute(LOCK_ALL_JOBS);
-  });
+  await saveCriticalReading(team);
+  await removeCaregiver(team);
+  const caregiver = await team.caregiver.connect();
+  const cardiologist = await team.cardiologist.connect();
+  await resetPushes(server);
 
   server.clock.advance(MINUTE);
-  await SWEEPS.deliver_overdue_notifications(server.services);
+  await SWEEPS.retry_overdue_pushes(server.services);
+  await server.delivered();
 
-  expect(server.sms.to(team.coach.phone)).toMatchObject([{ template: 'critical_alert' }]);
-  await expect.poll(() => coach.heard('notification:new')).toMatchObject([{ payload }]);
+  await expect.poll(() => cardiologist.heard('notification:new')).toHaveLength(1);
+  expect(caregiver.heard('notification:new')).toEqual([]);
 });

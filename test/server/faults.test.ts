@@ -72,7 +72,7 @@ test('killing one of two servers during writes and countdowns loses and duplicat
   expect(items.map(({ status }) => status)).toEqual(['raised', 'raised', 'raised']);
 });
 
-test('a server survives a database outage that starts while jobs are running', async () => {
+test('a server survives a database outage that starts while SMS are in flight', async () => {
   const { database, team, launchServer, sms } = await createDeployment();
   const server = await launchServer();
   const gateway = sms.suspend();
@@ -82,7 +82,7 @@ test('a server survives a database outage that starts while jobs are running', a
 
   await database.startOutage();
   gateway.resume();
-  await expect.poll(() => server.log.join()).toContain('sendNotificationSms');
+  await expect.poll(() => server.log.join()).toContain('An SMS stays claimed');
   expect(await getHealthStatus(server)).toBe(503);
 
   await database.endOutage();

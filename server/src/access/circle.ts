@@ -16,17 +16,21 @@ export const SEATS = {
   care_manager: patients.careManagerId,
 } satisfies Record<Role, unknown>;
 
+/** Changes with every update of a row of `patients`, and not when the row is only locked. */
+export const patientVersion = sql<string>`${patients}.xmin`;
+
+/** The input of `toCircle`, for a query on `patients`. */
+export const circleColumns = {
+  riskLevel: patients.riskLevel,
+  status: patients.status,
+  ranges: rangesInForce,
+  version: patientVersion,
+  ...SEATS,
+};
+
 const circleQuery = (db: Db) =>
   db
-    .select({
-      patientId: patients.id,
-      patientName: users.name,
-      patientPhone: users.phone,
-      riskLevel: patients.riskLevel,
-      status: patients.status,
-      ranges: rangesInForce,
-      seats: SEATS,
-    })
+    .select({ user: { name: users.name, phone: users.phone }, patient: circleColumns })
     .from(patients)
     .innerJoin(users, eq(users.id, patients.id))
     .where(eq(patients.id, sql.placeholder('patientId')));
@@ -36,14 +40,28 @@ const lockCircle = prepared('lock_circle', (db) =>
   circleQuery(db).for('no key update', { of: patients }),
 );
 
+export function toCircle({ user, patient }: Awaited<ReturnType<typeof circleQuery>>[number]) {
+  const { riskLevel, status, ranges, version, ...seats } = patient;
+  return {
+    patientId: seats.patient,
+    patientName: user.name,
+    patientPhone: user.phone,
+    riskLevel,
+    status,
+    ranges,
+    version,
+    seats,
+  };
+}
+
 /** A patient and the people around them: the only ones who may see their record. */
-export type Circle = Awaited<ReturnType<typeof circleQuery>>[number];
+export type Circle = ReturnType<typeof toCircle>;
 
 /** In a transaction this also locks the patient, so that writes to one record take turns. */
 export async function findCircle(work: Work, patientId: string): Promise<Circle | undefined> {
   const statement = work.inTransaction ? lockCircle : readCircle;
-  const [circle] = await statement(work.db).execute({ patientId });
-  return circle;
+  const [row] = await statement(work.db).execute({ patientId });
+  return row && toCircle(row);
 }
 
 /** The circle of a patient who is known to exist. */

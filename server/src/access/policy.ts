@@ -122,7 +122,11 @@ export const inCircle =
   async (work, session, request) => {
     const actor = actorOf(session);
     const patientId = await locate(work, request, actor);
-    const circle = patientId && (await findCircle(work, patientId));
+    // A transaction needs the lock that `findCircle` takes.
+    const isPreloaded = patientId === actor.id && !work.inTransaction;
+    const circle = isPreloaded
+      ? session.ownCircle
+      : patientId && (await findCircle(work, patientId));
     if (!circle || !isMember({ actor, circle })) throw new Refused('not_found');
     requireRole(actor, allowed);
     return { actor, circle };

@@ -40,11 +40,12 @@ async function lastNotified({ db }: Work, { patientId }: Circle, { vital, direct
   return alert;
 }
 
+export const isStreamed = ({ source }: { source: ReadingSource }) => source === 'device';
+
 async function worthNotifying(work: Work, circle: Circle, causes: Cause[]): Promise<Set<Cause>> {
   const chosen: Cause[] = [];
   for (const group of groupBy(causes, ({ vital, direction }) => vital + direction).values()) {
-    const isStream = group.some(({ source }) => source === 'device');
-    const last = isStream ? await lastNotified(work, circle, group[0]) : undefined;
+    const last = group.some(isStreamed) ? await lastNotified(work, circle, group[0]) : undefined;
     chosen.push(...alertsToNotify(group, last));
   }
   return new Set(chosen);
@@ -67,10 +68,8 @@ export async function raiseOffRange(
     }),
   );
   const notifying = drafts.filter(({ notifiedIds }) => notifiedIds.length > 0);
-  await Promise.all([
-    openAlerts(work, circle, drafts),
-    ...notifying.map((alert) => notifyOffRange(work, circle, alert, { reminder: false })),
-  ]);
+  await openAlerts(work, circle, drafts);
+  for (const alert of notifying) await notifyOffRange(work, circle, alert, { reminder: false });
   return drafts;
 }
 

@@ -3,11 +3,11 @@ import { alertSchema } from '@dilasa/core/alerts';
 import { staffRoles } from '@dilasa/core/people';
 import { membersOf, type Circle } from '../access/circle';
 import { askForConsult } from '../appointments/after-alert';
-import { rowInserter } from '../db/insert-rows';
+import { defineBulkInsert } from '../db/bulk-write';
 import type { Work } from '../work';
 import { alerts, type AlertRow } from './tables';
 
-const insertAlerts = rowInserter(alerts);
+const insertAlerts = defineBulkInsert(alerts);
 
 /** A new alert, with all that its kind does not use left empty. */
 export const draftAlert = (
@@ -41,8 +41,8 @@ export const draftAlert = (
 
 /** Stores alerts and shows them, live, to the care team and the caregiver. */
 export async function openAlerts(work: Work, circle: Circle, drafts: AlertRow[]) {
-  const { db, live } = work;
-  await Promise.all([insertAlerts(db, drafts), askForConsult(work, circle, drafts)]);
+  await work.write(insertAlerts, drafts);
+  await askForConsult(work, circle, drafts);
   const watchers = membersOf(circle, ['caregiver', ...staffRoles]);
-  for (const draft of drafts) live.emit(watchers, 'alert:new', alertSchema.parse(draft));
+  for (const draft of drafts) work.live.emit(watchers, 'alert:new', alertSchema.parse(draft));
 }

@@ -9,54 +9,76 @@ import {
   WAKING_HOURS,
   WORKING_HOURS,
 } from '@dilasa/core/appointments';
-import { and, eq, gte, lte, notInArray, or, sql } from 'drizzle-orm';
+import { and, eq, gte, lte, notInArray, or, sql, type SQLWrapper } from 'drizzle-orm';
 import { circleOf, type Circle } from '../access/circle';
-import { prepared } from '../db/database';
-import { enqueue, type JobPayloads } from '../jobs/queue';
+import { defineBulkWrite } from '../db/bulk-write';
+import { prepared, type Db } from '../db/database';
 import type { Services } from '../services';
 import { transact, type Work } from '../work';
 import { bookedDuring, firstFreeSlot, lockDiaries, partyFor } from './diary';
 import { insertAppointment, tell } from './record';
 import { appointments } from './tables';
 
-type Cause = JobPayloads['book_alert_consult'];
+export const BOOKING_TASK = 'book_alert_consult';
 
-/** Only queues the booking, so that no reading or SOS waits for a diary, or fails with one. */
-export async function askForConsult(
-  work: Work,
-  { patientId, riskLevel }: Circle,
-  alerts: readonly Pick<Alert, 'kind' | 'severity'>[],
-): Promise<void> {
-  if (!alerts.some((alert) => isHighRiskAlert(alert, riskLevel))) return;
-  const payload = { patientId, alertedAt: work.now };
-  if (!(await needsConsult(work, payload))) return;
-  await enqueue(work.db, [{ task: 'book_alert_consult', payload, urgent: false }]);
+export interface ConsultCause {
+  patientId: string;
+  alertedAt: string;
 }
 
-const findCoveringConsult = prepared('find_covering_consult', (db) =>
+type ConsultWindow = ConsultCause & { deadline: string };
+
+/** The consults that make another one for this alert unnecessary. */
+const selectCoveringConsults = (db: Db, window: Record<keyof ConsultWindow, SQLWrapper>) =>
   db
     .select({ id: appointments.id })
     .from(appointments)
     .where(
       and(
-        eq(appointments.patientId, sql.placeholder('patientId')),
+        eq(appointments.patientId, window.patientId),
         eq(appointments.kind, 'teleconsult'),
         notInArray(appointments.status, ['cancelled', 'missed']),
-        gte(appointments.startAt, sql.placeholder('alertedAt')),
+        gte(appointments.startAt, window.alertedAt),
         // A full calendar can push an earlier alert's consult past this deadline.
-        or(
-          lte(appointments.startAt, sql.placeholder('deadline')),
-          eq(appointments.origin, 'alert'),
-        ),
+        or(lte(appointments.startAt, window.deadline), eq(appointments.origin, 'alert')),
       ),
-    )
-    .limit(1),
+    );
+
+const addBookingJobs = defineBulkWrite<ConsultWindow>('new_booking_jobs', (db, jsonRows) => {
+  const coveringConsults = selectCoveringConsults(db, {
+    patientId: sql`cause."patientId"`,
+    alertedAt: sql`cause."alertedAt"`,
+    deadline: sql`cause.deadline`,
+  });
+  return sql`
+    select graphile_worker.add_job(${BOOKING_TASK}, to_json(cause))
+    from json_to_recordset(${jsonRows})
+      as cause ("patientId" uuid, "alertedAt" timestamptz, deadline timestamptz)
+    where not exists ${coveringConsults}`;
+});
+
+/** Only queues the booking, so that no reading or SOS waits for a diary, or fails with one. */
+export async function askForConsult(
+  { now, write }: Work,
+  { patientId, riskLevel }: Circle,
+  alerts: readonly Pick<Alert, 'kind' | 'severity'>[],
+): Promise<void> {
+  if (!alerts.some((alert) => isHighRiskAlert(alert, riskLevel))) return;
+  await write(addBookingJobs, [{ patientId, alertedAt: now, deadline: alertConsultDeadline(now) }]);
+}
+
+const findCoveringConsults = prepared('find_covering_consults', (db) =>
+  selectCoveringConsults(db, {
+    patientId: sql.placeholder('patientId'),
+    alertedAt: sql.placeholder('alertedAt'),
+    deadline: sql.placeholder('deadline'),
+  }),
 );
 
-async function needsConsult({ db, now }: Work, cause: Cause) {
+async function needsConsult({ db, now }: Work, cause: ConsultCause) {
   const deadline = alertConsultDeadline(cause.alertedAt);
   if (now >= deadline) return false;
-  const [consult] = await findCoveringConsult(db).execute({ ...cause, deadline });
+  const [consult] = await findCoveringConsults(db).execute({ ...cause, deadline });
   return !consult;
 }
 
@@ -79,7 +101,7 @@ async function bookBy(work: Work, circle: Circle, deadline: string) {
   if (needsFollowUp) await tell(work, circle, [circle.seats.care_manager], 'out_of_hours', consult);
 }
 
-export async function bookAlertConsult(services: Services, cause: Cause): Promise<void> {
+export async function bookAlertConsult(services: Services, cause: ConsultCause): Promise<void> {
   await transact(services, async (work) => {
     await lockDiaries(work);
     if (!(await needsConsult(work, cause))) return;

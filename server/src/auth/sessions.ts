@@ -1,7 +1,9 @@
 import { isStaff, type User } from '@dilasa/core/people';
 import { before, DAY, elapsed, HOUR } from '@dilasa/core/time';
 import { and, eq, lt, sql } from 'drizzle-orm';
+import { circleColumns, toCircle, type Circle } from '../access/circle';
 import { prepared } from '../db/database';
+import { patients } from '../patients/tables';
 import { isActiveUser, users } from '../people/tables';
 import type { Work } from '../work';
 import { sessions } from './tables';
@@ -16,13 +18,16 @@ export interface Session {
   id: string;
   /** Null while the phone is not enrolled. */
   user: User | null;
+  /** Null unless `user` is a patient. Read with the session, to save their calls a round trip. */
+  ownCircle: Circle | null;
 }
 
 const sessionByHash = prepared('session_by_hash', (db) =>
   db
-    .select({ lastUsedAt: sessions.lastUsedAt, user: users })
+    .select({ lastUsedAt: sessions.lastUsedAt, user: users, patient: circleColumns })
     .from(sessions)
     .leftJoin(users, and(eq(users.phone, sessions.phone), isActiveUser))
+    .leftJoin(patients, eq(patients.id, users.id))
     .where(eq(sessions.tokenHash, sql.placeholder('id'))),
 );
 
@@ -39,13 +44,13 @@ export async function findSession({ db, now }: Work, token: unknown): Promise<Se
   const [found] = await sessionByHash(db).execute({ id });
   if (!found) return null;
 
-  const { user, lastUsedAt } = found;
+  const { user, patient, lastUsedAt } = found;
   const idle = elapsed(lastUsedAt, now);
   if (idle > IDLE_LIFETIME[user && isStaff(user.role) ? 'staff' : 'family']) return null;
   if (idle > RENEW_AFTER) {
     await db.update(sessions).set({ lastUsedAt: now }).where(eq(sessions.tokenHash, id));
   }
-  return { id, user };
+  return { id, user, ownCircle: user && patient && toCircle({ user, patient }) };
 }
 
 export async function endSession({ db, live }: Work, session: Session): Promise<void> {

@@ -1,3 +1,4 @@
+import { sql, type Column } from 'drizzle-orm';
 import { customType, uuid } from 'drizzle-orm/pg-core';
 
 /** A moment that reads as an ISO instant, so that a row is already in the API's form. */
@@ -7,3 +8,10 @@ export const instant = customType<{ data: string; driverData: string }>({
 });
 
 export const randomId = () => uuid().primaryKey().defaultRandom();
+
+/**
+ * Matches the UUIDs in the `ids` placeholder. The subquery hides their count from the planner,
+ * which would otherwise replan the prepared statement for each call.
+ */
+export const isInIds = (column: Column) =>
+  sql`${column} = any((select ${sql.placeholder('ids')}::uuid[])::uuid[])`;

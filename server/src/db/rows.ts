@@ -16,8 +16,12 @@ export function groupBy<Row, Key>(rows: readonly Row[], keyOf: (row: Row) => Key
   return groups;
 }
 
+export function getViolatedConstraint(error: unknown): string | undefined {
+  const cause = error instanceof Error && error.cause;
+  return cause instanceof pg.DatabaseError ? cause.constraint : undefined;
+}
+
 /** A `catch` handler that turns one broken constraint into an error of the caller's choosing. */
 export const onViolating = (constraint: string, refusal: () => Error) => (error: unknown) => {
-  const cause = error instanceof Error && error.cause;
-  throw cause instanceof pg.DatabaseError && cause.constraint === constraint ? refusal() : error;
+  throw getViolatedConstraint(error) === constraint ? refusal() : error;
 };

@@ -30,12 +30,13 @@ function parseRequest<E extends Endpoint>(endpoint: E, raw: RawRequest): ParsedR
 
 /**
  * An endpoint behind an access rule. A write runs with its rule in one transaction, so that no
- * change of care team can fall between the two.
+ * change of care team can fall between the two. A handler that opts out must ensure that itself.
  */
 export function route<E extends Endpoint, Grant>(
   endpoint: E,
   rule: Rule<NoInfer<ParsedRequestOf<E>>, Grant>,
   handle: (work: Work, request: ParsedRequestOf<E> & Grant, services: Services) => Answer<E>,
+  { inTransaction = endpoint.method !== 'GET' } = {},
 ): Route {
   return {
     endpoint,
@@ -45,9 +46,7 @@ export function route<E extends Endpoint, Grant>(
       const request = parseRequest(endpoint, raw);
       const run = async (work: Work) =>
         handle(work, { ...request, ...(await rule(work, session, request)) }, services);
-      return endpoint.method === 'GET'
-        ? run(withoutTransaction(services))
-        : transact(services, run);
+      return inTransaction ? transact(services, run) : run(withoutTransaction(services));
     },
   };
 }

@@ -39,9 +39,12 @@ async function lastEndedSpell({ db }: Work, { patientId }: Circle) {
     : undefined;
 }
 
+export const isErraticRate = ({ type, value }: ReadingRow) =>
+  type === 'heart_rate' && Boolean(erraticSide(value));
+
 /** Opens a countdown when newly saved readings complete an erratic spell. */
 export async function watchHeartRate(work: Work, circle: Circle, saved: ReadingRow[]) {
-  if (!saved.some(({ type, value }) => type === 'heart_rate' && erraticSide(value))) return;
+  if (!saved.some(isErraticRate)) return;
   if (await findLiveIncident(work, circle)) return;
 
   const heartRates = await recentHeartRates(work, circle);

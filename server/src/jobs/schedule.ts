@@ -6,11 +6,7 @@ import { forgetExpiredCodes } from '../auth/codes';
 import { forgetExpiredSessions } from '../auth/sessions';
 import { pageUnanswered } from '../incidents/paging';
 import { raiseOverdueCountdowns } from '../incidents/raise';
-import {
-  deliverOverdueNotifications,
-  pushPendingSos,
-  sendPendingSosSms,
-} from '../notifications/undelivered';
+import { retryOverduePushes, retrySosPushes } from '../notifications/unpushed';
 import { orderRefills } from '../orders/refills';
 import { judgeStepDays } from '../readings/step-days';
 import { withoutTransaction } from '../work';
@@ -20,14 +16,13 @@ import type { Sweep } from './sweep';
 export const WATCHES: Sweep[] = [
   raiseOverdueCountdowns,
   pageUnanswered,
-  pushPendingSos,
-  sendPendingSosSms,
+  retrySosPushes,
   remindOfCriticalAlerts,
 ];
 
 /** One server runs each of these every minute. */
 export const SWEEPS: Record<string, Sweep> = {
-  deliver_overdue_notifications: deliverOverdueNotifications,
+  retry_overdue_pushes: retryOverduePushes,
   check_adherence: checkAdherence,
   judge_step_days: judgeStepDays,
   keep_appointment_times: keepAppointmentTimes,

@@ -4,12 +4,15 @@ import { inCircle, ownerOf } from '../access/policy';
 import { route } from '../http/route';
 import { editReading, removeReading } from './correct';
 import { listReadings } from './list';
-import { saveReadings } from './save';
+import { receiveReadings } from './save';
 import { readings } from './tables';
 
 export const readingRoutes = [
-  route(readingsApi.save, inCircle(['patient']), (work, { circle, body }) =>
-    saveReadings(work, circle, body.readings),
+  route(
+    readingsApi.save,
+    inCircle(['patient']),
+    (_work, { circle, body }, services) => receiveReadings(services, circle, body.readings),
+    { inTransaction: false },
   ),
 
   route(readingsApi.list, inCircle(roles), (work, { circle, query }) =>

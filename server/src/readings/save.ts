@@ -3,93 +3,104 @@ import {
   isInFuture,
   judgeMeasurement,
   judgeReading,
-  type Halves,
   type NewReading,
-  type Ranges,
 } from '@dilasa/core/readings';
-import { and, eq, inArray } from 'drizzle-orm';
-import { announceChange, type Circle } from '../access/circle';
-import { alertOnReadings } from '../alerts/off-range';
-import { alerts } from '../alerts/tables';
-import { rowInserter } from '../db/insert-rows';
+import { announceChange, circleOf, type Circle } from '../access/circle';
+import { alertOnReadings, isStreamed } from '../alerts/off-range';
+import { defineBulkInsert } from '../db/bulk-write';
 import { onViolating } from '../db/rows';
 import { invalid, Refused } from '../http/refusal';
-import { watchHeartRate } from '../incidents/erratic-rate';
-import type { Work } from '../work';
+import { isErraticRate, watchHeartRate } from '../incidents/erratic-rate';
+import { runOptimistically } from '../optimistic-work';
+import type { Services } from '../services';
+import { transact, type Work } from '../work';
 import { toReading } from './list';
-import { reopenStepDays } from './step-days';
-import { FROM_OWN_DEVICE, readings, type ReadingRow } from './tables';
+import { findReplay, NO_REPLAY, type StoredReadings } from './replay';
+import { isLateStepTotal, reopenStepDays } from './step-days';
+import { FROM_OWN_DEVICE, readings, UNIQUE_READING_ID, type ReadingRow } from './tables';
 import { reviewWeights } from './weight-gain';
 
-const insertReadings = rowInserter(readings);
+const insertReadings = defineBulkInsert(readings);
 
-function judgedRows({ now }: Work, patientId: string, halves: Halves<NewReading>, ranges: Ranges) {
-  const finding = judgeMeasurement(halves, ranges);
-  return halves.map((half): ReadingRow => ({
-    id: half.id,
-    type: half.type,
-    value: half.value,
-    source: half.source,
-    takenAt: half.takenAt,
-    patientId,
-    measurementId: halves[0].id,
-    deviceId: half.deviceId ?? null,
-    ecgStripRef: null,
-    receivedAt: now,
-    outOfRange: judgeReading(half, ranges) !== null,
-    finding,
-    deletedAt: null,
-  }));
+function judgeReadings(sent: NewReading[], { patientId, ranges }: Circle, now: string) {
+  const futureIndex = sent.findIndex(({ takenAt }) => isInFuture(takenAt, now));
+  if (futureIndex >= 0) throw invalid(`readings.${futureIndex}.takenAt`, 'in_future');
+
+  return intoMeasurements(sent).flatMap((halves) => {
+    const finding = judgeMeasurement(halves, ranges);
+    return halves.map((half): ReadingRow => ({
+      id: half.id,
+      type: half.type,
+      value: half.value,
+      source: half.source,
+      takenAt: half.takenAt,
+      patientId,
+      measurementId: halves[0].id,
+      deviceId: half.deviceId ?? null,
+      ecgStripRef: null,
+      receivedAt: now,
+      outOfRange: judgeReading(half, ranges) !== null,
+      finding,
+      deletedAt: null,
+    }));
+  });
 }
 
-/** What is stored for readings that were sent before, with the alerts that they made. */
-async function recall(
-  { db }: Work,
-  patientId: string,
-  replayed: ReadingRow[],
-  fresh: ReadingRow[],
+/** Whether a rule in `storeReadings` queries or updates stored rows for this one. */
+const dependsOnStoredRows = (row: ReadingRow) =>
+  row.type === 'weight' ||
+  (row.finding !== null && isStreamed(row)) ||
+  isLateStepTotal(row, row.receivedAt) ||
+  isErraticRate(row);
+
+/** Inserts the rows that are not in `replay`, and applies the care rules to them. */
+async function storeReadings(
+  work: Work,
+  circle: Circle,
+  rows: ReadingRow[],
+  replay: StoredReadings,
 ) {
-  if (replayed.length === 0) return { rows: [], alerts: [] };
-  const ids = replayed.map(({ id }) => id);
-  const rows = await db
-    .select()
-    .from(readings)
-    .where(and(eq(readings.patientId, patientId), inArray(readings.id, ids)));
+  const replayedIds = new Set(replay.rows.map(({ id }) => id));
+  const newRows = rows.filter(({ id }) => !replayedIds.has(id));
+  if (newRows.length === 0) return replay;
 
-  const measurementIds = new Set(replayed.map(({ measurementId }) => measurementId));
-  const leavesLoneHalf = fresh.some(({ measurementId }) => measurementIds.has(measurementId));
-  if (rows.length < ids.length || leavesLoneHalf) throw new Refused('id_in_use');
+  await work
+    .write(insertReadings, newRows)
+    .catch(onViolating(UNIQUE_READING_ID, () => new Refused('id_in_use')))
+    .catch(onViolating(FROM_OWN_DEVICE, () => invalid('deviceId', 'invalid')));
+  const { judged } = await reviewWeights(work.db, newRows, circle.ranges);
+  const newAlerts = await alertOnReadings(work, circle, judged, circle.ranges);
+  await reopenStepDays(work, circle, newRows);
+  await watchHeartRate(work, circle, newRows);
+  announceChange(work, circle, 'readings');
+  return { rows: [...judged, ...replay.rows], alerts: [...newAlerts, ...replay.alerts] };
+}
 
-  const madeByThem = and(eq(alerts.patientId, patientId), inArray(alerts.readingId, ids));
-  return { rows, alerts: await db.select().from(alerts).where(madeByThem) };
+function buildResponse(sent: NewReading[], { rows, alerts }: StoredReadings) {
+  const storedById = new Map(rows.map((row) => [row.id, toReading(row)]));
+  return {
+    items: sent.flatMap(({ id }) => storedById.get(id) ?? []),
+    notifiedIds: [...new Set(alerts.flatMap((alert) => alert.notifiedIds))],
+  };
 }
 
 /** Judges and stores readings, and acts on those that are new. A replayed id changes nothing. */
 export async function saveReadings(work: Work, circle: Circle, sent: NewReading[]) {
-  const { patientId, ranges } = circle;
-  const tooEarly = sent.findIndex(({ takenAt }) => isInFuture(takenAt, work.now));
-  if (tooEarly >= 0) throw invalid(`readings.${tooEarly}.takenAt`, 'in_future');
+  const rows = judgeReadings(sent, circle, work.now);
+  const replay = await findReplay(work.db, circle.patientId, rows);
+  return buildResponse(sent, await storeReadings(work, circle, rows, replay));
+}
 
-  const rows = intoMeasurements(sent).flatMap((halves) =>
-    judgedRows(work, patientId, halves, ranges),
+/** Has the result of `saveReadings` in a transaction, but most requests take one statement. */
+export async function receiveReadings(services: Services, circle: Circle, sent: NewReading[]) {
+  const rows = judgeReadings(sent, circle, services.clock.now());
+  if (!rows.some(dependsOnStoredRows)) {
+    const stored = await runOptimistically(services, circle, (work) =>
+      storeReadings(work, circle, rows, NO_REPLAY),
+    );
+    if (stored) return buildResponse(sent, stored);
+  }
+  return transact(services, async (work) =>
+    saveReadings(work, await circleOf(work, circle.patientId), sent),
   );
-  const freshIds = await insertReadings(work.db, rows).catch(
-    onViolating(FROM_OWN_DEVICE, () => invalid('deviceId', 'invalid')),
-  );
-  const fresh = rows.filter(({ id }) => freshIds.has(id));
-  const replayed = rows.filter(({ id }) => !freshIds.has(id));
-  const earlier = await recall(work, patientId, replayed, fresh);
-
-  const { judged } = await reviewWeights(work.db, fresh, ranges);
-  const newAlerts = await alertOnReadings(work, circle, judged, ranges);
-  await reopenStepDays(work, circle, fresh);
-  await watchHeartRate(work, circle, fresh);
-  if (fresh.length > 0) announceChange(work, circle, 'readings');
-
-  const stored = new Map([...judged, ...earlier.rows].map((row) => [row.id, toReading(row)]));
-  const notifiedIds = [...newAlerts, ...earlier.alerts].flatMap((alert) => alert.notifiedIds);
-  return {
-    items: sent.flatMap(({ id }) => stored.get(id) ?? []),
-    notifiedIds: [...new Set(notifiedIds)],
-  };
 }

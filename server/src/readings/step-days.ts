@@ -37,11 +37,14 @@ export async function dayTotals(db: Db, patientId: string, days: Day[]): Promise
   return db.select().from(readings).where(inArray(readings.id, ids));
 }
 
+export const isLateStepTotal = ({ type, takenAt }: ReadingRow, now: string) =>
+  type === 'steps' && dayOf(takenAt) < dayOf(now);
+
 /** Leaves a finished day whose total changed to the sweep, as more of it may be on the way. */
 export async function reopenStepDays({ db, now }: Work, circle: Circle, changed: ReadingRow[]) {
-  const steps = changed.filter(({ type }) => type === 'steps');
-  const [earliest] = steps.map(({ takenAt }) => takenAt).sort();
-  if (!earliest || dayOf(earliest) >= dayOf(now)) return;
+  const lateTotals = changed.filter((row) => isLateStepTotal(row, now));
+  const [earliest] = lateTotals.map(({ takenAt }) => takenAt).sort();
+  if (!earliest) return;
   await db
     .update(vitalRanges)
     .set({ unjudgedFrom: dayOf(earliest) })

@@ -19,6 +19,7 @@ import { instant } from '../db/columns';
 import { devices } from '../devices/tables';
 import { patientId } from '../patients/tables';
 
+export const UNIQUE_READING_ID = 'readings_pkey';
 export const FROM_OWN_DEVICE = 'readings_from_own_device';
 
 export const readings = pgTable(
