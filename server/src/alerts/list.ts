@@ -1,5 +1,5 @@
 import { groupKeyOf, MAX_ALERTS_PER_REQUEST, type Alert } from '@dilasa/core/alerts';
-import { and, count, eq, getTableColumns, sql } from 'drizzle-orm';
+import { and, count, eq, inArray, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { AcrossCircles } from '../access/policy';
 import type { Db } from '../db/database';
@@ -21,13 +21,19 @@ export async function listAlerts(
     { table: alerts, time: 'createdAt', first: 'newest', size: PAGE_SIZE },
     cursor,
   );
-  const rows = await db
-    .select(getTableColumns(alerts))
+  // Sorts a team's alerts within the index, and reads the table for only one page.
+  const pageIds = db
+    .select({ id: alerts.id })
     .from(alerts)
     .innerJoin(patients, eq(patients.id, alerts.patientId))
     .where(and(scope, status && eq(alerts.status, status), page.where))
     .orderBy(...page.order)
     .limit(page.limit);
+  const rows = await db
+    .select()
+    .from(alerts)
+    .where(inArray(alerts.id, pageIds))
+    .orderBy(...page.order);
   return page.of(rows);
 }
 

@@ -37,7 +37,7 @@ export const alerts = pgTable(
     resolution: text({ enum: alertResolutions }),
   },
   (alert) => [
-    index('alerts_by_patient').on(alert.patientId, alert.createdAt),
+    index('alerts_by_patient').on(alert.patientId, alert.createdAt, alert.id),
     index('alerts_unresolved')
       .on(alert.patientId, alert.vital, alert.direction, alert.createdAt)
       .where(isNull(alert.resolvedAt)),

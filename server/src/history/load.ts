@@ -14,8 +14,8 @@ import type { Db } from '../db/database';
 import { only } from '../db/rows';
 import { dayTotals } from '../readings/step-days';
 import type { Work } from '../work';
-import { everyPoint, MOST_SHOWN_WHOLE, thinnedPoints, toPoints } from './points';
-import { loadSlices, type Span } from './slices';
+import { everyPoint, needsThinning, thinnedPoints, toPoints } from './points';
+import { loadSlices, SLICES, type Span } from './slices';
 
 type Frame = Pick<VitalHistory, 'vital' | 'firstDay' | 'lastDay' | 'target'>;
 type Content = Omit<VitalHistory, keyof Frame>;
@@ -38,9 +38,9 @@ async function stepsByDay({ db, now }: Work, patientId: string, frame: Frame): P
   };
 }
 
-async function survey(db: Db, span: Span, type: ReadingType, target: Ranges) {
+async function survey(db: Db, span: Span, sliceCount: number, type: ReadingType, target: Ranges) {
   // A weight may have arrived before any target, so having no finding does not put it in range.
-  const slices = await loadSlices(db, span, type, target.weight);
+  const slices = await loadSlices(db, span, sliceCount, type, target.weight);
   const count = total(slices, 'count');
   const mean = Number((total(slices, 'sum') / count).toFixed(takesDecimals(type) ? 1 : 0));
   return { slices, count, inRange: count - total(slices, 'outside'), mean };
@@ -51,9 +51,12 @@ async function measurements({ db }: Work, patientId: string, frame: Frame): Prom
   const from = momentOn(firstDay).toISOString();
   const span = { patientId, from, to: momentOn(shiftDay(lastDay, 1)).toISOString() };
 
-  const halves = await Promise.all(typesOf(vital).map((type) => survey(db, span, type, target)));
+  const thinned = await needsThinning(db, span, vital);
+  const sliceCount = thinned ? SLICES : 1;
+  const halves = await Promise.all(
+    typesOf(vital).map((type) => survey(db, span, sliceCount, type, target)),
+  );
   const { count, inRange, mean } = only(halves);
-  const thinned = count > MOST_SHOWN_WHOLE;
   const slices = halves.flatMap((half) => half.slices);
   return {
     points: await (thinned ? thinnedPoints(db, span, vital, slices) : everyPoint(db, span, vital)),

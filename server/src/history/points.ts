@@ -7,7 +7,7 @@ import { keptReadingsOf, readings, type ReadingRow } from '../readings/tables';
 import { SLICES, type Slice, type Span } from './slices';
 
 /** With more measurements than this, a chart shows each slice's trough and peak. */
-export const MOST_SHOWN_WHOLE = 2 * SLICES;
+const MOST_SHOWN_WHOLE = 2 * SLICES;
 
 const RECENT = 3 * DAY;
 
@@ -32,18 +32,28 @@ export function toPoints(rows: ReadingRow[]): Point[] {
     });
 }
 
-const newestFirst = (db: Db, { patientId, from, to }: Span, vital: Vital, which?: SQL) =>
+const isInSpan = ({ patientId, from, to }: Span, vital: Vital) =>
+  and(
+    keptReadingsOf(patientId, typesOf(vital)),
+    gte(readings.takenAt, from),
+    lt(readings.takenAt, to),
+  );
+
+export async function needsThinning(db: Db, span: Span, vital: Vital): Promise<boolean> {
+  const excessRows = await db
+    .select({ takenAt: readings.takenAt })
+    .from(readings)
+    .where(isInSpan(span, vital))
+    .offset(MOST_SHOWN_WHOLE * typesOf(vital).length)
+    .limit(1);
+  return excessRows.length > 0;
+}
+
+const newestFirst = (db: Db, span: Span, vital: Vital, which?: SQL) =>
   db
     .select()
     .from(readings)
-    .where(
-      and(
-        keptReadingsOf(patientId, typesOf(vital)),
-        gte(readings.takenAt, from),
-        lt(readings.takenAt, to),
-        which,
-      ),
-    )
+    .where(and(isInSpan(span, vital), which))
     .orderBy(desc(readings.takenAt), desc(readings.receivedAt), readings.measurementId);
 
 export const everyPoint = (db: Db, span: Span, vital: Vital) =>

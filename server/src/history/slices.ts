@@ -75,11 +75,19 @@ function selectSlices(
 }
 
 /** Cuts a span into equal slices, with the totals, trough and peak of each that holds a reading. */
-export async function loadSlices(db: Db, span: Span, type: ReadingType, mustLieIn?: Range) {
-  const length = elapsed(span.from, span.to) / SLICES;
-  const edges = Array.from({ length: SLICES + 1 }, (_, index) => after(span.from, index * length));
+export async function loadSlices(
+  db: Db,
+  span: Span,
+  sliceCount: number,
+  type: ReadingType,
+  mustLieIn?: Range,
+) {
+  const length = elapsed(span.from, span.to) / sliceCount;
+  const edges = Array.from({ length: sliceCount + 1 }, (_, index) =>
+    after(span.from, index * length),
+  );
   const queries = [];
-  for (let index = 0; index < SLICES; index += SLICES_PER_QUERY) {
+  for (let index = 0; index < sliceCount; index += SLICES_PER_QUERY) {
     const queryEdges = edges.slice(index, index + SLICES_PER_QUERY + 1);
     queries.push(selectSlices(db, span.patientId, queryEdges, type, mustLieIn));
   }

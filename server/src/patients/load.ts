@@ -1,7 +1,7 @@
 import type { Patient } from '@dilasa/core/patients';
-import { eq, getTableColumns } from 'drizzle-orm';
+import { eq, getTableColumns, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
-import type { Db } from '../db/database';
+import { prepared, type Db } from '../db/database';
 import { only } from '../db/rows';
 import { users } from '../people/tables';
 import { latestVitals } from '../readings/latest';
@@ -20,8 +20,8 @@ const cardiologist = alias(users, 'cardiologist');
 const coach = alias(users, 'coach');
 const careManager = alias(users, 'care_manager');
 
-export async function loadPatient(db: Db, id: string): Promise<Patient> {
-  const profile = await db
+const profileById = prepared('profile_by_id', (db) =>
+  db
     .select({
       ...profileColumns,
       ranges: rangesInForce,
@@ -36,8 +36,11 @@ export async function loadPatient(db: Db, id: string): Promise<Patient> {
     .innerJoin(cardiologist, eq(cardiologist.id, patients.cardiologistId))
     .innerJoin(coach, eq(coach.id, patients.coachId))
     .innerJoin(careManager, eq(careManager.id, patients.careManagerId))
-    .where(eq(patients.id, id))
-    .then(only);
+    .where(eq(patients.id, sql.placeholder('id'))),
+);
+
+export async function loadPatient(db: Db, id: string): Promise<Patient> {
+  const profile = only(await profileById(db).execute({ id }));
   const latestOf = await latestVitals(db, [id]);
   return { ...profile, latest: latestOf(id) };
 }

@@ -1,5 +1,5 @@
 import { staffRoles, type NewStaff, type StaffRole, type User } from '@dilasa/core/people';
-import { and, eq, getTableColumns, inArray, or } from 'drizzle-orm';
+import { and, eq, getTableColumns, inArray, sql } from 'drizzle-orm';
 import { SEATS } from '../access/circle';
 import { audit } from '../audit/audit';
 import type { Db } from '../db/database';
@@ -24,9 +24,11 @@ export async function addStaff(
 
 export async function listStaff(db: Db, cursor: string | undefined) {
   const page = pageByRank(200, cursor);
-  const isTheirs = or(...staffRoles.map((role) => eq(SEATS[role], users.id)));
+  // One count a role reads only that role's index, where an OR would read the table.
+  const countsByRole = staffRoles.map((role) => db.$count(patients, eq(SEATS[role], users.id)));
+  const patientCount = sql.join(countsByRole, sql` + `).mapWith(Number);
   const rows = await db
-    .select({ ...getTableColumns(users), patientCount: db.$count(patients, isTheirs) })
+    .select({ ...getTableColumns(users), patientCount })
     .from(users)
     .where(and(inArray(users.role, staffRoles), isActiveUser))
     .orderBy(users.name, users.id)

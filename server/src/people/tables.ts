@@ -1,6 +1,6 @@
 import { languages, roles } from '@dilasa/core/people';
 import { isNull } from 'drizzle-orm';
-import { pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { index, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { instant, randomId } from '../db/columns';
 
 export const ONE_PERSON_A_PHONE = 'users_one_person_a_phone';
@@ -16,7 +16,10 @@ export const users = pgTable(
     createdAt: instant().notNull(),
     deactivatedAt: instant(),
   },
-  (user) => [uniqueIndex(ONE_PERSON_A_PHONE).on(user.phone).where(isNull(user.deactivatedAt))],
+  (user) => [
+    uniqueIndex(ONE_PERSON_A_PHONE).on(user.phone).where(isNull(user.deactivatedAt)),
+    index('users_by_role').on(user.role),
+  ],
 );
 
 export const userId = () => uuid().references(() => users.id);

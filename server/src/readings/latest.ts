@@ -4,14 +4,14 @@ import {
   toMeasurement,
   type LatestVitals,
 } from '@dilasa/core/readings';
-import { and, desc, eq, inArray, sql } from 'drizzle-orm';
-import type { Db } from '../db/database';
+import { and, desc, eq, sql } from 'drizzle-orm';
+import { isInIds } from '../db/columns';
+import { prepared, type Db } from '../db/database';
 import { groupBy } from '../db/rows';
 import { patients } from '../patients/tables';
 import { isKeptReading, readings } from './tables';
 
-/** Loads these patients' latest vitals, by one index probe for each patient and type. */
-export async function latestVitals(db: Db, patientIds: string[]) {
+const latestReadings = prepared('latest_readings', (db) => {
   const newest = db
     .select()
     .from(readings)
@@ -23,13 +23,17 @@ export async function latestVitals(db: Db, patientIds: string[]) {
     .limit(1)
     .as('newest');
   const { id, patientId, type, value, source, takenAt, finding } = newest;
-  const rows = await db
+  return db
     .select({ id, patientId, type, value, source, takenAt, finding })
     .from(patients)
     .crossJoin(sql`unnest(${sql.param(readingTypes)}::text[]) as each_type`)
     .crossJoinLateral(newest)
-    .where(inArray(patients.id, patientIds));
+    .where(isInIds(patients.id));
+});
 
+/** Loads these patients' latest vitals, by one index probe for each patient and type. */
+export async function latestVitals(db: Db, patientIds: string[]) {
+  const rows = await latestReadings(db).execute({ ids: patientIds });
   const byPatient = groupBy(rows, (row) => row.patientId);
   return (patient: string): LatestVitals =>
     Object.fromEntries(
