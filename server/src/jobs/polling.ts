@@ -3,18 +3,20 @@ import type { Log } from '../log';
 
 /** Calls `poll` repeatedly, pausing `intervalMs` between calls. Returns the function that stops it. */
 export function startPolling(poll: () => Promise<void>, intervalMs: number, log: Log) {
-  let isStopped = false;
+  const controller = new AbortController();
+  const { signal } = controller;
 
   async function runLoop() {
-    while (!isStopped) {
+    while (!signal.aborted) {
       await poll().catch((err: unknown) => log.error({ err }, 'A poll failed'));
-      await sleep(intervalMs);
+      // `sleep` rejects only when `signal` aborts.
+      await sleep(intervalMs, undefined, { signal }).catch(() => undefined);
     }
   }
 
   const loop = runLoop();
   return async () => {
-    isStopped = true;
+    controller.abort();
     await loop;
   };
 }
