@@ -1,6 +1,7 @@
 import type { AuditEntry } from '@dilasa/core/audit';
 import { medicineName, type Prescription } from '@dilasa/core/prescriptions';
 import { vitalOf, type Range } from '@dilasa/core/readings';
+import { formatItemName } from '@/orders/format';
 import { noteOf, textOf } from '@/plan/wording';
 import { directionsOf, keepWithUnit } from '@/prescriptions/wording';
 import { describeEnrolment, describeProfileChanges } from './describe-profile';
@@ -45,7 +46,11 @@ const formatPlanItem = ({ t }: Formatters, item: DetailOf<'plan_item_added'>['to
 const formatGoals = ({ t }: Formatters, goals: string[]) => goals.join('; ') || t('audit.none');
 
 const describeOrder = ({ t }: Formatters, order: DetailOf<'order_placed'>) => [
-  order.name,
+  // The entry stores the items' English names, joined by commas.
+  order.name
+    .split(', ')
+    .map((name) => formatItemName(t, { name }))
+    .join(', '),
   joinParts(
     t(`orders.${order.kind}.status.${order.status}`),
     order.discountPct > 0 && t('audit.discount', { percent: order.discountPct }),

@@ -5,7 +5,7 @@ import { keepWithUnit } from '@/prescriptions/wording';
 const STANDARD_REFILL_INTERVALS_DAYS = [15, 30, 60, 90];
 
 /** Translates a `name` that is in `labTests`. Any other name is shown untranslated. */
-export function formatItemName(t: TFunction, { name }: OrderItem) {
+export function formatItemName(t: TFunction, { name }: Pick<OrderItem, 'name'>) {
   const labTest = labTests.find((candidate) => candidate.name === name);
   return labTest ? t(`labTests.${labTest.key}.name`) : keepWithUnit(name);
 }
