@@ -1,5 +1,6 @@
 import { sql } from 'drizzle-orm';
 import { patientVersion, type Circle } from './access/circle';
+import type { Db } from './db/database';
 import { getViolatedConstraint } from './db/rows';
 import { createBatchWriter, type WriteBatch } from './db/write-batch';
 import { patients } from './patients/tables';
@@ -11,18 +12,25 @@ const writeIfUnchanged = createBatchWriter(
   sql`select from ${patients}
     where ${patients.id} = ${sql.placeholder('patientId')}
       and ${patientVersion} = ${sql.placeholder('version')}
-    for no key update`,
+    for no key update skip locked`,
 );
 
+// A query would run without the patient's lock, and would not see the batched rows.
+const FORBIDDEN_DB = new Proxy({} as Db, {
+  get() {
+    throw new Error('work.db is not available in runOptimistically');
+  },
+});
+
 /**
- * Like `transact`, but in one round trip, for work that writes only through `work.write`. Returns
- * undefined, with nothing written or emitted, if the patient has changed since `circle` was read or
- * a row violates a constraint. The caller then retries with `transact`.
+ * Like `transact`, but in one round trip, for work that needs `work.write` and not `work.db`.
+ * Returns undefined, with nothing written or emitted, if `run` does, if the patient is locked or has
+ * changed since `circle` was read, or if a row violates a constraint. Retry with `transact` then.
  */
 export async function runOptimistically<T extends object>(
   services: Services,
   { patientId, version }: Circle,
-  run: (work: Work) => Promise<T>,
+  run: (work: Work) => Promise<T> | undefined,
 ): Promise<T | undefined> {
   const { live, runAfterCommit, runEffects } = deferEffects(services);
   const batch: WriteBatch = new Map();
@@ -30,7 +38,9 @@ export async function runOptimistically<T extends object>(
     batch.set(statement, [...(batch.get(statement) ?? []), ...rows]);
     return Promise.resolve();
   };
-  const result = await run({ ...withoutTransaction(services), live, runAfterCommit, write });
+  const work = { ...withoutTransaction(services), db: FORBIDDEN_DB, live, runAfterCommit, write };
+  const result = await run(work);
+  if (!result) return;
 
   try {
     if (!(await writeIfUnchanged(services.database.db, batch, { patientId, version }))) return;

@@ -80,17 +80,15 @@ export async function startServer(options: ServerOptions) {
   await sockets.relayMonitor.waitUntilListening();
   const url = await app.listen({ host: settings.host, port: settings.port });
   const emergencyServices = getEmergencyServices(services);
-  const stopFunctions = [
-    () => app.close(),
-    stopJobs,
-    startWatching(emergencyServices),
-    startSmsWorker(emergencyServices, 'sos'),
-    startSmsWorker(services, 'other'),
-  ];
+  const stopWatching = startWatching(emergencyServices);
+  const stopSosSms = startSmsWorker(emergencyServices, 'sos');
+  const stopOtherSms = startSmsWorker(services, 'other');
 
   /** Finishes the calls and jobs in hand, then lets go of the database. */
   async function close() {
-    await Promise.all(stopFunctions.map((stop) => stop()));
+    await Promise.all([app.close(), stopWatching(), stopJobs()]);
+    // Any of those may have queued an SMS.
+    await Promise.all([stopSosSms(), stopOtherSms()]);
     await sockets.close();
     await Promise.all([database.pool.end(), emergencyDatabase.pool.end()]);
   }

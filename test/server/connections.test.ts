@@ -5,6 +5,7 @@ import { openDatabase } from '@dilasa/server/db/database';
 import { expect, onTestFinished, vi } from 'vitest';
 import { clientOf } from '../support/client';
 import { holdLocks } from '../support/database';
+import { createCareTeam } from '../support/people';
 import { reading, saveReadings } from '../support/readings';
 import { startTestServer } from '../support/server';
 import { sendSos } from '../support/sos';
@@ -110,4 +111,13 @@ test('an SOS is raised while every connection of the request pool is in use', as
   const incident = await sendSos(team.patient).finally(releaseClients);
 
   expect(incident.status).toBe('raised');
+});
+
+test('a server that closes just after an SOS still sends its SMS', async () => {
+  const server = await startTestServer();
+  const team = await createCareTeam(server);
+
+  await sendSos(team.patient).finally(server.close);
+
+  expect(server.sms.to(team.caregiver.phone)).toMatchObject([{ template: 'sos' }]);
 });

@@ -1,8 +1,11 @@
 import { readingsApi } from '@dilasa/core/readings';
+import { circleOf } from '@dilasa/server/access/circle';
+import { receiveReadings } from '@dilasa/server/readings/save';
+import { withoutTransaction } from '@dilasa/server/work';
 import { expect } from 'vitest';
 import { holdLocks } from '../support/database';
 import { createStaff, enrol } from '../support/people';
-import { alertsOf, bloodPressure, reading, saveReadings } from '../support/readings';
+import { alertsOf, bloodPressure, reading, saveReadings, setRanges } from '../support/readings';
 import { test } from './fixtures';
 
 const listReadings = async (patient) => (await patient.call(readingsApi.list)).items;
@@ -28,6 +31,18 @@ test('a reading that races with a change of cardiologist alerts only the new one
   await expect.poll(() => successorSocket.heard('alert:new')).toHaveLength(1);
   expect(formerSocket.events).toEqual([]);
   expect(await server.notified(team.cardiologist)).toEqual([]);
+});
+
+test('a range that changes after the circle was read applies to the reading', async ({
+  server,
+  team,
+}) => {
+  const staleCircle = await circleOf(withoutTransaction(server.services), team.patient.id);
+  await setRanges(team, { glucose: { min: 70, max: 100 } });
+
+  const { items } = await receiveReadings(server.services, staleCircle, [reading('glucose', 120)]);
+
+  expect(items).toMatchObject([{ outOfRange: true }]);
 });
 
 test('concurrent copies of a request emit one alert', async ({ team }) => {

@@ -19,6 +19,11 @@ export const SEATS = {
 /** Changes with every update of a row of `patients`, and not when the row is only locked. */
 export const patientVersion = sql<string>`${patients}.xmin`;
 
+/** Required after changing a part of the circle that is stored outside `patients`. */
+export async function bumpPatientVersion({ db }: Work, { patientId }: Circle): Promise<void> {
+  await db.update(patients).set({ id: patientId }).where(eq(patients.id, patientId));
+}
+
 /** The input of `toCircle`, for a query on `patients`. */
 export const circleColumns = {
   riskLevel: patients.riskLevel,
@@ -30,7 +35,7 @@ export const circleColumns = {
 
 const circleQuery = (db: Db) =>
   db
-    .select({ user: { name: users.name, phone: users.phone }, patient: circleColumns })
+    .select({ user: { name: users.name, phone: users.phone }, circle: circleColumns })
     .from(patients)
     .innerJoin(users, eq(users.id, patients.id))
     .where(eq(patients.id, sql.placeholder('patientId')));
@@ -40,17 +45,14 @@ const lockCircle = prepared('lock_circle', (db) =>
   circleQuery(db).for('no key update', { of: patients }),
 );
 
-export function toCircle({ user, patient }: Awaited<ReturnType<typeof circleQuery>>[number]) {
-  const { riskLevel, status, ranges, version, ...seats } = patient;
+export function toCircle({ user, circle }: Awaited<ReturnType<typeof circleQuery>>[number]) {
+  const { patient, caregiver, cardiologist, coach, care_manager, ...rest } = circle;
   return {
-    patientId: seats.patient,
+    ...rest,
+    patientId: patient,
     patientName: user.name,
     patientPhone: user.phone,
-    riskLevel,
-    status,
-    ranges,
-    version,
-    seats,
+    seats: { patient, caregiver, cardiologist, coach, care_manager },
   };
 }
 

@@ -24,7 +24,7 @@ export interface Session {
 
 const sessionByHash = prepared('session_by_hash', (db) =>
   db
-    .select({ lastUsedAt: sessions.lastUsedAt, user: users, patient: circleColumns })
+    .select({ lastUsedAt: sessions.lastUsedAt, user: users, circle: circleColumns })
     .from(sessions)
     .leftJoin(users, and(eq(users.phone, sessions.phone), isActiveUser))
     .leftJoin(patients, eq(patients.id, users.id))
@@ -44,13 +44,13 @@ export async function findSession({ db, now }: Work, token: unknown): Promise<Se
   const [found] = await sessionByHash(db).execute({ id });
   if (!found) return null;
 
-  const { user, patient, lastUsedAt } = found;
+  const { user, circle, lastUsedAt } = found;
   const idle = elapsed(lastUsedAt, now);
   if (idle > IDLE_LIFETIME[user && isStaff(user.role) ? 'staff' : 'family']) return null;
   if (idle > RENEW_AFTER) {
     await db.update(sessions).set({ lastUsedAt: now }).where(eq(sessions.tokenHash, id));
   }
-  return { id, user, ownCircle: user && patient && toCircle({ user, patient }) };
+  return { id, user, ownCircle: user && circle && toCircle({ user, circle }) };
 }
 
 export async function endSession({ db, live }: Work, session: Session): Promise<void> {

@@ -1,3 +1,4 @@
+import { SECOND } from '@dilasa/core/time';
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import type pg from 'pg';
 import type { Log } from '../log';
@@ -34,6 +35,8 @@ export function openDatabase(url: string, poolSize: number, log: Log): Database 
   const pool = openPool(url, poolSize, log, {
     // Concurrent queries on one connection share a round trip, and still run in order.
     pipeline: true,
+    // Under `query_timeout`, so that a write cannot commit after its caller has given up on it.
+    statement_timeout: 14 * SECOND,
     // The default of 4 assumes a spinning disk, and makes one team's list scan whole tables.
     onConnect: (client) => client.query('set random_page_cost = 1.1'),
   });

@@ -1,6 +1,6 @@
 // The `notifications` table is the SMS queue: a row is queued while its `smsDueAt` is set.
 import { after, SECOND } from '@dilasa/core/time';
-import { and, eq, getTableColumns, isNull, lte, sql, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, isNotNull, isNull, lte, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { prepared, type Db } from '../db/database';
 import { users } from '../people/tables';
@@ -61,7 +61,8 @@ const releaseStatement = prepared('release_sms', (db) =>
       smsDueAt: sql`${sql.placeholder('retryAt')}`,
       smsSentAt: sql`${sql.placeholder('sentAt')}`,
     })
-    .where(eq(notifications.id, sql.placeholder('id'))),
+    // An attempt that fails after its lease must not requeue an SMS that another has sent.
+    .where(and(eq(notifications.id, sql.placeholder('id')), isNotNull(notifications.smsDueAt))),
 );
 
 /** With neither time, the SMS is dropped unsent. */

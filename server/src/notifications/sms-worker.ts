@@ -8,8 +8,8 @@ const POLL_INTERVAL_MS = 200;
 const MAX_IN_FLIGHT = 50;
 
 /**
- * Sends one queue's due SMS. A poll does not wait for the gateway, so a hung request delays no
- * other SMS. Returns the function that stops the worker and awaits the requests in flight.
+ * Sends one queue's due SMS. A poll does not wait for the gateway, so a hung request occupies only
+ * its own slot. Returns the function that stops the worker, after a last poll and its requests.
  */
 export function startSmsWorker(services: Services, queueName: SmsQueueName) {
   const { database, log } = services;
@@ -29,6 +29,7 @@ export function startSmsWorker(services: Services, queueName: SmsQueueName) {
   const stopPolling = startPolling(dispatchDueSms, POLL_INTERVAL_MS, log);
   return async () => {
     await stopPolling();
+    await dispatchDueSms().catch((err: unknown) => log.error({ err }, 'The last SMS poll failed'));
     await Promise.all(inFlight);
   };
 }

@@ -3,7 +3,7 @@ import type { RangeChange } from '@dilasa/core/ranges';
 import { DEFAULT_RANGES, readingTypes } from '@dilasa/core/readings';
 import { dayOf } from '@dilasa/core/time';
 import { and, eq } from 'drizzle-orm';
-import { announceChange } from '../access/circle';
+import { announceChange, bumpPatientVersion } from '../access/circle';
 import type { InCircle } from '../access/policy';
 import { audit } from '../audit/audit';
 import type { Work } from '../work';
@@ -33,6 +33,7 @@ export async function changeRanges(work: Work, { actor, circle }: InCircle, chan
       .insert(vitalRanges)
       .values({ ...to, patientId, type, setBy: actor.id, setAt: now, unjudgedFrom });
   }
+  await bumpPatientVersion(work, circle);
   await audit(work, {
     action: 'ranges_changed',
     actorId: actor.id,

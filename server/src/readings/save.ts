@@ -93,13 +93,12 @@ export async function saveReadings(work: Work, circle: Circle, sent: NewReading[
 
 /** Has the result of `saveReadings` in a transaction, but most requests take one statement. */
 export async function receiveReadings(services: Services, circle: Circle, sent: NewReading[]) {
-  const rows = judgeReadings(sent, circle, services.clock.now());
-  if (!rows.some(dependsOnStoredRows)) {
-    const stored = await runOptimistically(services, circle, (work) =>
-      storeReadings(work, circle, rows, NO_REPLAY),
-    );
-    if (stored) return buildResponse(sent, stored);
-  }
+  const stored = await runOptimistically(services, circle, (work) => {
+    const rows = judgeReadings(sent, circle, work.now);
+    if (rows.some(dependsOnStoredRows)) return undefined;
+    return storeReadings(work, circle, rows, NO_REPLAY);
+  });
+  if (stored) return buildResponse(sent, stored);
   return transact(services, async (work) =>
     saveReadings(work, await circleOf(work, circle.patientId), sent),
   );
