@@ -1,9 +1,10 @@
+import type { PatientSummary } from '@dilasa/core/patients';
 import { router } from 'expo-router';
 import IdCard from 'lucide-react-native/icons/id-card';
 import SearchX from 'lucide-react-native/icons/search-x';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import UsersRound from 'lucide-react-native/icons/users-round';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ListPane } from '@/navigation/ListPane';
@@ -32,6 +33,16 @@ export function PatientListScreen() {
   const detail = useDetail('/patients');
   const [typed, setTyped] = useState('');
   const search = useSettled(typed.trim());
+  const renderPatient = useCallback(
+    (patient: PatientSummary) => (
+      <PatientRow
+        patient={patient}
+        selected={detail.isOpen(patient.id)}
+        onPress={() => detail.open(patient.id)}
+      />
+    ),
+    [detail],
+  );
 
   const managerActions = (
     <View className="flex-row flex-wrap gap-2">
@@ -70,15 +81,8 @@ export function PatientListScreen() {
         // Each search starts at the top.
         key={search}
         query={usePatients(search)}
-        keyOf={({ id }) => id}
         header={!search && (isManager ? managerActions : <NotificationsBanner />)}
-        renderItem={(patient) => (
-          <PatientRow
-            patient={patient}
-            selected={detail.isOpen(patient.id)}
-            onPress={() => detail.open(patient.id)}
-          />
-        )}
+        renderItem={renderPatient}
         empty={
           search ? (
             <EmptyState

@@ -1,6 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
+import { FlashList, type ListRenderItem } from '@shopify/flash-list';
 import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
-import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useMemo, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Page } from '@dilasa/core/api';
 import { itemsOf } from '@/api/paging';
@@ -12,8 +12,10 @@ import { layout } from './theme/tokens';
 
 interface PagedListProps<Item> {
   query: UseInfiniteQueryResult<InfiniteData<Page<Item>>>;
+  /** Every visible row is rendered again when this changes identity. */
   renderItem: (item: Item) => ReactElement;
-  keyOf: (item: Item) => string;
+  /** Remounts a cell for each item. Omit it for stateless rows, which are then recycled. */
+  keyOf?: (item: Item) => string;
   /** Shown when there are no items: an `EmptyState`. */
   empty: ReactNode;
   /** Scrolls away with the list. */
@@ -28,6 +30,14 @@ export function PagedList<Item>(props: PagedListProps<Item>) {
   const paddingBottom = useBottomSpace();
   const items = useMemo(() => itemsOf(query.data), [query.data]);
   const fetchMore = () => void query.fetchNextPage({ cancelRefetch: false });
+  const renderCell = useCallback<ListRenderItem<Item>>(
+    ({ item }) => (
+      <View key={keyOf?.(item)} className="pb-1.5 pt-1">
+        {renderItem(item)}
+      </View>
+    ),
+    [keyOf, renderItem],
+  );
 
   return (
     <View className="-mx-gutter -mt-1 flex-1">
@@ -36,11 +46,7 @@ export function PagedList<Item>(props: PagedListProps<Item>) {
         tabIndex={tabIndex}
         // Cells are keyed by place, or after a reorder Tab and screen readers would keep the old order.
         keyExtractor={(_, place) => String(place)}
-        renderItem={({ item }) => (
-          <View key={keyOf(item)} className="pb-1.5 pt-1">
-            {renderItem(item)}
-          </View>
-        )}
+        renderItem={renderCell}
         ListHeaderComponent={header ? <View className="gap-3 pb-2 pt-1">{header}</View> : null}
         ListEmptyComponent={<QueryView query={query}>{() => empty}</QueryView>}
         ListFooterComponent={
