@@ -1,9 +1,10 @@
-import { drugName, drugSchema, type Drug } from '@dilasa/core/prescriptions';
+import { drugSchema, type Drug } from '@dilasa/core/prescriptions';
 import PenLine from 'lucide-react-native/icons/pen-line';
-import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ErrorBanner, LoadingState, Row, RowGroup, Text } from '@/ui';
 import { SearchField } from '@/ui/form';
+import { MatchRow } from './MatchRow';
 import { useDrugReference } from './use-drug-reference';
 
 interface DrugSearchProps {
@@ -13,32 +14,13 @@ interface DrugSearchProps {
   children?: (search: { typed: string; matches: Drug[] }) => ReactNode;
 }
 
-/** The matched name, then the others: Dolo is better known as paracetamol than as acetaminophen. */
-function formatOtherNames({ knownAs }: Drug, otherNames: string[]) {
-  const unmatchedNames = otherNames.filter((name) => name !== knownAs);
-  return (knownAs ? [knownAs, ...unmatchedNames] : unmatchedNames).join(', ');
-}
-
 /** Finds a drug by ingredient or brand, or takes it as typed. Only a press ever picks one. */
 export function DrugSearch({ onPick, autoFocus, children }: DrugSearchProps) {
   const { t } = useTranslation();
   const { data: reference, error, isFetching, refetch } = useDrugReference();
   const [text, setText] = useState('');
-  const typed = useDeferredValue(text.trim());
+  const typed = text.trim();
   const matches = useMemo(() => reference?.searchDrugs(typed) ?? [], [reference, typed]);
-  // Memoised, so that a keystroke renders the field at once and these rows only when deferred.
-  const matchRows = useMemo(
-    () =>
-      matches.map(({ drug, otherNames }) => (
-        <Row
-          key={drug.name}
-          title={drugName(drug)}
-          detail={formatOtherNames(drug, otherNames)}
-          onPress={() => onPick(drug)}
-        />
-      )),
-    [matches, onPick],
-  );
   const asTyped = drugSchema.safeParse({ name: typed }).data;
 
   return (
@@ -55,7 +37,10 @@ export function DrugSearch({ onPick, autoFocus, children }: DrugSearchProps) {
       {asTyped && isFetching && <LoadingState />}
       {asTyped ? (
         <RowGroup>
-          {matchRows}
+          {/* Keyed by index, since updating a row costs less than mounting one. */}
+          {matches.map(({ drug, otherNames }, index) => (
+            <MatchRow key={index} {...drug} otherNames={otherNames} onPick={onPick} />
+          ))}
           <Row
             icon={PenLine}
             tone="muted"

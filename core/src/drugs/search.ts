@@ -52,17 +52,20 @@ const MERITS: ((entry: Entry, needle: string) => boolean)[] = [
   ({ drug }) => drug.knownAs === null,
 ];
 
-const bestFirst = (needle: string) => (a: Entry, b: Entry) => {
-  const deciding = MERITS.find((merit) => merit(a, needle) !== merit(b, needle));
-  if (!deciding) return a.text.length - b.text.length;
-  return deciding(a, needle) ? -1 : 1;
-};
+function sortBestFirst(candidates: Entry[], needle: string) {
+  const getScore = (entry: Entry) =>
+    MERITS.reduce((score, merit) => score * 2 + Number(merit(entry, needle)), 0);
+  return candidates
+    .map((entry) => ({ entry, score: getScore(entry) }))
+    .sort((a, b) => b.score - a.score || a.entry.text.length - b.entry.text.length)
+    .map(({ entry }) => entry);
+}
 
 /** The best matches among ingredients and brands, each drug once. */
 export function searchDrugs(typed: string): DrugMatch[] {
   const needle = plain(typed.slice(0, MAX_TYPED));
   const matches = new Map<string, DrugMatch>();
-  for (const { drug, otherNames } of entriesWith(needle.split(' ')).sort(bestFirst(needle))) {
+  for (const { drug, otherNames } of sortBestFirst(entriesWith(needle.split(' ')), needle)) {
     if (matches.size === MAX_MATCHES) break;
     if (matches.has(drug.name)) continue;
     // Halfway through "atorvastatin", nobody has asked for the brand Atorva.
