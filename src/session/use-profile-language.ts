@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { usePreferences } from '@/preferences/store';
 import { changeProfile } from './actions';
-import { useUser } from './store';
+import { useSession, useUser } from './store';
 
 /**
  * Keeps the app and the profile, which SMS follows, in one language. A choice made on this phone
@@ -11,11 +11,13 @@ import { useUser } from './store';
 export function useProfileLanguage() {
   const user = useUser();
   const unsaved = usePreferences((state) => (state.isLanguageUnsaved ? state.language : null));
+  // Unlike `user`, this changes identity at each refresh.
+  const profile = useSession((session) => (unsaved ? session.user : null));
   const { mutate: save, isPending: isSaving } = useMutation({ mutationFn: changeProfile });
 
   useEffect(() => {
-    if (unsaved && unsaved !== user.language) save({ language: unsaved });
-  }, [user, unsaved, save]);
+    if (unsaved && profile && unsaved !== profile.language) save({ language: unsaved });
+  }, [profile, unsaved, save]);
 
   useEffect(() => {
     if (isSaving || (unsaved && unsaved !== user.language)) return;

@@ -1,4 +1,5 @@
 import { patientsApi } from '@dilasa/core/patients';
+import { meApi } from '@dilasa/core/people';
 import { programmeApi } from '@dilasa/core/programme';
 import { SECOND } from '@dilasa/core/time';
 import { expect, jest, test } from '@jest/globals';
@@ -59,6 +60,17 @@ test('a language chosen before sign-in goes to the profile, and otherwise comes 
   await signInAs(caregiver);
   expect(await screen.findByText('Blood pressure')).toBeOnTheScreen();
   expect(caregiver.language).toBe('en');
+});
+
+test('a language chosen offline is saved once the server is reachable', async () => {
+  await openApp(server.team.patient);
+  await setNetwork('offline');
+  await meanwhile(() => setLanguage('hi'));
+
+  await setNetwork('online');
+  await pass(SECOND);
+
+  expect(server.received(meApi.change)).toContainEqual({ body: { language: 'hi' } });
 });
 
 test('a burst of changes makes one refetch, and other changes make none', async () => {
