@@ -2,10 +2,11 @@ import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 import { useWide } from '@/ui';
 import { TabBarClearance } from '@/ui/page-frame';
-import { DeferredMount } from './DeferredMount';
 import { Sidebar } from './Sidebar';
 import type { Tab, TabListProps } from './tab';
 import { TAB_BAR_HEIGHT, TabBar } from './TabBar';
+import { TabScene } from './TabScene';
+import { usePreloadedTabCount } from './use-preloaded-tab-count';
 
 interface RoleTabsProps {
   tabs: readonly Tab[];
@@ -13,6 +14,8 @@ interface RoleTabsProps {
   action?: ReactNode;
   /** Staff give their name, and get a sidebar in place of the pill on a wide window. */
   sidebarUser?: string;
+  /** Mounts every tab in the background after startup, so that each opens at once. */
+  preload?: boolean;
 }
 
 function listOf(tabs: readonly Tab[], { state, navigation }: BottomTabBarProps): TabListProps {
@@ -30,14 +33,17 @@ function listOf(tabs: readonly Tab[], { state, navigation }: BottomTabBarProps):
 }
 
 /** One role's tabs. */
-export function RoleTabs({ tabs, action, sidebarUser }: RoleTabsProps) {
+export function RoleTabs({ tabs, action, sidebarUser, preload = false }: RoleTabsProps) {
   const sidebar = useWide() && sidebarUser !== undefined;
+  const preloadedCount = usePreloadedTabCount(preload ? tabs.length : 0);
   return (
     <TabBarClearance value={sidebar ? 0 : TAB_BAR_HEIGHT}>
       <Tabs
         backBehavior="history"
         screenOptions={{ headerShown: false, tabBarPosition: sidebar ? 'left' : 'bottom' }}
-        screenLayout={({ children }) => <DeferredMount>{children}</DeferredMount>}
+        screenLayout={({ children, navigation }) => (
+          <TabScene isDeferred={navigation.getState().history.length > 1}>{children}</TabScene>
+        )}
         tabBar={(bar) =>
           sidebar ? (
             <Sidebar {...listOf(tabs, bar)} userName={sidebarUser} />
@@ -46,8 +52,12 @@ export function RoleTabs({ tabs, action, sidebarUser }: RoleTabsProps) {
           )
         }
       >
-        {tabs.map(({ name, label }) => (
-          <Tabs.Screen key={name} name={name} options={{ title: label }} />
+        {tabs.map(({ name, label }, index) => (
+          <Tabs.Screen
+            key={name}
+            name={name}
+            options={{ title: label, lazy: index >= preloadedCount }}
+          />
         ))}
       </Tabs>
     </TabBarClearance>

@@ -1,5 +1,6 @@
-import { useEffect, useState, type PropsWithChildren } from 'react';
+import { use, useEffect, useState, type PropsWithChildren } from 'react';
 import { Animated, Easing, Platform, type ViewStyle } from 'react-native';
+import { PreloadedContext } from './preloaded-context';
 import { useReducedMotion } from './use-reduced-motion';
 
 interface RiseProps extends PropsWithChildren {
@@ -12,11 +13,12 @@ interface RiseProps extends PropsWithChildren {
 
 /** Fades its content in with a short rise, unless the user has asked for less motion. */
 export function Rise({ distance = 10, animated = true, style, children }: RiseProps) {
-  const [arrival] = useState(
-    () => new Animated.Value(animated && !useReducedMotion.getState() ? 0 : 1),
-  );
+  const isPreloaded = use(PreloadedContext);
+  const [isAnimated] = useState(() => animated && !isPreloaded && !useReducedMotion.getState());
+  const [arrival] = useState(() => new Animated.Value(isAnimated ? 0 : 1));
 
   useEffect(() => {
+    if (!isAnimated) return;
     const entry = Animated.timing(arrival, {
       toValue: 1,
       duration: 200,
@@ -25,7 +27,7 @@ export function Rise({ distance = 10, animated = true, style, children }: RisePr
     });
     entry.start();
     return () => entry.stop();
-  }, [arrival]);
+  }, [arrival, isAnimated]);
 
   const translateY = arrival.interpolate({ inputRange: [0, 1], outputRange: [distance, 0] });
   return (

@@ -18,5 +18,5 @@ export default function CaregiverTabs() {
     },
     { name: 'learn', label: t('training.tab'), icon: GraduationCap },
   ];
-  return <RoleTabs tabs={tabs} />;
+  return <RoleTabs preload tabs={tabs} />;
 }

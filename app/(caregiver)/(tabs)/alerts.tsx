@@ -1,1 +1,4 @@
-export { CaregiverAlertsScreen as default } from '@/caregiver/CaregiverAlertsScreen';
+import { memo } from 'react';
+import { CaregiverAlertsScreen } from '@/caregiver/CaregiverAlertsScreen';
+
+export default memo(CaregiverAlertsScreen);

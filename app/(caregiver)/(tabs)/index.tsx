@@ -1,1 +1,4 @@
-export { CaregiverHomeScreen as default } from '@/caregiver/CaregiverHomeScreen';
+import { memo } from 'react';
+import { CaregiverHomeScreen } from '@/caregiver/CaregiverHomeScreen';
+
+export default memo(CaregiverHomeScreen);

@@ -1,1 +1,4 @@
-export { LearnScreen as default } from '@/training/LearnScreen';
+import { memo } from 'react';
+import { LearnScreen } from '@/training/LearnScreen';
+
+export default memo(LearnScreen);

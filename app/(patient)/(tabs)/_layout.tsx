@@ -15,5 +15,5 @@ export default function PatientTabs() {
     { name: 'plan', label: t('plan.tab'), icon: ListChecks },
     { name: 'care', label: t('care.tab'), icon: Stethoscope, badge: useMyUnreadCount() },
   ];
-  return <RoleTabs tabs={tabs} action={<SosButton />} />;
+  return <RoleTabs preload tabs={tabs} action={<SosButton />} />;
 }

@@ -1,1 +1,4 @@
-export { TodayScreen as default } from '@/today/TodayScreen';
+import { memo } from 'react';
+import { TodayScreen } from '@/today/TodayScreen';
+
+export default memo(TodayScreen);

@@ -1,1 +1,4 @@
-export { PlanScreen as default } from '@/plan/PlanScreen';
+import { memo } from 'react';
+import { PlanScreen } from '@/plan/PlanScreen';
+
+export default memo(PlanScreen);

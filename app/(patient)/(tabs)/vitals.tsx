@@ -1,1 +1,4 @@
-export { VitalsScreen as default } from '@/history/VitalsScreen';
+import { memo } from 'react';
+import { VitalsScreen } from '@/history/VitalsScreen';
+
+export default memo(VitalsScreen);

@@ -3,3 +3,4 @@ export { expectAccessible } from './accessibility';
 export { devicesOf } from './devices';
 export { dialled } from './dialler';
 export { DESK, SMALL_PHONE, test } from './fixtures';
+export { getByActiveText } from './locators';

@@ -1,1 +1,4 @@
-export { CareScreen as default } from '@/care/CareScreen';
+import { memo } from 'react';
+import { CareScreen } from '@/care/CareScreen';
+
+export default memo(CareScreen);

@@ -1,0 +1,13 @@
+import { expect, test } from './support';
+
+test('a preloaded tab takes no keyboard focus until it is opened', async ({ open, team }) => {
+  const page = await open(team.patient);
+  const period = page.getByRole('tab', { name: '30 days', includeHidden: true });
+
+  await period.focus();
+  await expect(period).not.toBeFocused();
+
+  await page.getByRole('tab', { name: 'Vitals' }).click();
+  await period.click();
+  await expect(period).toBeFocused();
+});
