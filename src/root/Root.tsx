@@ -1,5 +1,7 @@
 // First, since importing the rest builds schemas.
 import './configure-zod';
+// Starts reading the setting, which the first screen's animation needs.
+import '@/ui/use-reduced-motion';
 import { ExpoRoot } from 'expo-router';
 import type { Adapters } from '@/platform/adapters';
 import { useStartup } from './use-startup';
