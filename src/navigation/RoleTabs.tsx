@@ -41,6 +41,7 @@ export function RoleTabs({ tabs, action, sidebarUser, preload = false }: RoleTab
       <Tabs
         backBehavior="history"
         screenOptions={{ headerShown: false, tabBarPosition: sidebar ? 'left' : 'bottom' }}
+        // The tab that opens at startup is not deferred, which would only make it appear later.
         screenLayout={({ children, navigation }) => (
           <TabScene isDeferred={navigation.getState().history.length > 1}>{children}</TabScene>
         )}
