@@ -22,7 +22,7 @@ import { readCatalogue } from './training/catalogue';
 import { serveRooms } from './video/signalling';
 
 const POOL_SIZE = 10;
-const EMERGENCY_POOL_SIZE = 5;
+const EMERGENCY_POOL_SIZE = 7;
 
 export interface ServerOptions {
   settings: Settings;

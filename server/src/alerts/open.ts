@@ -41,8 +41,7 @@ export const draftAlert = (
 
 /** Stores alerts and shows them, live, to the care team and the caregiver. */
 export async function openAlerts(work: Work, circle: Circle, drafts: AlertRow[]) {
-  await work.write(insertAlerts, drafts);
-  await askForConsult(work, circle, drafts);
+  await Promise.all([work.write(insertAlerts, drafts), askForConsult(work, circle, drafts)]);
   const watchers = membersOf(circle, ['caregiver', ...staffRoles]);
   for (const draft of drafts) work.live.emit(watchers, 'alert:new', alertSchema.parse(draft));
 }

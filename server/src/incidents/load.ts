@@ -1,9 +1,10 @@
 import type { Incident } from '@dilasa/core/incidents';
 import type { User } from '@dilasa/core/people';
-import { and, eq, getTableColumns, inArray, not } from 'drizzle-orm';
+import { and, eq, getTableColumns, not, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { seatsPerson, showsIncidentTo } from '../access/policy';
-import type { Db } from '../db/database';
+import { isInIds } from '../db/columns';
+import { prepared, type Db } from '../db/database';
 import { pageByTime } from '../db/paging';
 import { groupBy, only } from '../db/rows';
 import { patients } from '../patients/tables';
@@ -20,33 +21,39 @@ const incidentQuery = (db: Db) =>
     .innerJoin(users, eq(users.id, incidents.patientId))
     .leftJoin(responder, eq(responder.id, incidents.responderId));
 
-async function withTimelines(
-  db: Db,
-  rows: Awaited<ReturnType<typeof incidentQuery>>,
-): Promise<Incident[]> {
-  if (rows.length === 0) return [];
+const incidentById = prepared('incident_by_id', (db) =>
+  incidentQuery(db).where(eq(incidents.id, sql.placeholder('id'))),
+);
+
+const entriesByIncidentIds = prepared('timeline_entries_by_incident_ids', (db) => {
   const { incidentId, kind, at, byId, position } = timelineEntries;
-  const entries = await db
+  return db
     .select({ incidentId, kind, at, by: users })
     .from(timelineEntries)
     .leftJoin(users, eq(users.id, byId))
-    .where(
-      inArray(
-        incidentId,
-        rows.map(({ id }) => id),
-      ),
-    )
+    .where(isInIds(incidentId))
     .orderBy(position);
-  const timelines = groupBy(entries, (entry) => entry.incidentId);
-  return rows.map((row) => ({
-    ...row,
-    awaitsResponse: row.nextPageAt !== null,
-    timeline: timelines.get(row.id) ?? [],
-  }));
+});
+
+async function loadTimelines(db: Db, ids: string[]) {
+  return groupBy(await entriesByIncidentIds(db).execute({ ids }), (entry) => entry.incidentId);
 }
 
+const toIncident = (
+  row: Awaited<ReturnType<typeof incidentQuery>>[number],
+  timelines: Awaited<ReturnType<typeof loadTimelines>>,
+): Incident => ({
+  ...row,
+  awaitsResponse: row.nextPageAt !== null,
+  timeline: timelines.get(row.id) ?? [],
+});
+
 export async function loadIncident(db: Db, id: string): Promise<Incident> {
-  return only(await withTimelines(db, await incidentQuery(db).where(eq(incidents.id, id))));
+  const [rows, timelines] = await Promise.all([
+    incidentById(db).execute({ id }),
+    loadTimelines(db, [id]),
+  ]);
+  return toIncident(only(rows), timelines);
 }
 
 export async function listIncidents(
@@ -71,5 +78,7 @@ export async function listIncidents(
     )
     .orderBy(...page.order)
     .limit(page.limit);
-  return page.of(await withTimelines(db, rows));
+  const ids = rows.map(({ id }) => id);
+  const timelines = await loadTimelines(db, ids);
+  return page.of(rows.map((row) => toIncident(row, timelines)));
 }

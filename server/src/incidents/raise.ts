@@ -25,13 +25,19 @@ export async function raise(work: Work, circle: Circle, id: string): Promise<boo
   if (!incident) return false;
 
   const notifiedIds = firstRespondersOf(circle);
-  await addToTimeline(work, id, { kind: 'raised' });
-  await openAlerts(work, circle, [
-    draftAlert(work, circle, { kind: 'sos', severity: 'critical', incidentId: id, notifiedIds }),
-  ]);
-  await notify(work, notifiedIds, sosNotice(circle, incident, { reminder: false }), {
-    bySms: true,
+  const alert = draftAlert(work, circle, {
+    kind: 'sos',
+    severity: 'critical',
+    incidentId: id,
+    notifiedIds,
   });
+  const notice = sosNotice(circle, incident, { reminder: false });
+  // One round trip, because on a saturated server each waits its turn in the event loop.
+  await Promise.all([
+    addToTimeline(work, id, { kind: 'raised' }),
+    openAlerts(work, circle, [alert]),
+    notify(work, notifiedIds, notice, { bySms: true }),
+  ]);
   return true;
 }
 

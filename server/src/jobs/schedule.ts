@@ -12,7 +12,7 @@ import { judgeStepDays } from '../readings/step-days';
 import { withoutTransaction } from '../work';
 import type { Sweep } from './sweep';
 
-/** Every server runs these twice a second. */
+/** Every server runs these four times a second. */
 export const WATCHES: Sweep[] = [
   raiseOverdueCountdowns,
   pageUnanswered,

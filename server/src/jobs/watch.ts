@@ -2,7 +2,7 @@ import type { Services } from '../services';
 import { startPolling } from './polling';
 import { WATCHES } from './schedule';
 
-const POLL_INTERVAL_MS = 500;
+const POLL_INTERVAL_MS = 250;
 
 /**
  * A job whose worker was killed stays locked for hours, so no emergency waits on one. Its deadlines
