@@ -45,7 +45,15 @@ export function clientOf(url: string, token?: string) {
       forceNew: true,
     });
     const events = [];
-    socket.onAny((name, payload) => events.push({ name, payload }));
+    const notificationIds = new Set<string>();
+    socket.onAny((name, payload) => {
+      // A notification is pushed at least once, so this deduplicates by id as the app does.
+      if (name === 'notification:new') {
+        if (notificationIds.has(payload.id)) return;
+        notificationIds.add(payload.id);
+      }
+      events.push({ name, payload });
+    });
     await new Promise((resolve, reject) =>
       socket.once('connect', resolve).once('connect_error', reject),
     );
