@@ -35,25 +35,23 @@ const entriesByIncidentIds = prepared('timeline_entries_by_incident_ids', (db) =
     .orderBy(position);
 });
 
-async function loadTimelines(db: Db, ids: string[]) {
-  return groupBy(await entriesByIncidentIds(db).execute({ ids }), (entry) => entry.incidentId);
+/** Runs after `rows` are read, so that no timeline is older than its incident's `revision`. */
+async function withTimelines(
+  db: Db,
+  rows: Awaited<ReturnType<typeof incidentQuery>>,
+): Promise<Incident[]> {
+  if (rows.length === 0) return [];
+  const entries = await entriesByIncidentIds(db).execute({ ids: rows.map(({ id }) => id) });
+  const timelines = groupBy(entries, (entry) => entry.incidentId);
+  return rows.map((row) => ({
+    ...row,
+    awaitsResponse: row.nextPageAt !== null,
+    timeline: timelines.get(row.id) ?? [],
+  }));
 }
 
-const toIncident = (
-  row: Awaited<ReturnType<typeof incidentQuery>>[number],
-  timelines: Awaited<ReturnType<typeof loadTimelines>>,
-): Incident => ({
-  ...row,
-  awaitsResponse: row.nextPageAt !== null,
-  timeline: timelines.get(row.id) ?? [],
-});
-
 export async function loadIncident(db: Db, id: string): Promise<Incident> {
-  const [rows, timelines] = await Promise.all([
-    incidentById(db).execute({ id }),
-    loadTimelines(db, [id]),
-  ]);
-  return toIncident(only(rows), timelines);
+  return only(await withTimelines(db, await incidentById(db).execute({ id })));
 }
 
 export async function listIncidents(
@@ -78,7 +76,5 @@ export async function listIncidents(
     )
     .orderBy(...page.order)
     .limit(page.limit);
-  const ids = rows.map(({ id }) => id);
-  const timelines = await loadTimelines(db, ids);
-  return page.of(rows.map((row) => toIncident(row, timelines)));
+  return page.of(await withTimelines(db, rows));
 }
