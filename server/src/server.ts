@@ -1,12 +1,13 @@
 import { SECOND } from '@dilasa/core/time';
 import type { FastifyInstance } from 'fastify';
 import { Server as SocketServer } from 'socket.io';
+import { startBookingWorker } from './appointments/after-alert';
 import type { Clock } from './clock';
 import { openDatabase } from './db/database';
 import { migrate } from './db/migrate';
 import { createApp } from './http/app';
-import { createPulse } from './jobs/pulse';
 import { startJobRunner } from './jobs/runner';
+import { createRunnerMonitor } from './jobs/runner-monitor';
 import { SWEEPS } from './jobs/schedule';
 import { startWatching } from './jobs/watch';
 import { createLog } from './log';
@@ -61,7 +62,7 @@ export async function startServer(options: ServerOptions) {
     smsSender,
     live: sockets.live,
     relayMonitor: sockets.relayMonitor,
-    jobPulse: createPulse(),
+    runnerMonitor: createRunnerMonitor(),
     catalogue,
   };
   admitSockets(io, services);
@@ -83,10 +84,11 @@ export async function startServer(options: ServerOptions) {
   const stopWatching = startWatching(emergencyServices);
   const stopSosSms = startSmsWorker(emergencyServices, 'sos');
   const stopOtherSms = startSmsWorker(services, 'other');
+  const stopBookings = startBookingWorker(services);
 
   /** Finishes the calls and jobs in hand, then lets go of the database. */
   async function close() {
-    await Promise.all([app.close(), stopWatching(), stopJobs()]);
+    await Promise.all([app.close(), stopWatching(), stopJobs(), stopBookings()]);
     // Any of those may have queued an SMS.
     await Promise.all([stopSosSms(), stopOtherSms()]);
     await sockets.close();

@@ -1,6 +1,6 @@
 import type { Clock } from './clock';
 import type { Database } from './db/database';
-import type { Pulse } from './jobs/pulse';
+import type { RunnerMonitor } from './jobs/runner-monitor';
 import type { Log } from './log';
 import type { Live } from './realtime/live';
 import type { RelayMonitor } from './realtime/relay-monitor';
@@ -19,7 +19,7 @@ export interface Services {
   smsSender: SmsSender;
   live: Live;
   relayMonitor: RelayMonitor;
-  jobPulse: Pulse;
+  runnerMonitor: RunnerMonitor;
   catalogue: Catalogue;
 }
 

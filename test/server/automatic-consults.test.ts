@@ -1,11 +1,11 @@
 import { appointmentsApi } from '@dilasa/core/appointments';
 import { patientsApi } from '@dilasa/core/patients';
 import { DAY, elapsed } from '@dilasa/core/time';
+import { bookRequestedConsults } from '@dilasa/server/appointments/after-alert';
 import { lockDiaries } from '@dilasa/server/appointments/diary';
 import { transact } from '@dilasa/server/work';
 import { expect } from 'vitest';
 import {
-  alertConsultsSettled,
   appointmentsOf,
   book,
   startTomorrowAt,
@@ -21,7 +21,7 @@ const upcomingTimes = async (person) =>
   (await appointmentsOf(person, { only: 'upcoming' })).map(({ startAt }) => startAt);
 
 async function alertConsults(server, patient) {
-  await alertConsultsSettled(server);
+  await bookRequestedConsults(server.services);
   return (await appointmentsOf(patient)).filter(({ origin }) => origin === 'alert');
 }
 
@@ -141,6 +141,21 @@ test('alerts share one consult when no slot is free within 48 hours', async ({ s
   await saveReadings(team.patient, bloodPressure(190, 110));
   await saveReadings(team.patient, bloodPressure(195, 110));
 
+  expect(await alertConsults(server, team.patient)).toHaveLength(1);
+});
+
+test('a consult request that fails is retried, and delays no other', async ({ server, team }) => {
+  const other = await createCareTeam(server);
+  await server.query(
+    `alter table appointments add constraint simulated_failure
+    check (patient_id <> '${team.patient.id}') not valid`,
+  );
+  await saveReadings(team.patient, bloodPressure(190, 110));
+  await saveReadings(other.patient, bloodPressure(190, 110));
+  expect(await alertConsults(server, team.patient)).toEqual([]);
+  expect(await alertConsults(server, other.patient)).toHaveLength(1);
+
+  await server.query('alter table appointments drop constraint simulated_failure');
   expect(await alertConsults(server, team.patient)).toHaveLength(1);
 });
 

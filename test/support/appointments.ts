@@ -1,4 +1,3 @@
-import { setTimeout as sleep } from 'node:timers/promises';
 import { appointmentsApi, type Booking } from '@dilasa/core/appointments';
 import { after, dayOf, MINUTE, momentOn, shiftDay } from '@dilasa/core/time';
 import { bookRoutineConsults } from '@dilasa/server/appointments/routine';
@@ -31,12 +30,6 @@ export async function passAndSweep(server: TestServer, milliseconds: number) {
   for (const sweep of [keepAppointmentTimes, bookRoutineConsults]) {
     await Promise.all([sweep(server.services), sweep(server.services)]);
   }
-}
-
-/** Waits until the queue has dealt with every high-risk alert so far. */
-export async function alertConsultsSettled(server: TestServer) {
-  const queued = `select from graphile_worker.jobs where task_identifier = 'book_alert_consult'`;
-  while ((await server.query(queued)).length > 0) await sleep(10);
 }
 
 /** Sets the clock to a time tomorrow, and answers with a way to name times from that day on. */

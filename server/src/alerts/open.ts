@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { alertSchema } from '@dilasa/core/alerts';
 import { staffRoles } from '@dilasa/core/people';
 import { membersOf, type Circle } from '../access/circle';
-import { askForConsult } from '../appointments/after-alert';
+import { requestConsult } from '../appointments/consult-requests';
 import { defineBulkInsert } from '../db/bulk-write';
 import type { Work } from '../work';
 import { alerts, type AlertRow } from './tables';
@@ -41,7 +41,7 @@ export const draftAlert = (
 
 /** Stores alerts and shows them, live, to the care team and the caregiver. */
 export async function openAlerts(work: Work, circle: Circle, drafts: AlertRow[]) {
-  await Promise.all([work.write(insertAlerts, drafts), askForConsult(work, circle, drafts)]);
+  await Promise.all([work.write(insertAlerts, drafts), requestConsult(work, circle, drafts)]);
   const watchers = membersOf(circle, ['caregiver', ...staffRoles]);
   for (const draft of drafts) work.live.emit(watchers, 'alert:new', alertSchema.parse(draft));
 }

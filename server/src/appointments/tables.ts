@@ -52,3 +52,11 @@ export const appointments = pgTable(
 export type AppointmentRow = typeof appointments.$inferSelect;
 
 export const isPendingAppointment = sql`${appointments.status} in ('scheduled', 'live')`;
+
+/** The queue of high-risk alerts that may need a consult. Booking deletes the row. */
+export const consultRequests = pgTable('consult_requests', {
+  id: randomId(),
+  patientId: patientId(),
+  alertedAt: instant().notNull(),
+});
+export type ConsultRequest = typeof consultRequests.$inferSelect;

@@ -1,13 +1,13 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { SECOND } from '@dilasa/core/time';
 import { Logger, parseCronItems, run, type TaskList } from 'graphile-worker';
-import { bookAlertConsult, BOOKING_TASK, type ConsultCause } from '../appointments/after-alert';
 import { openPool } from '../db/pool';
 import type { Services } from '../services';
 import type { Sweep } from './sweep';
 
-// Each lane keeps one connection for listening.
-const POOL_SIZE = 4;
+// The runner keeps one connection for listening.
+const POOL_SIZE = 3;
+const CONCURRENCY = 3;
 const POLL_INTERVAL = SECOND;
 
 /** At most one run of a sweep waits, and the next minute is its retry. */
@@ -19,39 +19,32 @@ const cronItem = (name: string) => ({
   options: sweepOptions(name),
 });
 
-/** Answers with the way to stop. */
+/** Runs each sweep every minute, on one server. Returns the function that stops the runner. */
 export async function startJobRunner(services: Services, sweeps: Record<string, Sweep>) {
-  const { jobPulse, log, settings } = services;
+  const { runnerMonitor, log, settings } = services;
   const pgPool = openPool(settings.databaseUrl, POOL_SIZE, log);
   // The runner's own messages quote the error's text, which can hold private values.
   const logger = new Logger(() => (level, _message, meta) => {
     if (level === 'error') log.error({ err: meta?.error }, 'A job failed');
   });
 
-  /** A lane has its own workers, so that a long sweep delays no booking. */
-  const startLane = (concurrency: number, taskList: TaskList, everyMinute: string[] = []) =>
-    run({
-      pgPool,
-      logger,
-      concurrency,
-      taskList,
-      parsedCronItems: parseCronItems(everyMinute.map(cronItem)),
-      pollInterval: POLL_INTERVAL,
-      noHandleSignals: true,
-    });
-
-  const bookingLane = await startLane(1, {
-    [BOOKING_TASK]: (cause) => bookAlertConsult(services, cause as ConsultCause),
+  const tasks = Object.entries(sweeps).map(([name, sweep]) => [name, () => sweep(services)]);
+  const runner = await run({
+    pgPool,
+    logger,
+    events: runnerMonitor.events,
+    concurrency: CONCURRENCY,
+    taskList: Object.fromEntries(tasks) as TaskList,
+    parsedCronItems: parseCronItems(Object.keys(sweeps).map(cronItem)),
+    pollInterval: POLL_INTERVAL,
+    noHandleSignals: true,
   });
-  const sweepTasks = Object.entries(sweeps).map(([name, sweep]) => [name, () => sweep(services)]);
-  const sweepLane = await startLane(3, Object.fromEntries(sweepTasks), Object.keys(sweeps));
-  bookingLane.events.on('worker:getJob:empty', jobPulse.beat).on('job:start', jobPulse.beat);
 
   // What fell due while no server ran does not wait for the next minute.
-  for (const name of Object.keys(sweeps)) await sweepLane.addJob(name, {}, sweepOptions(name));
+  for (const name of Object.keys(sweeps)) await runner.addJob(name, {}, sweepOptions(name));
 
   return async () => {
-    await Promise.all([bookingLane.stop(), sweepLane.stop()]);
+    await runner.stop();
     // `stop` does not await the queries that release jobs, and an ending pool serves no queued query.
     while (pgPool.waitingCount > 0) await sleep(10);
     await pgPool.end();

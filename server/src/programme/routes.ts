@@ -8,9 +8,9 @@ export const programmeRoutes = [
     now: clock.now(),
   })),
 
-  publicRoute(programmeApi.health, async ({ database, jobPulse, relayMonitor }) => {
+  publicRoute(programmeApi.health, async ({ database, runnerMonitor, relayMonitor }) => {
     const databaseAnswer = await database.pool.query('select').catch(() => null);
-    const isHealthy = databaseAnswer && jobPulse.isAlive() && relayMonitor.isListening();
+    const isHealthy = databaseAnswer && runnerMonitor.isHealthy() && relayMonitor.isListening();
     if (!isHealthy) throw new Refused('unavailable');
     return { status: 'ok' as const };
   }),
