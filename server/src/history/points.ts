@@ -3,7 +3,8 @@ import { toMeasurement, typesOf, type Vital } from '@dilasa/core/readings';
 import { before, DAY, elapsed } from '@dilasa/core/time';
 import { and, desc, eq, gte, lt, sql, type SQL } from 'drizzle-orm';
 import type { Db } from '../db/database';
-import { keptReadingsOf, readings, type ReadingRow } from '../readings/tables';
+import { keptReadingsOf, readings } from '../readings/tables';
+import { getPointColumns, type PointRow } from './point-columns';
 import { SLICES, type Slice, type Span } from './slices';
 
 /** With more measurements than this, a chart shows each slice's trough and peak. */
@@ -12,9 +13,8 @@ const MOST_SHOWN_WHOLE = 2 * SLICES;
 const RECENT = 3 * DAY;
 
 /** Oldest first. A row may be given twice. */
-export function toPoints(rows: ReadingRow[]): Point[] {
-  const byMeasurement = (some: ReadingRow[]) =>
-    new Map(some.map((row) => [row.measurementId, row]));
+export function toPoints(rows: PointRow[]): Point[] {
+  const byMeasurement = (some: PointRow[]) => new Map(some.map((row) => [row.measurementId, row]));
   const firstHalves = byMeasurement(rows.filter(({ type }) => type !== 'diastolic'));
   const diastolics = byMeasurement(rows.filter(({ type }) => type === 'diastolic'));
   return [...firstHalves.values()]
@@ -51,7 +51,7 @@ export async function needsThinning(db: Db, span: Span, vital: Vital): Promise<b
 
 const newestFirst = (db: Db, span: Span, vital: Vital, which?: SQL) =>
   db
-    .select()
+    .select(getPointColumns(readings))
     .from(readings)
     .where(and(isInSpan(span, vital), which))
     .orderBy(desc(readings.takenAt), desc(readings.receivedAt), readings.measurementId);
@@ -59,23 +59,32 @@ const newestFirst = (db: Db, span: Span, vital: Vital, which?: SQL) =>
 export const everyPoint = (db: Db, span: Span, vital: Vital) =>
   newestFirst(db, span, vital).then(toPoints);
 
+/** Both halves of each blood pressure that one of `halves` belongs to. */
+function selectBothHalves(db: Db, patientId: string, halves: PointRow[]) {
+  const matchesAnyHalf = (key: 'takenAt' | 'measurementId') =>
+    sql`${readings[key]} = any(${sql.param(halves.map((half) => half[key]))})`;
+  return db
+    .select(getPointColumns(readings))
+    .from(readings)
+    .where(
+      and(
+        keptReadingsOf(patientId, typesOf('blood_pressure')),
+        matchesAnyHalf('takenAt'),
+        matchesAnyHalf('measurementId'),
+      ),
+    );
+}
+
 /** The extremes, with the latest measurement and those lately typed, which may need correcting. */
 export async function thinnedPoints(db: Db, span: Span, vital: Vital, slices: Slice[]) {
-  const types = typesOf(vital);
+  const typeCount = typesOf(vital).length;
   const extremes = slices.flatMap(({ trough, peak }) => [trough, peak]);
-  const isAmong = (key: keyof Slice['peak']) =>
-    sql`${readings[key]} = any(${sql.param(extremes.map((extreme) => extreme[key]))})`;
   const lately = { ...span, from: before(span.to, RECENT) };
 
   const rows = await Promise.all([
-    db
-      .select()
-      .from(readings)
-      .where(
-        and(keptReadingsOf(span.patientId, types), isAmong('takenAt'), isAmong('measurementId')),
-      ),
-    newestFirst(db, span, vital).limit(types.length),
-    newestFirst(db, lately, vital, eq(readings.source, 'manual')).limit(SLICES * types.length),
+    vital === 'blood_pressure' ? selectBothHalves(db, span.patientId, extremes) : extremes,
+    newestFirst(db, span, vital).limit(typeCount),
+    newestFirst(db, lately, vital, eq(readings.source, 'manual')).limit(SLICES * typeCount),
   ]);
   return toPoints(rows.flat());
 }

@@ -3,12 +3,13 @@ import { after, elapsed } from '@dilasa/core/time';
 import { and, count, desc, eq, gte, lt, sql, type SQLWrapper } from 'drizzle-orm';
 import type { Db } from '../db/database';
 import { keptReadingsOf, readings } from '../readings/tables';
+import { getPointColumns } from './point-columns';
 
 /** About one for every two points of a phone's chart. */
 export const SLICES = 150;
 
 // PostgreSQL runs this query on one core, so concurrent queries divide the scan of a dense span.
-const SLICES_PER_QUERY = 50;
+const SLICES_PER_QUERY = SLICES / 2;
 
 export interface Span {
   patientId: string;
@@ -16,7 +17,7 @@ export interface Span {
   to: string;
 }
 
-const { takenAt, value, finding, measurementId } = readings;
+const { takenAt, value, finding } = readings;
 
 /** Reads the slices between `edges`. All but each trough and peak come from the index alone. */
 function selectSlices(
@@ -52,7 +53,7 @@ function selectSlices(
 
   const readingOf = (extreme: SQLWrapper) =>
     db
-      .select({ takenAt, measurementId })
+      .select(getPointColumns(readings))
       .from(readings)
       .where(and(inSlice, eq(value, extreme)))
       .orderBy(desc(takenAt))
@@ -65,8 +66,8 @@ function selectSlices(
       count: totals.count,
       outside: totals.outside,
       sum: totals.sum,
-      trough: { takenAt: trough.takenAt, measurementId: trough.measurementId },
-      peak: { takenAt: peak.takenAt, measurementId: peak.measurementId },
+      trough: getPointColumns(trough),
+      peak: getPointColumns(peak),
     })
     .from(slices)
     .crossJoinLateral(totals)

@@ -9,7 +9,7 @@ import { isInIds } from '../db/columns';
 import { prepared, type Db } from '../db/database';
 import { groupBy } from '../db/rows';
 import { patients } from '../patients/tables';
-import { isKeptReading, readings } from './tables';
+import { isKeptReading, readings, readingTypeEnum } from './tables';
 
 const latestReadings = prepared('latest_readings', (db) => {
   const newest = db
@@ -26,7 +26,7 @@ const latestReadings = prepared('latest_readings', (db) => {
   return db
     .select({ id, patientId, type, value, source, takenAt, finding })
     .from(patients)
-    .crossJoin(sql`unnest(${sql.param(readingTypes)}::text[]) as each_type`)
+    .crossJoin(sql`unnest(${sql.param(readingTypes)}::${readingTypeEnum}[]) as each_type`)
     .crossJoinLateral(newest)
     .where(isInIds(patients.id));
 });

@@ -11,6 +11,7 @@ import {
   foreignKey,
   index,
   jsonb,
+  pgEnum,
   pgTable,
   text,
   uuid,
@@ -22,13 +23,16 @@ import { patientId } from '../patients/tables';
 export const UNIQUE_READING_ID = 'readings_pkey';
 export const FROM_OWN_DEVICE = 'readings_from_own_device';
 
+// A scan of `readings_in_time_order` compares the type in each entry, which is slower as text.
+export const readingTypeEnum = pgEnum('reading_type', readingTypes);
+
 export const readings = pgTable(
   'readings',
   {
     id: uuid().primaryKey(),
     patientId: patientId(),
     measurementId: uuid().notNull(),
-    type: text({ enum: readingTypes }).notNull(),
+    type: readingTypeEnum().notNull(),
     value: doublePrecision().notNull(),
     source: text({ enum: readingSources }).notNull(),
     deviceId: uuid(),

@@ -1,0 +1,2 @@
+CREATE TYPE "public"."reading_type" AS ENUM('systolic', 'diastolic', 'heart_rate', 'glucose', 'weight', 'spo2', 'steps');--> statement-breakpoint
+ALTER TABLE "readings" ALTER COLUMN "type" SET DATA TYPE "public"."reading_type" USING "type"::"public"."reading_type";
