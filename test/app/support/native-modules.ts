@@ -17,9 +17,6 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
-// Only an optional peer of other libraries here, and the slowest package to transform.
-jest.mock('react-native-reanimated', () => ({}));
-
 // Nothing has a size here, so FlashList would find room for no rows.
 jest.mock('@shopify/flash-list', () => ({
   FlashList: jest.requireActual('react-native').FlatList,

@@ -9,6 +9,8 @@ import { phone, resetPhone } from './phone';
 import { resetServer, server as mockServer } from './server';
 import { resetStores } from './stores';
 
+// expo-router loads this mock, which imports all of Reanimated. The app uses none of it.
+jest.mock('react-native-reanimated/mock', () => ({ default: {} }));
 jest.mock('socket.io-client', () => ({
   io: (_url, { auth }) => mockServer.openSocket(auth.token),
 }));
