@@ -1,7 +1,10 @@
+import { SECOND } from '@dilasa/core/time';
 import { systemClock } from './clock';
 import { startServer } from './server';
 import { readEnvironment, serverEnvironmentSchema, settingsFrom } from './settings';
 import { gatewaySender } from './sms/gateway';
+
+const SHUTDOWN_TIMEOUT = 25 * SECOND;
 
 const environment = readEnvironment(serverEnvironmentSchema);
 
@@ -18,4 +21,9 @@ process.on('unhandledRejection', (err) =>
 );
 
 await new Promise((stop) => process.once('SIGTERM', stop).once('SIGINT', stop));
+// If it closes while reconnecting to the database, the socket adapter keeps the process alive.
+setTimeout(() => {
+  server.services.log.error('The shutdown timed out');
+  process.exit(1);
+}, SHUTDOWN_TIMEOUT).unref();
 await server.close();
