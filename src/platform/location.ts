@@ -22,8 +22,13 @@ async function locate(read: () => Promise<Location.LocationObject | null>): Prom
 
 export const lastKnownLocation = () => locate(() => Location.getLastKnownPositionAsync());
 
-// Without `maximumAge`, which only browsers read, they may answer with a position of any age.
-const FRESH = { accuracy: Location.Accuracy.High, maximumAge: 0 };
+const FRESH = {
+  accuracy: Location.Accuracy.High,
+  // Only browsers read this. Without it, they may return a position of any age.
+  maximumAge: 0,
+  // Android's "turn on location" dialog would cover the SOS screen and suspend its timers.
+  mayShowUserSettingsDialog: false,
+};
 
 /** Indoors this may never settle. */
 export const freshLocation = () => locate(() => Location.getCurrentPositionAsync(FRESH));
