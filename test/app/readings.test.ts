@@ -1,3 +1,4 @@
+import { alertsApi } from '@dilasa/core/alerts';
 import { programmeApi } from '@dilasa/core/programme';
 import { readingsApi } from '@dilasa/core/readings';
 import { before, elapsed, MINUTE, SECOND } from '@dilasa/core/time';
@@ -21,12 +22,16 @@ const sentValues = () =>
   server.received(readingsApi.save).map(({ body }) => body.readings.map(({ value }) => value));
 const signInAs = (user) => meanwhile(() => signIn({ token: user.token, user }));
 
-async function save(vital, fields) {
+async function submitForm(vital, fields) {
   await meanwhile(() => router.push(`/add-reading/${vital}`));
   for (const [label, text] of Object.entries(fields)) {
     await meanwhile(() => fireEvent.changeText(screen.getByLabelText(label), text));
   }
   await press('Save');
+}
+
+async function save(vital, fields) {
+  await submitForm(vital, fields);
   await screen.findByText(/is saved/);
 }
 
@@ -139,4 +144,29 @@ test('with no device bridge, Home says that falls go undetected and nothing offe
 
   expect(screen.getByLabelText('Upper (SYS)')).toBeOnTheScreen();
   expect(screen.queryByText(/Pair|Bluetooth/)).toBeNull();
+});
+
+async function confirmOffScaleOximeter(spo2, pulse) {
+  await openApp(server.team.patient);
+  await submitForm('spo2', { 'Oxygen (SpO2)': spo2, 'Pulse (optional)': pulse });
+  await press('It does, tell my care team');
+  await screen.findByText('Get help now.');
+  await pass(SECOND);
+}
+
+const getReportedVitals = () =>
+  server.received(alertsApi.reportOffScale).map(({ body }) => body.vital);
+
+test('confirming an off-scale pulse also saves the valid value beside it', async () => {
+  await confirmOffScaleOximeter('82', '22');
+
+  expect(getReportedVitals()).toEqual(['heart_rate']);
+  expect(sentValues()).toEqual([[82]]);
+});
+
+test('confirming two off-scale values reports both', async () => {
+  await confirmOffScaleOximeter('45', '22');
+
+  expect(getReportedVitals()).toEqual(['spo2', 'heart_rate']);
+  expect(sentValues()).toEqual([]);
 });

@@ -67,17 +67,22 @@ export function problemsOf(values: EntryValues): Partial<Record<ReadingType, Fie
   );
 }
 
+function dropInvalidVitals(values: EntryValues): EntryValues {
+  const validValues: EntryValues = {};
+  for (const vital of vitals) {
+    const part = Object.fromEntries(typesOf(vital).map((type) => [type, values[type]]));
+    if (Object.keys(problemsOf(part)).length > 0) continue;
+    for (const { type, value } of listValues(part)) validValues[type] = value;
+  }
+  return validValues;
+}
+
 /**
  * What can be saved of a device's result. A blood pressure stands without a pulse that failed, and
  * a tracker sends either of its numbers alone. Null when it should be measured again.
  */
 export function usableValues(kind: DeviceKind, values: EntryValues): EntryValues | null {
-  const usable: EntryValues = {};
-  for (const vital of vitals) {
-    const part = Object.fromEntries(typesOf(vital).map((type) => [type, values[type]]));
-    if (Object.keys(problemsOf(part)).length > 0) continue;
-    for (const { type, value } of listValues(part)) usable[type] = value;
-  }
+  const usable = dropInvalidVitals(values);
   const isWhole =
     kind === 'tracker'
       ? Object.keys(usable).length > 0
@@ -101,6 +106,16 @@ function readField(type: ReadingType, typed: string): number | FieldProblem {
 
 const typedEntrySchema = z.partialRecord(z.enum(readingTypes), z.string());
 export type TypedEntry = z.infer<typeof typedEntrySchema>;
+
+/** The vitals of a form that are valid, whatever its other fields hold. */
+export function parseValidVitals(typed: TypedEntry): EntryValues {
+  const values: EntryValues = {};
+  for (const type of readingTypes) {
+    const value = readField(type, typed[type] ?? '');
+    if (typeof value === 'number') values[type] = value;
+  }
+  return dropInvalidVitals(values);
+}
 
 /** One device's form. An optional field that is left blank gives no value. */
 export const entrySchema = (kind: DeviceKind) =>

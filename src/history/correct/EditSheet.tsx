@@ -24,7 +24,7 @@ export function EditSheet({ point, onClose }: { point: Point; onClose: () => voi
     },
   });
 
-  if (report.data) return <OffScaleResult item={report.data} onDone={onClose} />;
+  if (report.data) return <OffScaleResult {...report.data} onDone={onClose} />;
   if (edit.data) {
     const { value, diastolic = null } = edit.variables;
     const edited = { ...point, value, diastolic, finding: edit.data.finding };

@@ -52,7 +52,7 @@ export function EntryScreen({ vital }: { vital: Vital }) {
       />
       <DiscardGuard unsaved={form.formState.isDirty && !save.data && !report.data} />
       {save.data && <SittingResult item={save.data} onDone={leaveAddReading} />}
-      {report.data && <OffScaleResult item={report.data} onDone={leaveAddReading} />}
+      {report.data && <OffScaleResult {...report.data} onDone={leaveAddReading} />}
     </Screen>
   );
 }

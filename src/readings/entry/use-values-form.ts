@@ -3,6 +3,7 @@ import {
   ENTRY_FIELDS,
   entrySchema,
   offScaleSide,
+  parseValidVitals,
   vitalOf,
   type EntryValues,
   type TypedEntry,
@@ -13,7 +14,9 @@ import { useWatch } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { useOutbox } from '@/outbox/hooks';
 import { useSchemaForm } from '@/ui/form';
-import { offScaleKind, type OffScale } from '../outbox-kinds';
+import { offScaleKind, sittingKind, type OffScale } from '../outbox-kinds';
+import type { OffScaleItems } from '../result/OffScaleResult';
+import { newSitting } from '../sitting';
 
 interface ValuesFormOptions {
   kind: DeviceKind;
@@ -31,18 +34,29 @@ export function useValuesForm({ kind, typed: initial, takenAt, onValid }: Values
   const typed = useWatch({ control: form.control });
   const [submitted, setSubmitted] = useState<TypedEntry>({});
 
-  const report = useMutation({
-    mutationFn: (offScale: OffScale) =>
-      outbox.add(offScaleKind, offScale, takenAt ? { at: takenAt } : undefined),
-  });
-
   const { required, optional } = ENTRY_FIELDS[kind];
-  const [offScale] = [...required, ...optional].flatMap((type): OffScale[] => {
+  const offScaleFields = [...required, ...optional].flatMap((type): OffScale[] => {
     const direction = offScaleSide(form.formState.errors[type]?.message);
     // On the way to 170, a half-typed 17 is no emergency.
     const isMeant = typed[type] === submitted[type];
     return direction && isMeant ? [{ vital: vitalOf(type), direction }] : [];
   });
+
+  // Both halves of a blood pressure make one report.
+  const [offScale] = offScaleFields;
+  const otherOffScale = offScaleFields.find(({ vital }) => vital !== offScale?.vital);
+
+  /** Also queues the form's other vital: as a report if it is off scale too, or else as a reading. */
+  async function queueReport(confirmed: OffScale): Promise<OffScaleItems> {
+    const time = takenAt ? { at: takenAt } : undefined;
+    const reportItem = await outbox.add(offScaleKind, confirmed, time);
+    if (otherOffScale) await outbox.add(offScaleKind, otherOffScale, time);
+
+    const sitting = newSitting(parseValidVitals(form.getValues()), { source: 'manual' });
+    if (sitting.values.length === 0) return { reportItem };
+    return { reportItem, sittingItem: await outbox.add(sittingKind, sitting, time) };
+  }
+  const report = useMutation({ mutationFn: queueReport });
 
   function submit() {
     // The keyboard would cover the result, or the help that an error offers.

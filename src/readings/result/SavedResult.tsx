@@ -1,11 +1,11 @@
 import { severities, verdictOf, WEIGHT_GAIN, type Measurement } from '@dilasa/core/readings';
 import { useTranslation } from 'react-i18next';
 import { useNow } from '@/api/clock';
-import { Card, Row } from '@/ui';
 import { useOwnRanges } from '../own-record';
 import { StandingPill } from '../StandingPill';
 import { useVitalWording } from '../wording';
 import { AdviceSheet } from './AdviceSheet';
+import { MeasurementCards } from './MeasurementCards';
 
 const urgency = ({ finding }: Measurement) => (finding ? severities.indexOf(finding.severity) : -1);
 
@@ -44,15 +44,7 @@ export function SavedResult({ itemId, measurements, onDone }: SavedResultProps) 
       lead={gain ? t('readings.result.gain', { gain, days: WEIGHT_GAIN.days }) : aim}
       onDone={onDone}
     >
-      {others.map((other) => (
-        <Card key={other.id} flush>
-          <Row
-            title={wording.withUnit(other)}
-            detail={wording.name(other.vital)}
-            trailing={<StandingPill standing={verdictOf(other, ranges, now)} />}
-          />
-        </Card>
-      ))}
+      <MeasurementCards measurements={others} />
     </AdviceSheet>
   );
 }
