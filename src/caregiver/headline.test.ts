@@ -30,3 +30,8 @@ it('does not reassure after a meter showed HI, until a newer reading does', () =
   expect(headline({ offScaleAlert, latest: sugar(2 * HOUR) })).toBe('Please check on Ramesh now.');
   expect(headline({ offScaleAlert, latest: sugar(0) })).toBe("Ramesh's readings are in range.");
 });
+
+it('does not reassure after the latest reading is corrected to an off-scale value', () => {
+  const offScaleAlert = { vital: 'glucose', severity: 'critical', takenAt: before(now, HOUR) };
+  expect(headline({ offScaleAlert, latest: sugar(HOUR) })).toBe('Please check on Ramesh now.');
+});
