@@ -1,3 +1,4 @@
+import { firstResponderRoles } from '@dilasa/core/incidents';
 import { isStaff } from '@dilasa/core/people';
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, type PropsWithChildren } from 'react';
@@ -18,6 +19,7 @@ import { storeIncident } from './queries';
 /** Stands around every route, so that an emergency reaches its person on any screen. */
 export function EmergencyFrame({ children }: PropsWithChildren) {
   const { role } = useUser();
+  const hasAlarm = firstResponderRoles.includes(role);
   const queryClient = useQueryClient();
   const { top } = useSafeAreaInsets();
   const hasStrips = useStripCount((count) => count > 0);
@@ -31,10 +33,10 @@ export function EmergencyFrame({ children }: PropsWithChildren) {
           <PatientSos />
         ) : (
           <>
-            <AlarmHost />
+            {hasAlarm && <AlarmHost />}
             <LiveIncidentStrips />
             {isStaff(role) && <NotLiveStrip />}
-            <SoundBlockedStrip />
+            {hasAlarm && <SoundBlockedStrip />}
           </>
         )}
       </View>

@@ -48,6 +48,15 @@ afterEach(() => {
   AppState.currentState = 'active';
 });
 
+test('a coach sees a live SOS, and gets no alarm', async () => {
+  await openApp(server.team.coach);
+
+  await meanwhile(raiseSos);
+
+  expect(await screen.findAllByText(/SOS/)).not.toHaveLength(0);
+  expect(screen.queryByText(ALARM)).toBeNull();
+});
+
 test('staff who were disconnected are told so, and are rung on reconnecting', async () => {
   const vibrate = jest.spyOn(Vibration, 'vibrate');
   await openApp(server.team.cardiologist);

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { idSchema, instantSchema } from '../api';
-import { contactSchema, personSchema } from '../people';
+import { contactSchema, personSchema, type Role } from '../people';
 import { elapsed, MINUTE, SECOND, type Moment } from '../time';
 
 export const SOS_TIMING = {
@@ -14,6 +14,9 @@ export const SOS_TIMING = {
   minimumPageGap: MINUTE,
   pageBySmsFor: 30 * MINUTE,
 } as const;
+
+/** The roles that an SOS notifies. A coach can see it, and gets no alarm. */
+export const firstResponderRoles: readonly Role[] = ['caregiver', 'cardiologist', 'care_manager'];
 
 export const incidentTriggers = ['manual', 'fall', 'erratic_hr'] as const;
 export type IncidentTrigger = (typeof incidentTriggers)[number];

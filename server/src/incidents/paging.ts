@@ -1,4 +1,4 @@
-import { SOS_TIMING } from '@dilasa/core/incidents';
+import { firstResponderRoles, SOS_TIMING } from '@dilasa/core/incidents';
 import type { NotificationPayload } from '@dilasa/core/notifications';
 import { after, elapsed } from '@dilasa/core/time';
 import { and, eq, lte } from 'drizzle-orm';
@@ -10,8 +10,7 @@ import type { Work } from '../work';
 import { addToTimeline, publishIncident, updateIncident } from './record';
 import { incidents, isLiveIncident, type IncidentRow } from './tables';
 
-export const firstRespondersOf = (circle: Circle) =>
-  membersOf(circle, ['caregiver', 'cardiologist', 'care_manager']);
+export const firstRespondersOf = (circle: Circle) => membersOf(circle, firstResponderRoles);
 
 export const sosNotice = (
   { patientId, patientName, patientPhone }: Circle,
