@@ -18,7 +18,9 @@ export async function drain(queue: Queue, kinds: readonly OutboxKind[], owner: O
   async function correctTimes() {
     for (const { assumedOffset, ...item } of waiting()) {
       if (assumedOffset === undefined) continue;
-      await queue.put({ ...item, ...(await confirmStamp({ at: item.at, assumedOffset })) });
+      const confirmedStamp = await confirmStamp({ at: item.at, assumedOffset });
+      const isDiscarded = !queue.items().some(({ id }) => id === item.id);
+      if (!isDiscarded) await queue.put({ ...item, ...confirmedStamp });
     }
   }
 

@@ -1,6 +1,7 @@
 import { chatApi } from '@dilasa/core/chat';
-import { MINUTE } from '@dilasa/core/time';
-import { expect, test } from '@jest/globals';
+import { programmeApi } from '@dilasa/core/programme';
+import { MINUTE, SECOND } from '@dilasa/core/time';
+import { expect, jest, test } from '@jest/globals';
 import { screen, userEvent } from '@testing-library/react-native';
 import { addMessage, openApp, pass, restartApp, server, setNetwork } from './support';
 
@@ -40,4 +41,22 @@ test('a message written offline is sent after a restart', async () => {
   await pass(MINUTE);
 
   expect(server.messages).toMatchObject([{ text: TEXT }]);
+});
+
+test('a message that Edit discards during the clock check is not sent', async () => {
+  await openApp(server.team.patient, '/care/chat');
+  await setNetwork('offline');
+  // A jump of the phone's clock makes the outbox request the server's time before it sends.
+  jest.setSystemTime(Date.now() + 2 * MINUTE);
+  await sendText();
+  server.on(programmeApi.get, async () => {
+    await new Promise((resolve) => setTimeout(resolve, 5 * SECOND));
+    return { ambulanceNumber: '108', now: new Date().toISOString() };
+  });
+  await setNetwork('online');
+
+  await userEvent.press(await screen.findByText('Edit'));
+  await pass(MINUTE);
+
+  expect(server.messages).toEqual([]);
 });
