@@ -8,7 +8,7 @@ import { prepared, type Db } from './database';
  */
 export interface BulkWrite<Row> {
   name: string;
-  /** The statement as the body of a CTE. It writes nothing if `jsonRows` is null. */
+  /** The statement as the body of a data-modifying CTE. It writes nothing if `jsonRows` is null. */
   buildSql(db: Db, jsonRows: SQLWrapper): SQL;
   execute(db: Db, rows: readonly Row[]): Promise<void>;
 }

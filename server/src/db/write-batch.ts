@@ -13,11 +13,9 @@ function prepareBatch(name: string, guardQuery: SQL, writes: BulkWrite<unknown>[
       const guardedRows = sql`(select ${sql.placeholder(write.name)}::json from ${guard})`;
       return db.$with(write.name, {}).as(write.buildSql(db, guardedRows));
     });
-    // PostgreSQL skips a SELECT CTE that nothing reads, even one that calls a function.
-    const rowCounts = ctes.map((cte) => sql`(select count(*) from ${cte})`);
     return db
       .with(guard, ...ctes)
-      .select({ rowCount: sql.join(rowCounts, sql` + `) })
+      .select({ isWritten: sql`true` })
       .from(sql`${guard}`);
   });
 }
