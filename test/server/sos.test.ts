@@ -175,3 +175,9 @@ test('three erratic heart rates open a countdown, and the stream rests once it i
   expect(await stream(160, 161, 162, 35, 36)).toEqual([]);
   expect(await stream(34)).toHaveLength(1);
 });
+
+test('a published incident equals the stored one, revision included', async ({ team }) => {
+  const published = await sendSos(team.patient);
+
+  expect(published).toEqual(await team.patient.call(incidentsApi.get, { params: published }));
+});

@@ -25,13 +25,16 @@ export async function startCountdown(
   cause: Pick<IncidentRow, 'id' | 'trigger' | 'spell'>,
 ): Promise<IncidentRow> {
   const deadline = after(work.now, SOS_TIMING.countdown);
-  const incident = await work.db
-    .insert(incidents)
-    .values({ ...cause, patientId, status: 'countdown', createdAt: work.now, deadline })
-    .returning()
-    .then(only);
-  await addToTimeline(work, cause.id, { kind: 'opened', sosId: cause.id });
-  return incident;
+  // One round trip. `execute` sends the incident before the entry that references it.
+  const [rows] = await Promise.all([
+    work.db
+      .insert(incidents)
+      .values({ ...cause, patientId, status: 'countdown', createdAt: work.now, deadline })
+      .returning()
+      .execute(),
+    addToTimeline(work, cause.id, { kind: 'opened', sosId: cause.id }),
+  ]);
+  return only(rows);
 }
 
 /** The incident that this SOS opened or joined, if it was sent before. */
@@ -46,7 +49,11 @@ async function findBySosId({ db }: Work, circle: Circle, sosId: string) {
 }
 
 async function startOrJoin(work: Work, circle: Circle, { id, trigger }: Sos): Promise<IncidentRow> {
-  const live = await findLiveIncident(work, circle);
+  const [replayed, live] = await Promise.all([
+    findBySosId(work, circle, id),
+    findLiveIncident(work, circle),
+  ]);
+  if (replayed) return replayed;
   if (!live) return startCountdown(work, circle, { id, trigger, spell: null });
 
   await addToTimeline(work, live.id, { kind: 'repeated', sosId: id });
@@ -58,8 +65,7 @@ async function startOrJoin(work: Work, circle: Circle, { id, trigger }: Sos): Pr
 }
 
 export async function openIncident(work: Work, circle: Circle, sos: Sos): Promise<Incident> {
-  const incident =
-    (await findBySosId(work, circle, sos.id)) ?? (await startOrJoin(work, circle, sos));
+  const incident = await startOrJoin(work, circle, sos);
   if (incident.endedAt) return loadIncident(work.db, incident.id);
 
   await addDetails(work, incident, sos);

@@ -52,8 +52,12 @@ export async function addDetails(work: Work, incident: IncidentRow, details: Inc
 
 /** Ends every change to an incident: sends its new state to all who may see it. */
 export async function publishIncident(work: Work, circle: Circle, id: string): Promise<Incident> {
-  const row = only(await updateIncident(work, id, { revision: sql`${incidents.revision} + 1` }));
-  const incident = incidentSchema.parse(await loadIncident(work.db, id));
+  // A transaction pipelines these in order, so the load reads the new revision.
+  const [row, loaded] = await Promise.all([
+    updateIncident(work, id, { revision: sql`${incidents.revision} + 1` }).then(only),
+    loadIncident(work.db, id),
+  ]);
+  const incident = incidentSchema.parse(loaded);
   const audience = row.raisedAt ? [...membersOf(circle), ...row.pagedIds] : [circle.patientId];
   work.live.emit(audience, 'incident:update', incident);
   // Paged care managers hear that it has closed, and nothing after.
