@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { idSchema } from '../api';
-import { line } from '../input';
+import { line, toAsciiDigits } from '../input';
 import {
   doseTimes,
   drugSchema,
@@ -50,13 +50,22 @@ export function supplyOf({ doses, startsOn, endsOn }: Prescription, today: Day):
   return Math.ceil(daily * Math.min(SUPPLY_DAYS, daysLeft));
 }
 
-/** `Aspirin (Ecosprin) 75 mg` gives `aspirin`. */
-const bare = (name: string) => name.toLowerCase().replace(/ [\d(].*/, '');
+const DOSAGE_FORM_PREFIX = /^(tab|tablet|cap|capsule|inj)[. ]+/;
+const BRAND_OR_STRENGTH_SUFFIX = /([ -]+|(?<=[a-z]{3}))[\d(].*/;
+
+/** `Aspirin (Ecosprin) 75 mg` and `Tab. Aspirin-75` give `aspirin`. */
+const getBaseName = (name: string) =>
+  toAsciiDigits(name)
+    .toLowerCase()
+    .replace(DOSAGE_FORM_PREFIX, '')
+    .replace(BRAND_OR_STRENGTH_SUFFIX, '');
 
 /** By code, ingredient or brand: `Ecosprin 75` is aspirin known as Ecosprin, `Ecosprin AV` is not. */
 export const isSameDrug = (item: Pick<OrderItem, 'name' | 'rxcui'>, drug: Drug) =>
   (item.rxcui !== null && item.rxcui === drug.rxcui) ||
-  [drug.name, drug.knownAs].some((name) => name !== null && bare(name) === bare(item.name));
+  [drug.name, drug.knownAs].some(
+    (name) => name !== null && getBaseName(name) === getBaseName(item.name),
+  );
 
 /** `prescriptions` are all of the patient's, ended ones included. */
 export function checkItem(

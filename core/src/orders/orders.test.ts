@@ -33,6 +33,11 @@ test.each([
 test.each([
   ['ASPIRIN', true],
   ['Ecosprin 75', true],
+  ['Tab. Ecosprin 75', true],
+  ['Ecosprin-75', true],
+  ['Ecosprin75', true],
+  ['Ecosprin ७५', true],
+  ['Ecosprin-AV 75', false],
   ['Aspirin (Disprin) 325 mg', true],
   ['Ecosprin AV 75', false],
   ['Aspirin / atorvastatin', false],
