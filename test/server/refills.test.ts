@@ -98,6 +98,31 @@ test('a drug stopped the day before, or past its last day, is left out, and the 
   ]);
 });
 
+test('a drug that is stopped and prescribed again keeps refilling', async ({ server, team }) => {
+  const aspirin = await prescribe(team);
+  await monthly(team, { items: [itemFrom(aspirin, 30)] });
+
+  await stop(team, aspirin);
+  await prescribe(team, { strength: '150 mg' });
+  await refillAfter(server, 30);
+
+  expect(await refillsOf(team)).toMatchObject([{ items: [{ name: 'Aspirin 150 mg' }] }]);
+});
+
+test('a stopped strength is left out when the order also has the current one', async ({
+  server,
+  team,
+}) => {
+  const current = await prescribe(team);
+  const stopped = await prescribe(team, { strength: '150 mg' });
+  await monthly(team, { items: [itemFrom(current, 30), itemFrom(stopped, 30)] });
+
+  await stop(team, stopped);
+  await refillAfter(server, 30);
+
+  expect(await refillsOf(team)).toMatchObject([{ items: [{ name: 'Aspirin 75 mg' }] }]);
+});
+
 test('with every drug stopped, nothing is ordered and the schedule ends', async ({
   server,
   team,

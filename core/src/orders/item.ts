@@ -68,18 +68,27 @@ export const isSameDrug = (item: Pick<OrderItem, 'name' | 'rxcui'>, drug: Drug) 
   );
 
 /** `prescriptions` are all of the patient's, ended ones included. */
-export function checkItem(
-  item: OrderItem,
+export function checkItems(
+  items: readonly OrderItem[],
   prescriptions: readonly Prescription[],
   today: Day,
-): CheckedItem {
-  const its = prescriptions.filter(({ id, drug }) =>
-    item.prescriptionId ? id === item.prescriptionId : isSameDrug(item, drug),
-  );
-  const current = its.find((prescription) => !hasEnded(prescription, today));
-  return {
-    ...item,
-    prescribedAs: current ? medicineName(current) : null,
-    discontinued: !current && its.length > 0,
-  };
+): CheckedItem[] {
+  const linkedIds = items.map(({ prescriptionId }) => prescriptionId);
+
+  /** A linked prescription comes first, then any that renews it and is not itself in the order. */
+  function findPrescriptions(item: OrderItem) {
+    const sameDrug = prescriptions.filter(({ drug }) => isSameDrug(item, drug));
+    const linked = prescriptions.find(({ id }) => id === item.prescriptionId);
+    return linked ? [linked, ...sameDrug.filter(({ id }) => !linkedIds.includes(id))] : sameDrug;
+  }
+
+  return items.map((item) => {
+    const candidates = findPrescriptions(item);
+    const current = candidates.find((prescription) => !hasEnded(prescription, today));
+    return {
+      ...item,
+      prescribedAs: current ? medicineName(current) : null,
+      discontinued: !current && candidates.length > 0,
+    };
+  });
 }
