@@ -15,6 +15,7 @@ export const refusalCodes = [
   'sms_failed',
   'phone_in_use',
   'id_in_use',
+  'already_refilled',
   'wrong_status',
   'not_editable',
   'plan_full',

@@ -26,11 +26,12 @@ export async function setRefill(work: Work, access: InCircle, id: string, refill
   const { kind, refillOfId, createdAt } = await loadOrder(work, id);
   if (kind !== 'medicine' || refillOfId) throw new Refused('not_editable');
 
-  const { lastRefilledAt } = await work.db
-    .select({ lastRefilledAt: max(orders.createdAt) })
+  const { lastRefilledAt, lastDueOn } = await work.db
+    .select({ lastRefilledAt: max(orders.createdAt), lastDueOn: max(orders.refillDueOn) })
     .from(orders)
     .where(eq(orders.refillOfId, id))
     .then(only);
+  if (refill.nextRefillAt === lastDueOn) throw new Refused('already_refilled');
   await updateOrder(work, id, scheduleOf(work, refill, dayOf(lastRefilledAt ?? createdAt)));
   return recordOrder(work, access, refill.refillEveryDays ? 'refill_set' : 'refill_stopped', id);
 }

@@ -37,6 +37,11 @@ export function RefillSchedule({ originalOrder }: { originalOrder: Order }) {
     return t('orders.refill.nextOn', { date: format.date(nextRefillAt) });
   }
 
+  function changeInterval(days: number) {
+    // Saving an interval resets a next day that the user chose.
+    if (days !== refillEveryDays) mutation.mutate({ refillEveryDays: days });
+  }
+
   return (
     <Section title={t('orders.refill.title')}>
       <RowGroup>
@@ -60,7 +65,12 @@ export function RefillSchedule({ originalOrder }: { originalOrder: Order }) {
             label={t('orders.refill.howOften')}
             options={getRefillIntervalOptions(t, refillEveryDays)}
             value={refillEveryDays}
-            onChange={(days) => mutation.mutate({ refillEveryDays: days })}
+            hint={
+              refillEveryDays === SUPPLY_DAYS
+                ? undefined
+                : t('orders.refill.checkQuantities', { days: refillEveryDays })
+            }
+            onChange={changeInterval}
           />
           <DayField
             label={t('orders.refill.next')}
