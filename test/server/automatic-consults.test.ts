@@ -144,6 +144,20 @@ test('alerts share one consult when no slot is free within 48 hours', async ({ s
   expect(await alertConsults(server, team.patient)).toHaveLength(1);
 });
 
+test('a consult that was postponed past 48 hours does not cover a new alert', async ({
+  server,
+}) => {
+  const at = startTomorrowAt(server, 11);
+  const { patient, careManager } = await createCareTeam(server);
+  await saveReadings(patient, bloodPressure(190, 110));
+  const [{ id }] = await alertConsults(server, patient);
+  await careManager.call(appointmentsApi.move, { params: { id }, body: { startAt: at(14, 12) } });
+
+  await saveReadings(patient, bloodPressure(195, 120));
+
+  expect(await alertConsults(server, patient)).toHaveLength(2);
+});
+
 test('a consult request that fails is retried, and delays no other', async ({ server, team }) => {
   const other = await createCareTeam(server);
   await server.query(
