@@ -16,6 +16,7 @@ export const refusalCodes = [
   'phone_in_use',
   'id_in_use',
   'already_refilled',
+  'already_saved',
   'wrong_status',
   'not_editable',
   'plan_full',

@@ -46,8 +46,8 @@ async function claimSlot(
 export async function bookAppointment(work: Work, access: InCircle, booking: Booking) {
   const { circle } = access;
   const { id = randomUUID(), patientId, kind, durationMin = USUAL[kind].minutes, note } = booking;
-  if (!(await isReplay(work.db, appointments, { id, patientId }))) {
-    const slot = slotAt(booking.startAt, durationMin);
+  const slot = slotAt(booking.startAt, durationMin);
+  if (!(await isReplay(work.db, appointments, { ...slot, id, patientId, kind, note }))) {
     const party = await claimSlot(work, circle, { id, kind }, slot);
     const booked = await insertAppointment(work, circle, {
       ...party,

@@ -1,15 +1,26 @@
+import { isDeepStrictEqual } from 'node:util';
 import { eq, type Column } from 'drizzle-orm';
-import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
+import type { PgTable } from 'drizzle-orm/pg-core';
 import { Refused } from '../http/refusal';
 import type { Db } from './database';
 
-/** Whether a client's id has already made a row for this patient. Anyone else's id is refused. */
-export async function isReplay(
+/** A form can be edited after a lost response. Its retry must not pass for a successful save. */
+export function requireSameValues(storedRow: Record<string, unknown>, sentValues: object): void {
+  for (const [key, value] of Object.entries(sentValues)) {
+    const isChanged = value !== undefined && !isDeepStrictEqual(value, storedRow[key]);
+    if (isChanged) throw new Refused('already_saved');
+  }
+}
+
+/** Whether a client's id has already made a row. Refuses another patient's id, and other values. */
+export async function isReplay<Table extends PgTable & { id: Column }>(
   db: Db,
-  table: PgTable & { id: Column; patientId: PgColumn },
-  { id, patientId }: { id: string; patientId: string },
+  table: Table,
+  sentValues: Partial<Table['$inferSelect']> & { id: string; patientId: string },
 ): Promise<boolean> {
-  const [earlier] = await db.select({ owner: table.patientId }).from(table).where(eq(table.id, id));
-  if (earlier && earlier.owner !== patientId) throw new Refused('id_in_use');
-  return earlier !== undefined;
+  const [storedRow] = await db.select().from<PgTable>(table).where(eq(table.id, sentValues.id));
+  if (!storedRow) return false;
+  if (storedRow.patientId !== sentValues.patientId) throw new Refused('id_in_use');
+  requireSameValues(storedRow, sentValues);
+  return true;
 }

@@ -6,6 +6,7 @@ import type { InCircle } from '../access/policy';
 import { resolveAlerts } from '../alerts/settle';
 import { alerts } from '../alerts/tables';
 import { audit } from '../audit/audit';
+import { requireSameValues } from '../db/replay';
 import type { Work } from '../work';
 import { loadEscalation } from './load';
 import { escalationNotes, escalations } from './tables';
@@ -50,6 +51,13 @@ async function closeWithAlert(
 }
 
 export async function addNote(work: Work, { actor, circle }: InCircle, id: string, note: NewNote) {
+  if (note.id) {
+    const [storedNote] = await work.db
+      .select()
+      .from(escalationNotes)
+      .where(eq(escalationNotes.id, note.id));
+    if (storedNote) requireSameValues(storedNote, { ...note, escalationId: id });
+  }
   await writeNote(work, circle, { ...note, escalationId: id, byId: actor.id });
   return loadEscalation(work.db, id);
 }

@@ -31,7 +31,7 @@ export async function openEscalation(work: Work, circle: Circle, facts: Facts): 
 
 export async function openByHand(work: Work, { actor, circle }: InCircle, request: NewEscalation) {
   const { id = randomUUID(), patientId, reason } = request;
-  if (!(await isReplay(work.db, escalations, { id, patientId }))) {
+  if (!(await isReplay(work.db, escalations, { id, patientId, reason }))) {
     const notifiedIds = request.notify ? membersOf(circle, escalatedRoles) : [];
     await openEscalation(work, circle, { id, cause: 'by_hand', reason, notifiedIds });
     const detail = { escalationId: id, reason };

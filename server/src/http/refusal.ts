@@ -15,6 +15,7 @@ const REFUSALS: Record<RefusalCode, [status: number, message: string]> = {
   phone_in_use: [409, 'That phone number already belongs to someone else.'],
   id_in_use: [409, 'That id is already in use.'],
   already_refilled: [409, 'That day already has a refill.'],
+  already_saved: [409, 'That id was already saved with other values.'],
   wrong_status: [409, 'That is not possible in the present status.'],
   not_editable: [403, 'Only a typed reading can be changed, and only for 24 hours.'],
   plan_full: [409, 'A plan holds at most 100 tasks. Stop one first.'],

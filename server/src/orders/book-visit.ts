@@ -15,8 +15,7 @@ export async function bookVisit(
   booking: VisitBooking,
 ) {
   const order = await loadOrder(work, orderId);
-  if (order.appointmentId === booking.id) return order;
-  if (order.appointmentId) {
+  if (order.appointmentId && order.appointmentId !== booking.id) {
     const linkedAppointment = await loadAppointment(work.db, order.appointmentId);
     if (!needsRebooking(linkedAppointment)) throw new Refused('wrong_status');
   }

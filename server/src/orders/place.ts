@@ -31,16 +31,15 @@ async function namedByPrescription({ db }: Work, patientId: string, items: Order
 
 export async function placeOrder(work: Work, access: InCircle, request: NewOrder) {
   const { patientId } = access.circle;
-  const { id, kind } = request;
-  if (await isReplay(work.db, orders, { id, patientId })) return loadOrder(work, id);
+  const { id, kind, address } = request;
+  const items = await namedByPrescription(work, patientId, request.items);
+  const values = { id, patientId, kind, items, address };
+  if (await isReplay(work.db, orders, values)) return loadOrder(work, id);
   if (kind !== 'medicine' && request.refillEveryDays) throw invalid('refillEveryDays', 'invalid');
 
   await work.db.insert(orders).values({
-    id,
-    patientId,
-    kind,
-    items: await namedByPrescription(work, patientId, request.items),
-    address: request.address ?? (await homeAddress(work, patientId)),
+    ...values,
+    address: address ?? (await homeAddress(work, patientId)),
     ...reaching(work, 'requested', access.actor.role),
     ...scheduleOf(work, request, dayOf(work.now)),
     createdAt: work.now,

@@ -20,8 +20,8 @@ const startHabit = (work: Work, { actor }: InCircle, habit: NewHabit) =>
   addItem(work, { ...habit, startsOn: dayOf(work.now), authorId: actor.id });
 
 export async function addHabit(work: Work, access: InCircle, habit: NewHabit) {
-  const { id = randomUUID(), patientId } = habit;
-  if (await isReplay(work.db, planItems, { id, patientId })) return loadHabit(work, id);
+  const { id = randomUUID() } = habit;
+  if (await isReplay(work.db, planItems, { ...habit, id })) return loadHabit(work, id);
 
   const to = await startHabit(work, access, { ...habit, id });
   await recordPlanChange(work, access, 'plan_item_added', { name: to.text, to });

@@ -43,8 +43,8 @@ async function putIntoEffect(
 }
 
 export async function prescribe(work: Work, access: InCircle, request: NewPrescription) {
-  const { id = randomUUID(), startsOn = dayOf(work.now), patientId } = request;
-  if (await isReplay(work.db, prescriptions, { id, patientId })) return load(work, id);
+  const { id = randomUUID(), startsOn = dayOf(work.now) } = request;
+  if (await isReplay(work.db, prescriptions, { ...request, id })) return load(work, id);
   checkEnd(work, startsOn, request.endsOn);
 
   const to = await work.db

@@ -19,6 +19,7 @@ export const errors = {
     phone_in_use: 'This phone number already belongs to someone else.',
     id_in_use: 'This clashes with something already saved. Please enter it again.',
     already_refilled: 'A refill was already ordered on that day. Choose a later day.',
+    already_saved: 'Your first try was saved, without these changes. Close this form and check it.',
     wrong_status: 'This has changed in the meantime. Check its latest status.',
     not_editable: 'This can no longer be changed.',
     plan_full: 'A plan holds at most 100 tasks. Stop one first.',
