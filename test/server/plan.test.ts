@@ -85,6 +85,33 @@ test('a new strength does not ask again for a dose already taken today', async (
   ]);
 });
 
+/** Prescribes a morning dose, ticks it, and returns the function that changes the doses. */
+async function takeMorningDose(team) {
+  const { id, strength } = await prescribe(team);
+  await tickDays(team, (await planOf(team)).items[0], [0]);
+  return (doses) =>
+    team.cardiologist.call(prescriptionsApi.change, { params: { id }, body: { strength, doses } });
+}
+
+test('a dose that is removed and restored on one day keeps its tick', async ({ team }) => {
+  const changeDoses = await takeMorningDose(team);
+
+  await changeDoses(null);
+  await changeDoses({ morning: 1, afternoon: 0, night: 0 });
+
+  expect(await tasksOf(team)).toEqual([['Aspirin 75 mg', 'morning', 1]]);
+  expect(await tasksOf(team, shiftDay(TODAY, 1))).toHaveLength(1);
+});
+
+test("a dose that moves to the night after today's was taken starts tomorrow", async ({ team }) => {
+  const changeDoses = await takeMorningDose(team);
+
+  await changeDoses({ morning: 0, afternoon: 0, night: 1 });
+
+  expect(await tasksOf(team)).toEqual([['Aspirin 75 mg', 'morning', 1]]);
+  expect(await tasksOf(team, shiftDay(TODAY, 1))).toEqual([['Aspirin 75 mg', 'night', 0]]);
+});
+
 test('a stopped prescription keeps its history, ends its tasks and cannot be changed', async ({
   team,
 }) => {
