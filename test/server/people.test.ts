@@ -129,3 +129,33 @@ test('deactivating a coach hands their patients over, closes their socket and en
     { id: successor.id, patientCount: 1 },
   ]);
 });
+
+test('a patient and their caregiver can swap numbers', async ({ team }) => {
+  const { careManager, patient, caregiver } = team;
+  const swapped = { phone: caregiver.phone, caregiver: { name: 'Priya', phone: patient.phone } };
+
+  expect((await change(careManager, patient, swapped)).body).toMatchObject(swapped);
+  expect((await patient.send(meApi.get)).status).toBe(401);
+  expect((await caregiver.send(meApi.get)).status).toBe(401);
+});
+
+test('a caregiver can be enrolled as a patient only once unlinked', async ({ team }) => {
+  const { careManager, patient, caregiver } = team;
+  const body = { ...enrolmentUnder(team), phone: caregiver.phone };
+  await expect(careManager.call(patientsApi.enrol, { body })).rejects.toThrow('phone_in_use');
+
+  await change(careManager, patient, { caregiver: null });
+
+  expect(await careManager.call(patientsApi.enrol, { body })).toMatchObject({ phone: body.phone });
+});
+
+test("a caregiver who is added later gets the patient's language", async ({ server, team }) => {
+  await team.patient.call(meApi.change, { body: { language: 'hi' } });
+  const phone = unusedPhone();
+
+  await change(team.careManager, team.patient, { caregiver: { name: 'Asha', phone } });
+
+  expect(await server.query('select language from users where phone = $1', [phone])).toEqual([
+    { language: 'hi' },
+  ]);
+});

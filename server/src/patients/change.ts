@@ -8,7 +8,7 @@ import { signOutEverywhere } from '../auth/sessions';
 import { changeUser } from '../people/users';
 import { pausePlanWithStatus } from '../plan/pauses';
 import type { Work } from '../work';
-import { caregiverIdFor } from './care-team';
+import { caregiverIdFor, releaseCaregiverPhone } from './care-team';
 import { checkProfile } from './enrol';
 import { loadPatient } from './load';
 import { patients } from './tables';
@@ -33,9 +33,14 @@ export async function changePatient(
   const former = await loadPatient(work.db, id);
   await checkProfile(work, profile);
 
-  await changeUser(work.db, id, { name, phone });
+  if (caregiver !== undefined) {
+    // Unlinked first, so that the patient and the caregiver can swap numbers in one request.
+    await work.db.update(patients).set({ caregiverId: null }).where(eq(patients.id, id));
+  }
+  if (phone) await releaseCaregiverPhone(work, phone);
+  const { language } = await changeUser(work.db, id, { name, phone });
   if (phone && phone !== former.phone) await signOutEverywhere(work, former);
-  const caregiverId = caregiver && (await caregiverIdFor(work, caregiver));
+  const caregiverId = caregiver && (await caregiverIdFor(work, caregiver, language));
   if (caregiver && caregiverId && caregiverId === former.caregiverId) {
     await changeUser(work.db, caregiverId, { name: caregiver.name });
   }
@@ -46,9 +51,9 @@ export async function changePatient(
 
   const patient = await loadPatient(work.db, id);
   const detail = differences(former, patient);
-  if (Object.keys(detail).length === 0) return patient;
-
-  await audit(work, { action: 'patient_changed', actorId: actor.id, patientId: id, detail });
+  if (Object.keys(detail).length > 0) {
+    await audit(work, { action: 'patient_changed', actorId: actor.id, patientId: id, detail });
+  }
   const circle = await circleOf(work, id);
   if (detail.status) await pausePlanWithStatus(work, circle);
   await realignAppointments(work, formerCircle, circle);

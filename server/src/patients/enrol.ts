@@ -7,7 +7,7 @@ import { audit } from '../audit/audit';
 import { invalid } from '../http/refusal';
 import { createUser } from '../people/users';
 import type { Work } from '../work';
-import { caregiverIdFor, checkTeam } from './care-team';
+import { caregiverIdFor, checkTeam, releaseCaregiverPhone } from './care-team';
 import { loadPatient } from './load';
 import { patients } from './tables';
 
@@ -25,6 +25,7 @@ export async function enrolPatient(
   const { name, phone, language, caregiver, consent, ...profile } = enrolment;
   await checkProfile(work, profile);
 
+  await releaseCaregiverPhone(work, phone);
   const { id } = await createUser(work, { name, phone, language, role: 'patient' });
   const caregiverId = caregiver && (await caregiverIdFor(work, caregiver, language));
   const row = { ...profile, caregiverId, careManagerId: manager.id };
