@@ -189,3 +189,14 @@ test('a pause drops the routine consult until the return, and a discharge drops 
   expect(await upcomingWhen('active')).toMatchObject([{ id }, { origin: 'routine', startAt }]);
   expect(await upcomingWhen('discharged')).toEqual([]);
 });
+
+test('a discharge notifies the patient of each booked visit that it cancels', async ({
+  server,
+  team,
+}) => {
+  await book(team, inMinutes(server, 60), { kind: 'clinic' });
+
+  await change(team, { status: 'discharged' });
+
+  expect(await eventsTold(server, team.patient)).toEqual(['booked', 'cancelled']);
+});

@@ -21,6 +21,9 @@ async function drop(work: Work, circle: Circle, row: AppointmentRow) {
     needsFollowUp: false,
   });
   emptyRoom(work, row);
+  if (row.origin !== 'routine') {
+    await tell(work, circle, [row.patientId, row.hostId], 'cancelled', row);
+  }
 }
 
 async function handOver(work: Work, circle: Circle, row: AppointmentRow) {

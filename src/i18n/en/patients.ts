@@ -61,6 +61,8 @@ export const patients = {
   inactive:
     'No routine consults, refills or plan checks until the programme is resumed. Alerts and SOS still work.',
   reactivated: 'Routine consults, refills and plan checks start again.',
+  dischargeEffects:
+    'Every coming appointment is cancelled. No refills or plan checks until the programme is resumed. Alerts and SOS still work.',
   status: {
     active: {
       action: 'Resume',

@@ -11,6 +11,12 @@ const OFFERED: Record<PatientStatus, PatientStatus[]> = {
   discharged: ['active'],
 };
 
+const CONFIRMATION_KEYS = {
+  active: 'patients.reactivated',
+  paused: 'patients.inactive',
+  discharged: 'patients.dischargeEffects',
+} as const;
+
 /** Pause, resume and discharge. */
 export function StatusActions({ patient: { id, name, status } }: { patient: Patient }) {
   const { t } = useTranslation();
@@ -47,7 +53,7 @@ export function StatusActions({ patient: { id, name, status } }: { patient: Pati
         <ConfirmSheet
           destructive={asked === 'discharged'}
           title={t(`patients.status.${asked}.question`, { name })}
-          message={t(asked === 'active' ? 'patients.reactivated' : 'patients.inactive')}
+          message={t(CONFIRMATION_KEYS[asked])}
           confirmLabel={t(`patients.status.${asked}.action`)}
           busy={change.isPending}
           error={change.error}
