@@ -4586,6 +4586,9 @@ paths:
                     - coaching
                     - lab_test
                     - clinic
+                replacesId:
+                  type: string
+                  format: uuid
               required:
                 - startAt
                 - patientId
@@ -7568,6 +7571,8 @@ components:
             - sms_failed
             - phone_in_use
             - id_in_use
+            - already_refilled
+            - already_saved
             - wrong_status
             - not_editable
             - plan_full

@@ -2,7 +2,7 @@ import {
   appointmentsApi,
   type Appointment,
   type AppointmentFilter,
-  type Booking,
+  type BookingRequest,
   type Move,
   type SlotSearch,
   type VisitOutcome,
@@ -64,7 +64,7 @@ const useWrite = <Input = void>(patientId: string, write: (input: Input) => Prom
   useRecordWrite(patientId, ['appointments'], write);
 
 export const useBook = (patientId: string) =>
-  useWrite(patientId, (body: Booking) => call(appointmentsApi.book, { body }));
+  useWrite(patientId, (body: BookingRequest) => call(appointmentsApi.book, { body }));
 
 export const useMove = ({ id, patientId }: Appointment) =>
   useWrite(patientId, (body: Move) => call(appointmentsApi.move, { params: { id }, body }));

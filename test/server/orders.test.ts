@@ -202,3 +202,22 @@ test('booking a visit for a cancelled order creates no appointment', async ({ se
     team.patient.call(appointmentsApi.get, { params: { id: booking.id } }),
   ).rejects.toThrow('not_found');
 });
+
+test("booking again from an order's cancelled visit links the new one", async ({
+  server,
+  team,
+}) => {
+  const order = await placeOrder(team, LIPIDS);
+  const booking = createBooking(server, 60);
+  await bookVisit(team, order, booking);
+  await team.careManager.call(appointmentsApi.cancel, { params: booking });
+
+  const visit = await book(team, inMinutes(server, 180), {
+    kind: 'lab_test',
+    replacesId: booking.id,
+  });
+
+  expect(await team.patient.call(ordersApi.get, { params: order })).toMatchObject({
+    appointmentId: visit.id,
+  });
+});

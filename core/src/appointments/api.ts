@@ -11,7 +11,7 @@ import {
   type Endpoints,
 } from '../api';
 import { appointmentKinds, appointmentSchema, visitOutcomes } from './appointment';
-import { bookingSchema, durationInput, moveSchema } from './booking';
+import { bookingRequestSchema, durationInput, moveSchema } from './booking';
 
 const dayInput = daySchema.refine((day) => day < '3000', problem('in_future'));
 
@@ -66,7 +66,7 @@ export const appointmentsApi = {
     summary: "Book an appointment with the patient's own cardiologist or coach, or a lab test",
     method: 'POST',
     path: '/appointments',
-    body: bookingSchema,
+    body: bookingRequestSchema,
     response: appointmentSchema,
   },
   move: {

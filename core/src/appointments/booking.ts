@@ -46,3 +46,9 @@ export const bookingSchema = moveSchema.extend({
   kind: z.enum(appointmentKinds),
 });
 export type Booking = z.infer<typeof bookingSchema>;
+
+export const bookingRequestSchema = bookingSchema.extend({
+  /** A missed or cancelled visit, whose order moves to this appointment. */
+  replacesId: idSchema.optional(),
+});
+export type BookingRequest = z.infer<typeof bookingRequestSchema>;

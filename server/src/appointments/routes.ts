@@ -3,6 +3,7 @@ import { roles, staffRoles } from '@dilasa/core/people';
 import { acrossCircles, inCircle, ownerOf } from '../access/policy';
 import { Refused } from '../http/refusal';
 import { route } from '../http/route';
+import { relinkOrders } from '../orders/book-visit';
 import { bookAppointment, moveAppointment } from './book';
 import { cancelAppointment, markFollowedUp, markVisit } from './change';
 import { listFreeSlots } from './diary';
@@ -28,9 +29,11 @@ export const appointmentRoutes = [
     listFreeSlots(work, circle, query),
   ),
 
-  route(appointmentsApi.book, inCircle(['care_manager']), (work, { body, ...access }) =>
-    bookAppointment(work, access, body),
-  ),
+  route(appointmentsApi.book, inCircle(['care_manager']), async (work, { body, ...access }) => {
+    const appointment = await bookAppointment(work, access, body);
+    if (body.replacesId) await relinkOrders(work, access, body.replacesId, appointment.id);
+    return appointment;
+  }),
 
   route(appointmentsApi.move, itsCareManager, (work, { params, body, ...access }) =>
     moveAppointment(work, access, params.id, body),

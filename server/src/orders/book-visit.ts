@@ -1,4 +1,5 @@
-import { needsRebooking, type VisitBooking } from '@dilasa/core/orders';
+import { isOpen, needsRebooking, type VisitBooking } from '@dilasa/core/orders';
+import { and, eq } from 'drizzle-orm';
 import type { InCircle } from '../access/policy';
 import { bookAppointment } from '../appointments/book';
 import { loadAppointment } from '../appointments/load';
@@ -6,6 +7,7 @@ import { Refused } from '../http/refusal';
 import type { Work } from '../work';
 import { changeOrder } from './change';
 import { loadOrder } from './load';
+import { orders } from './tables';
 
 /** Books a lab test order's appointment, links it and confirms the order in one transaction. */
 export async function bookVisit(
@@ -25,4 +27,22 @@ export async function bookVisit(
     appointmentId: booking.id,
     ...(order.status === 'requested' && { status: 'confirmed' }),
   });
+}
+
+/** Links the open orders of a missed or cancelled visit to the appointment that replaces it. */
+export async function relinkOrders(
+  work: Work,
+  access: InCircle,
+  replacedId: string,
+  appointmentId: string,
+) {
+  const linkedOrders = await work.db
+    .select({ id: orders.id, status: orders.status })
+    .from(orders)
+    .where(
+      and(eq(orders.patientId, access.circle.patientId), eq(orders.appointmentId, replacedId)),
+    );
+  for (const { id, status } of linkedOrders) {
+    if (isOpen(status)) await changeOrder(work, access, id, { appointmentId });
+  }
 }

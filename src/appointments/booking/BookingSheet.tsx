@@ -13,12 +13,13 @@ export interface BookingSheetProps {
   /** Left out, the sheet asks for it. */
   kind?: AppointmentKind;
   note?: string;
+  replacesId?: string;
   onBooked?: (appointment: Appointment) => void;
   onClose: () => void;
 }
 
 export function BookingSheet(props: BookingSheetProps) {
-  const { patientId, kind = 'teleconsult', note = '', onBooked, onClose } = props;
+  const { patientId, kind = 'teleconsult', note = '', replacesId, onBooked, onClose } = props;
   const { t } = useTranslation();
   const format = useFormat();
   const book = useBook(patientId);
@@ -38,7 +39,7 @@ export function BookingSheet(props: BookingSheetProps) {
       asksKind={!props.kind}
       initial={{ id, patientId, kind, note, startAt: '', durationMin: USUAL[kind].minutes }}
       saving={book}
-      onSave={(booking) => book.mutate(booking, { onSuccess })}
+      onSave={(booking) => book.mutate({ ...booking, replacesId }, { onSuccess })}
       onClose={onClose}
     />
   );

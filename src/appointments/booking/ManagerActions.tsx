@@ -5,6 +5,7 @@ import {
   isPending,
   type Appointment,
 } from '@dilasa/core/appointments';
+import { needsRebooking } from '@dilasa/core/orders';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Check from 'lucide-react-native/icons/check';
@@ -76,6 +77,7 @@ export function ManagerActions({ appointment }: { appointment: Appointment }) {
       {sheet === 'book' && (
         <BookingSheet
           {...{ patientId, kind, note }}
+          replacesId={needsRebooking(appointment) ? appointment.id : undefined}
           onBooked={() => awaitsFollowUp && followUp.mutate()}
           onClose={close}
         />
