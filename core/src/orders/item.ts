@@ -67,28 +67,28 @@ export const isSameDrug = (item: Pick<OrderItem, 'name' | 'rxcui'>, drug: Drug) 
     (name) => name !== null && getBaseName(name) === getBaseName(item.name),
   );
 
+/** Equal for prescriptions of one drug and strength, however the strength was typed. */
+const getMedicineKey = (prescription: Prescription) =>
+  toAsciiDigits(medicineName(prescription)).toLowerCase().replaceAll(' ', '');
+
+/** An item's own prescription with its renewals or, if it has none, all those of its drug. */
+function findPrescriptions(item: OrderItem, prescriptions: readonly Prescription[]) {
+  const linked = prescriptions.find(({ id }) => id === item.prescriptionId);
+  if (!linked) return prescriptions.filter(({ drug }) => isSameDrug(item, drug));
+  return prescriptions.filter((other) => getMedicineKey(other) === getMedicineKey(linked));
+}
+
 /** `prescriptions` are all of the patient's, ended ones included. */
-export function checkItems(
-  items: readonly OrderItem[],
+export function checkItem(
+  item: OrderItem,
   prescriptions: readonly Prescription[],
   today: Day,
-): CheckedItem[] {
-  const linkedIds = items.map(({ prescriptionId }) => prescriptionId);
-
-  /** A linked prescription comes first, then any that renews it and is not itself in the order. */
-  function findPrescriptions(item: OrderItem) {
-    const sameDrug = prescriptions.filter(({ drug }) => isSameDrug(item, drug));
-    const linked = prescriptions.find(({ id }) => id === item.prescriptionId);
-    return linked ? [linked, ...sameDrug.filter(({ id }) => !linkedIds.includes(id))] : sameDrug;
-  }
-
-  return items.map((item) => {
-    const candidates = findPrescriptions(item);
-    const current = candidates.find((prescription) => !hasEnded(prescription, today));
-    return {
-      ...item,
-      prescribedAs: current ? medicineName(current) : null,
-      discontinued: !current && candidates.length > 0,
-    };
-  });
+): CheckedItem {
+  const candidates = findPrescriptions(item, prescriptions);
+  const current = candidates.find((prescription) => !hasEnded(prescription, today));
+  return {
+    ...item,
+    prescribedAs: current ? medicineName(current) : null,
+    discontinued: !current && candidates.length > 0,
+  };
 }
