@@ -112,6 +112,29 @@ test("a dose that moves to the night after today's was taken starts tomorrow", a
   expect(await tasksOf(team, shiftDay(TODAY, 1))).toEqual([['Aspirin 75 mg', 'night', 0]]);
 });
 
+test('a taken dose that moves to a time removed earlier today starts there tomorrow', async ({
+  team,
+}) => {
+  const changeDoses = await takeMorningDose(team);
+  await changeDoses(TWICE.doses);
+  await changeDoses({ morning: 1, afternoon: 0, night: 0 });
+
+  await changeDoses({ morning: 0, afternoon: 0, night: 1 });
+
+  expect(await tasksOf(team)).toEqual([['Aspirin 75 mg', 'morning', 1]]);
+});
+
+test('a dose that was deferred to tomorrow is due today once it is a second dose', async ({
+  team,
+}) => {
+  const changeDoses = await takeMorningDose(team);
+  await changeDoses({ morning: 0, afternoon: 0, night: 1 });
+
+  await changeDoses(TWICE.doses);
+
+  expect(await tasksOf(team)).toContainEqual(['Aspirin 75 mg', 'night', 0]);
+});
+
 test('a stopped prescription keeps its history, ends its tasks and cannot be changed', async ({
   team,
 }) => {

@@ -7,10 +7,10 @@ import { planItems, ticks } from './tables';
 
 /** A prescription's current items, followed by those that were stopped today. */
 function selectTodaysItems({ db, now }: Work, prescriptionId: string) {
-  const { id, dose, stoppedOn } = planItems;
+  const { id, dose, startsOn, stoppedOn } = planItems;
   const today = dayOf(now);
   return db
-    .select({ id, dose, isTicked: ticks.done })
+    .select({ id, dose, startsOn, stoppedOn, isTicked: ticks.done })
     .from(planItems)
     .leftJoin(ticks, and(eq(ticks.planItemId, id), eq(ticks.date, today)))
     .where(
@@ -19,7 +19,7 @@ function selectTodaysItems({ db, now }: Work, prescriptionId: string) {
         or(isNull(stoppedOn), eq(stoppedOn, today)),
       ),
     )
-    .orderBy(sql`${stoppedOn} nulls first`);
+    .orderBy(sql`${stoppedOn} nulls first`, startsOn);
 }
 
 /**
@@ -47,8 +47,10 @@ export async function followPrescription(work: Work, prescription: Prescription)
     }
     const dose = { time, amount, food, knownAs: drug.knownAs };
     const directions = { text: medicineName(prescription), dose, note, endsOn, authorId };
-    if (item) {
-      await changeItem(work, item.id, { ...directions, stoppedOn: null });
+    const wouldRepeatDose = removesTakenDose && item?.stoppedOn && !item.isTicked;
+    if (item && !wouldRepeatDose) {
+      const earlierStart = item.startsOn < startsOn ? item.startsOn : startsOn;
+      await changeItem(work, item.id, { ...directions, startsOn: earlierStart, stoppedOn: null });
     } else {
       const task = { kind: 'medication', frequency: 'daily', prescriptionId: id } as const;
       await addItem(work, { ...task, ...directions, patientId, startsOn });
