@@ -3,6 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import type { ApiError } from '@/api/api-error';
 import { Button, ErrorBanner, showToast } from '@/ui';
 import { DiscardGuard, Field, TextField, useSchemaForm } from '@/ui/form';
 import { useFollowUp } from './queries';
@@ -24,7 +25,13 @@ export function NoteForm({ escalation }: { escalation: Escalation }) {
         form.reset(blankNote());
         if (action === 'close') showToast(t('escalations.closed'));
       }
-      followUp.mutate({ action, note }, { onSuccess });
+      function onError({ code }: ApiError) {
+        // An earlier text was saved under this id and its response was lost, so this is a new note.
+        if (code !== 'already_saved') return;
+        form.setValue('id', randomUUID());
+        followUp.mutate({ action, note: form.getValues() }, { onSuccess });
+      }
+      followUp.mutate({ action, note }, { onSuccess, onError });
     }),
   });
 

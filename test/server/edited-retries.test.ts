@@ -15,6 +15,7 @@ test.for([
   ['a prescription', prescribe, { doses: { morning: 0, afternoon: 0, night: 1 } }],
   ['a plan item', addHabit, { text: 'Walk for 10 minutes' }],
   ['an order', placeOrder, { items: [{ name: 'Aspirin', qty: 60 }] }],
+  ["an order's refill", placeOrder, { refillEveryDays: 30 }],
   ['an escalation', openEscalation, { reason: 'Call the lab' }],
 ])('%s that is retried with other values is refused', async ([, create, changes], { team }) => {
   const id = randomUUID();

@@ -31,8 +31,8 @@ export async function openEscalation(work: Work, circle: Circle, facts: Facts): 
 
 export async function openByHand(work: Work, { actor, circle }: InCircle, request: NewEscalation) {
   const { id = randomUUID(), patientId, reason } = request;
-  if (!(await isReplay(work.db, escalations, { id, patientId, reason }))) {
-    const notifiedIds = request.notify ? membersOf(circle, escalatedRoles) : [];
+  const notifiedIds = request.notify ? membersOf(circle, escalatedRoles) : [];
+  if (!(await isReplay(work.db, escalations, { id, patientId, reason, notifiedIds }))) {
     await openEscalation(work, circle, { id, cause: 'by_hand', reason, notifiedIds });
     const detail = { escalationId: id, reason };
     await audit(work, { action: 'escalation_opened', actorId: actor.id, patientId, detail });

@@ -9,6 +9,10 @@ import { changeOrder } from './change';
 import { loadOrder } from './load';
 import { orders } from './tables';
 
+async function requireReplaceable({ db }: Work, appointmentId: string) {
+  if (!needsRebooking(await loadAppointment(db, appointmentId))) throw new Refused('wrong_status');
+}
+
 /** Books a lab test order's appointment, links it and confirms the order in one transaction. */
 export async function bookVisit(
   work: Work,
@@ -18,8 +22,7 @@ export async function bookVisit(
 ) {
   const order = await loadOrder(work, orderId);
   if (order.appointmentId && order.appointmentId !== booking.id) {
-    const linkedAppointment = await loadAppointment(work.db, order.appointmentId);
-    if (!needsRebooking(linkedAppointment)) throw new Refused('wrong_status');
+    await requireReplaceable(work, order.appointmentId);
   }
 
   await bookAppointment(work, access, { ...booking, patientId: order.patientId, kind: 'lab_test' });
@@ -42,7 +45,8 @@ export async function relinkOrders(
     .where(
       and(eq(orders.patientId, access.circle.patientId), eq(orders.appointmentId, replacedId)),
     );
-  for (const { id, status } of linkedOrders) {
-    if (isOpen(status)) await changeOrder(work, access, id, { appointmentId });
+  for (const { id } of linkedOrders.filter(({ status }) => isOpen(status))) {
+    await requireReplaceable(work, replacedId);
+    await changeOrder(work, access, id, { appointmentId });
   }
 }

@@ -31,9 +31,9 @@ async function namedByPrescription({ db }: Work, patientId: string, items: Order
 
 export async function placeOrder(work: Work, access: InCircle, request: NewOrder) {
   const { patientId } = access.circle;
-  const { id, kind, address } = request;
+  const { id, kind, address, refillEveryDays } = request;
   const items = await namedByPrescription(work, patientId, request.items);
-  const values = { id, patientId, kind, items, address };
+  const values = { id, patientId, kind, items, address, refillEveryDays };
   if (await isReplay(work.db, orders, values)) return loadOrder(work, id);
   if (kind !== 'medicine' && request.refillEveryDays) throw invalid('refillEveryDays', 'invalid');
 
