@@ -455,10 +455,10 @@ paths:
                           anyOf:
                             - $ref: "#/components/schemas/Alert"
                             - type: "null"
-                        offScaleAlert:
-                          anyOf:
-                            - $ref: "#/components/schemas/Alert"
-                            - type: "null"
+                        offScaleAlerts:
+                          type: array
+                          items:
+                            $ref: "#/components/schemas/Alert"
                       required:
                         - id
                         - name
@@ -477,7 +477,7 @@ paths:
                         - latest
                         - openAlerts
                         - topAlert
-                        - offScaleAlert
+                        - offScaleAlerts
                   nextCursor:
                     type:
                       - string

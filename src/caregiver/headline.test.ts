@@ -11,7 +11,7 @@ const sugar = (age, finding = null) => ({
 
 const headline = (changes) => {
   const patient = { id: 'ramesh', name: 'Ramesh Sharma', status: 'active', latest: sugar(HOUR) };
-  return headlineOf(i18n.t, { ...patient, ...changes }, [], now);
+  return headlineOf(i18n.t, { ...patient, offScaleAlerts: [], ...changes }, [], now);
 };
 
 it.each([
@@ -26,12 +26,20 @@ it.each([
 });
 
 it('does not reassure after a meter showed HI, until a newer reading does', () => {
-  const offScaleAlert = { vital: 'glucose', severity: 'critical', takenAt: before(now, HOUR) };
-  expect(headline({ offScaleAlert, latest: sugar(2 * HOUR) })).toBe('Please check on Ramesh now.');
-  expect(headline({ offScaleAlert, latest: sugar(0) })).toBe("Ramesh's readings are in range.");
+  const offScaleAlerts = [{ vital: 'glucose', severity: 'critical', takenAt: before(now, HOUR) }];
+  expect(headline({ offScaleAlerts, latest: sugar(2 * HOUR) })).toBe('Please check on Ramesh now.');
+  expect(headline({ offScaleAlerts, latest: sugar(0) })).toBe("Ramesh's readings are in range.");
 });
 
 it('does not reassure after the latest reading is corrected to an off-scale value', () => {
-  const offScaleAlert = { vital: 'glucose', severity: 'critical', takenAt: before(now, HOUR) };
-  expect(headline({ offScaleAlert, latest: sugar(HOUR) })).toBe('Please check on Ramesh now.');
+  const offScaleAlerts = [{ vital: 'glucose', severity: 'critical', takenAt: before(now, HOUR) }];
+  expect(headline({ offScaleAlerts, latest: sugar(HOUR) })).toBe('Please check on Ramesh now.');
+});
+
+it('does not reassure when only the newer of two off-scale reports is replaced', () => {
+  const offScaleAlerts = [
+    { vital: 'glucose', severity: 'critical', takenAt: before(now, 2 * HOUR) },
+    { vital: 'spo2', severity: 'critical', takenAt: before(now, 3 * HOUR) },
+  ];
+  expect(headline({ offScaleAlerts })).toBe('Please check on Ramesh now.');
 });

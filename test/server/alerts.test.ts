@@ -117,7 +117,7 @@ test('a meter that shows HI makes one critical alert with no reading', async ({ 
     { count: 1, severity: 'critical', latest: { readingId: null, value: null } },
   ]);
   const { items } = await team.cardiologist.call(patientsApi.list);
-  expect(items).toMatchObject([{ offScaleAlert: { id: body.id } }]);
+  expect(items).toMatchObject([{ offScaleAlerts: [{ id: body.id }] }]);
 });
 
 test('patients sort by worst open severity, then by count, then oldest first', async ({

@@ -46,8 +46,8 @@ export const patientSummarySchema = profileSchema.extend({
   openAlerts: z.number(),
   /** The newest of the most severe of those. */
   topAlert: alertSchema.nullable(),
-  /** The newest unresolved report of a device off its scale, which `latest` cannot show. */
-  offScaleAlert: alertSchema.nullable(),
+  /** Unresolved reports of a device off its scale, which `latest` cannot show. Newest first. */
+  offScaleAlerts: z.array(alertSchema),
 });
 export type PatientSummary = z.infer<typeof patientSummarySchema>;
 

@@ -1,9 +1,9 @@
 import type { Alert, OffScaleReport } from '@dilasa/core/alerts';
 import { isInFuture, targetOf } from '@dilasa/core/readings';
-import { and, eq, inArray, isNull } from 'drizzle-orm';
+import { and, desc, eq, inArray, isNull } from 'drizzle-orm';
 import type { Circle } from '../access/circle';
 import type { Db } from '../db/database';
-import { only } from '../db/rows';
+import { groupBy, only } from '../db/rows';
 import { invalid, Refused } from '../http/refusal';
 import type { Work } from '../work';
 import { raiseOffRange } from './off-range';
@@ -26,9 +26,9 @@ export async function reportOffScale(
   ]).then(only);
 }
 
-/** Each patient's newest unresolved report, by their id. */
-export async function latestOffScale(db: Db, patientIds: string[]): Promise<Map<string, Alert>> {
-  const oldestFirst = await db
+/** Unresolved reports by patient id, newest first. */
+export async function loadOffScaleReports(db: Db, patientIds: string[]) {
+  const reports = await db
     .select()
     .from(alerts)
     .where(
@@ -39,6 +39,6 @@ export async function latestOffScale(db: Db, patientIds: string[]): Promise<Map<
         isNull(alerts.value),
       ),
     )
-    .orderBy(alerts.takenAt);
-  return new Map(oldestFirst.map((alert) => [alert.patientId, alert]));
+    .orderBy(desc(alerts.takenAt));
+  return groupBy(reports, ({ patientId }) => patientId);
 }

@@ -1,7 +1,7 @@
 import { toAsciiDigits } from '@dilasa/core/input';
 import { and, count, eq, ilike, like, or, sql } from 'drizzle-orm';
 import type { AcrossCircles } from '../access/policy';
-import { latestOffScale } from '../alerts/off-scale';
+import { loadOffScaleReports } from '../alerts/off-scale';
 import { alerts, isUnresolved } from '../alerts/tables';
 import { urgency, waitsFor } from '../alerts/urgency';
 import type { Db } from '../db/database';
@@ -65,11 +65,14 @@ export async function listPatients(
     .limit(page.limit);
 
   const ids = rows.map(({ id }) => id);
-  const [latestOf, offScale] = await Promise.all([latestVitals(db, ids), latestOffScale(db, ids)]);
+  const [latestOf, offScale] = await Promise.all([
+    latestVitals(db, ids),
+    loadOffScaleReports(db, ids),
+  ]);
   const summaries = rows.map((row) => ({
     ...row,
     latest: latestOf(row.id),
-    offScaleAlert: offScale.get(row.id) ?? null,
+    offScaleAlerts: offScale.get(row.id) ?? [],
   }));
   const { total = 0, withAlerts = 0 } = rows[0] ?? {};
   return { ...page.of(summaries), total, withAlerts };

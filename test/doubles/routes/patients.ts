@@ -33,7 +33,12 @@ export const patientRoutes = [
 
   route(patientsApi.list, (server) => {
     const open = server.alerts.filter(({ status }) => status === 'open');
-    const summary = { ...patientOf(server), openAlerts: open.length, topAlert: open[0] ?? null };
+    const summary = {
+      ...patientOf(server),
+      openAlerts: open.length,
+      topAlert: open[0] ?? null,
+      offScaleAlerts: [],
+    };
     return { ...onePage([summary]), total: 1, withAlerts: Math.sign(open.length) };
   }),
 ];
