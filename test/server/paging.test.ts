@@ -108,3 +108,16 @@ test('deactivating the responder pages for their incident again', async ({ serve
     awaitsResponse: true,
   });
 });
+
+test('an incident cannot close until a repeated SOS is confirmed', async ({ team }) => {
+  const incident = await sendSos(team.patient);
+  const respond = () => changeIncident(team.careManager, incident, { status: 'responding' });
+  const close = () =>
+    changeIncident(team.careManager, incident, { status: 'closed', outcome: 'Stable' });
+  await respond();
+  await sendSos(team.patient);
+
+  await expect(close()).rejects.toThrow('wrong_status');
+  await respond();
+  expect(await close()).toMatchObject({ status: 'closed' });
+});

@@ -63,7 +63,8 @@ const respond: Move = async (work, access) => {
 const close: Move = async (work, access, { outcome }) => {
   const { actor, circle, incident } = access;
   if (incident.status === 'closed') return;
-  if (incident.status !== 'responding') throw new Refused('wrong_status');
+  // A repeated SOS sets `nextPageAt`, and must be confirmed before the incident can close.
+  if (incident.status !== 'responding' || incident.nextPageAt) throw new Refused('wrong_status');
   if (!outcome) throw invalid('outcome', 'required');
   await updateIncident(work, incident.id, {
     status: 'closed',
