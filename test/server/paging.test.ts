@@ -121,3 +121,17 @@ test('an incident cannot close until a repeated SOS is confirmed', async ({ team
   await respond();
   expect(await close()).toMatchObject({ status: 'closed' });
 });
+
+test('handing the patient over pages for the incident that their care manager had taken', async ({
+  server,
+  team,
+}) => {
+  const successor = await createStaff(server, 'care_manager');
+  const incident = await sendSos(team.patient);
+  await changeIncident(team.careManager, incident, { status: 'responding' });
+
+  const body = { careManagerId: successor.id };
+  await team.careManager.call(patientsApi.change, { params: team.patient, body });
+
+  expect(await server.notified(successor)).toMatchObject([{ incidentId: incident.id }]);
+});

@@ -1,7 +1,7 @@
 import { firstResponderRoles, SOS_TIMING } from '@dilasa/core/incidents';
 import type { NotificationPayload } from '@dilasa/core/notifications';
 import { after, elapsed } from '@dilasa/core/time';
-import { and, eq, lte } from 'drizzle-orm';
+import { and, arrayContains, eq, lte, not, type SQL } from 'drizzle-orm';
 import { circleOf, membersOf, type Circle } from '../access/circle';
 import { sweepOf } from '../jobs/sweep';
 import { notify } from '../notifications/notify';
@@ -59,9 +59,9 @@ export async function restartPaging(work: Work, circle: Circle, incident: Incide
   await pageIfDue(work, circle, incident.id);
 }
 
-/** Returns the live incidents of a deactivated responder to `raised`, and pages for them at once. */
-export async function releaseIncidentsOf(work: Work, responderId: string): Promise<void> {
-  const isAssigned = and(isLiveIncident, eq(incidents.responderId, responderId));
+/** Returns a responder's live incidents to `raised`, and pages for them at once. */
+export async function releaseIncidentsOf(work: Work, responderId: string, filter?: SQL) {
+  const isAssigned = and(isLiveIncident, eq(incidents.responderId, responderId), filter);
   for (const { id, patientId } of await work.db.select().from(incidents).where(isAssigned)) {
     const circle = await circleOf(work, patientId);
     await updateIncident(
@@ -72,6 +72,16 @@ export async function releaseIncidentsOf(work: Work, responderId: string): Promi
     );
     if (await pageIfDue(work, circle, id)) await publishIncident(work, circle, id);
   }
+}
+
+/** For a change of care manager: unless paged, the former one can no longer see the incident. */
+export function releaseHandedOverIncident(work: Work, { patientId, seats }: Circle) {
+  const wasPaged = arrayContains(incidents.pagedIds, [seats.care_manager]);
+  return releaseIncidentsOf(
+    work,
+    seats.care_manager,
+    and(eq(incidents.patientId, patientId), not(wasPaged)),
+  );
 }
 
 export const pageUnanswered = sweepOf(

@@ -5,6 +5,7 @@ import { circleOf, membersOf } from '../access/circle';
 import { realignAppointments } from '../appointments/realign';
 import { audit } from '../audit/audit';
 import { signOutEverywhere } from '../auth/sessions';
+import { releaseHandedOverIncident } from '../incidents/paging';
 import { changeUser } from '../people/users';
 import { pausePlanWithStatus } from '../plan/pauses';
 import type { Work } from '../work';
@@ -56,6 +57,7 @@ export async function changePatient(
   }
   const circle = await circleOf(work, id);
   if (detail.status) await pausePlanWithStatus(work, circle);
+  if (detail.careManagerId) await releaseHandedOverIncident(work, formerCircle);
   await realignAppointments(work, formerCircle, circle);
   // Those who left the circle hear too, so that the patient leaves their open screens.
   const concerned = [...membersOf(formerCircle), ...membersOf(circle)];
