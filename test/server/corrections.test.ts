@@ -67,3 +67,20 @@ test("a device's reading, a deleted one and a day-old one cannot be edited", asy
   await server.pass(25 * HOUR);
   expect(await codeFor(old)).toBe('not_editable');
 });
+
+test('a corrected reading sends no reminder, even if a coach had acknowledged it', async ({
+  server,
+  team,
+}) => {
+  const mistyped = bloodPressure(190, 125);
+  await saveReadings(team.patient, mistyped);
+  const {
+    items: [{ id }],
+  } = await team.coach.call(alertsApi.list);
+  await team.coach.call(alertsApi.acknowledge, { body: { patientId: team.patient.id, ids: [id] } });
+
+  await edit(team, mistyped[0], { value: 130, diastolic: 85 });
+  await server.pass(HOUR);
+
+  expect(await server.notified(team.caregiver)).toMatchObject([{ reminder: false }]);
+});

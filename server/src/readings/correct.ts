@@ -61,6 +61,11 @@ async function alertAfresh(
   const { judged, cleared } = await reviewWeights(work.db, changed, ranges);
   const restsOnThem = inArray(alerts.readingId, idsOf([...changed, ...cleared]));
   await resolveAlerts(work, circle, and(restsOnThem, eq(alerts.status, 'open')), resolution);
+  // An acknowledged alert stays for staff to resolve, but must not remind of a withdrawn value.
+  await work.db
+    .update(alerts)
+    .set({ remindAt: null })
+    .where(and(eq(alerts.patientId, circle.patientId), restsOnThem));
   await reopenStepDays(work, circle, changed);
   announceChange(work, circle, 'readings');
   const kept = judged.filter(({ deletedAt }) => !deletedAt);
