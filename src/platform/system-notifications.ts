@@ -4,6 +4,17 @@ import type { Notifier } from './notifier';
 
 const CHANNEL = 'alerts';
 
+// Under Android's fullscreen video, AppState is `background` but the process is in the foreground,
+// where a notification without a handler is discarded.
+Notifications.setNotificationHandler({
+  handleNotification: async () => ({
+    shouldShowBanner: true,
+    shouldShowList: true,
+    shouldPlaySound: true,
+    shouldSetBadge: false,
+  }),
+});
+
 /** Android asks for permission, and shows a notification at once, only with such a channel. */
 async function openChannel() {
   if (Platform.OS !== 'android') return;

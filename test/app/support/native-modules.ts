@@ -53,6 +53,7 @@ jest.mock('expo-notifications', () => ({
   AndroidImportance: {},
   getPermissionsAsync: mockPermission('notifications').get,
   requestPermissionsAsync: mockPermission('notifications').request,
+  setNotificationHandler: jest.fn(),
   setNotificationChannelAsync: jest.fn(async () => {}),
   scheduleNotificationAsync: jest.fn(async () => {}),
   getLastNotificationResponse: jest.fn(() => null),
