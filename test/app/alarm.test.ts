@@ -79,6 +79,16 @@ test('staff who were disconnected are told so, and are rung on reconnecting', as
   expect(screen.queryByText(/^Not live/)).not.toBeOnTheScreen();
 });
 
+test('a siren that the system paused is resumed', async () => {
+  await openApp(server.team.caregiver);
+  await meanwhile(raiseSos);
+
+  phone.audio.pause();
+  await pass(SECOND);
+
+  expect(phone.audio.playing).toBe(true);
+});
+
 test('behind a socket that has died quietly, the poll rings for the SOS and for each page', async () => {
   await openApp(server.team.careManager);
   server.emit = () => {};

@@ -7,8 +7,13 @@ type Answer = 'granted' | 'denied' | 'undetermined';
 const player = () =>
   Object.assign(new EventEmitter(), {
     currentTime: 0,
-    play: jest.fn(),
-    pause: jest.fn(),
+    playing: false,
+    play: jest.fn(function () {
+      this.playing = true;
+    }),
+    pause: jest.fn(function () {
+      this.playing = false;
+    }),
     seekTo: jest.fn(async () => {}),
     remove: jest.fn(),
     release: jest.fn(),
