@@ -1,10 +1,12 @@
+import { usePathname } from 'expo-router';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { isSeenBy } from '@/incidents/facts';
 import { useLiveIncidents, useMarkSeen } from '@/incidents/queries';
 import { useServerEvent } from '@/realtime/events';
 import { useUser } from '@/session/store';
 import { Takeover } from '@/ui';
-import { followIncident, forgetAlarms, silenceAlarm, useAlarms } from './alarms';
+import { followIncident, forgetAlarms, silenceAlarm, useAlarms, type Alarm } from './alarms';
 import { AlarmScreen } from './AlarmScreen';
 import { useRinging } from './use-ringing';
 
@@ -14,7 +16,12 @@ export function AlarmHost() {
   const user = useUser();
   const { data: live } = useLiveIncidents();
   const markSeen = useMarkSeen();
-  const [alarm, ...others] = useAlarms(({ ringing }) => ringing);
+  const ringing = useAlarms((alarms) => alarms.ringing);
+  const isGivingCpr = usePathname() === '/first-aid/cpr';
+  const isSeen = ({ id }: Alarm) =>
+    live?.some((incident) => incident.id === id && isSeenBy(incident, user.id));
+  // A repeated page waits, since it would cover the CPR steps and drown the beat.
+  const [alarm, ...others] = isGivingCpr ? ringing.filter((other) => !isSeen(other)) : ringing;
 
   useServerEvent('incident:update', (incident) => followIncident(incident, user));
   useEffect(() => live?.forEach((incident) => followIncident(incident, user)), [live, user]);

@@ -4,6 +4,7 @@ import { SECOND } from '@dilasa/core/time';
 import { afterEach, expect, jest, test } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
 import { getLastNotificationResponse, scheduleNotificationAsync } from 'expo-notifications';
+import { router } from 'expo-router';
 import { AppState, Vibration } from 'react-native';
 import {
   changeIncident,
@@ -87,6 +88,20 @@ test('a siren that the system paused is resumed', async () => {
   await pass(SECOND);
 
   expect(phone.audio.playing).toBe(true);
+});
+
+test('a repeated page does not ring until the CPR screen is left', async () => {
+  await openApp(server.team.caregiver, '/first-aid/cpr');
+  await meanwhile(raiseSos);
+  await press('Silence');
+  await pass(SECOND);
+
+  const lastPagedAt = new Date().toISOString();
+  await meanwhile(() => changeIncident(server, server.incidents[0], { lastPagedAt }));
+  expect(screen.queryByText(ALARM)).toBeNull();
+
+  await meanwhile(() => router.navigate('/'));
+  expect(screen.getByText(ALARM)).toBeOnTheScreen();
 });
 
 test('behind a socket that has died quietly, the poll rings for the SOS and for each page', async () => {
