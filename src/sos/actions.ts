@@ -99,10 +99,12 @@ export function cancelSos() {
   if (!request) return;
   changeRequest({ phase: 'cancelling' });
 
-  const cancel = async () => {
+  const cancel = async (isStopped: () => boolean) => {
+    if (isHeldByServer(state)) return change(request.id, { status: 'cancelled' });
     // A try that is still on its way would otherwise open the countdown after its cancellation.
-    const { id } = isHeldByServer(state) ? request : await open(request, 'countdown');
-    return change(id, { status: 'cancelled' });
+    const incident = await open(request, 'countdown');
+    // The patient may have pressed Send in the meantime.
+    return isStopped() ? incident : change(incident.id, { status: 'cancelled' });
   };
   const confirm = (incident: Incident) => {
     settle(incident);

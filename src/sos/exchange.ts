@@ -4,7 +4,7 @@ import { dial } from '@/platform/dialler';
 import { insist } from './insist';
 import { changeRequest, isHeldByServer, useSos } from './store';
 
-type Ask = () => Promise<Incident>;
+type Ask = (isStopped: () => boolean) => Promise<Incident>;
 type OnAnswer = (incident: Incident) => void;
 
 let stopInsisting: (() => void) | undefined;

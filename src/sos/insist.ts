@@ -5,8 +5,8 @@ import { toApiError } from '@/api/api-error';
 const TRY_EVERY = 1.5 * SECOND;
 
 interface Insistence<Answer> {
-  /** Must be safe to repeat. */
-  ask: () => Promise<Answer>;
+  /** Must be safe to repeat. Between two requests, it should check `isStopped`. */
+  ask: (isStopped: () => boolean) => Promise<Answer>;
   /** In milliseconds. */
   patience: number;
   /** Also called for an answer that was still on its way when patience ran out. */
@@ -48,7 +48,7 @@ export function insist<Answer>({ ask, patience, onAnswer, onGiveUp }: Insistence
   }
 
   function tryOnce() {
-    ask().then(accept, async (error) => {
+    ask(() => stage === 'over').then(accept, async (error) => {
       if (await isHopeless(error)) giveUp();
     });
   }

@@ -98,6 +98,22 @@ describe('with a server', () => {
 
     expect(statuses()).toEqual(['raised', 'cancelled']);
   });
+
+  test('Send withdraws a Cancel that is still waiting for a slow server', async () => {
+    await openApp(server.team.patient);
+    server.on(incidentsApi.open, async (state, { body }) => {
+      await new Promise((resolve) => setTimeout(resolve, SECOND));
+      return openIncident(state, body);
+    });
+    await activateSos();
+
+    await press('Cancel SOS');
+    await press('Send SOS now');
+    await pass(5 * SECOND);
+
+    expect(statuses()).toEqual(['raised']);
+    expect(server.received(incidentsApi.change)).toEqual([]);
+  });
 });
 
 describe('without a server', () => {
