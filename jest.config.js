@@ -12,7 +12,7 @@ const UNTRANSPILED = [
 ];
 
 // Every route, and the flows with a branch on `Platform.OS` between iOS and Android.
-const IOS_TESTS = '<rootDir>/test/app/{routes,alarm,countdown,sheet,sign-in,tabs}.test.ts';
+const IOS_TESTS = '<rootDir>/test/app/{routes,alarm,countdown,sheet,sign-in,tabs,video}.test.ts';
 
 function createProject(preset, testPattern) {
   // Jest takes watch plugins only at the top level.

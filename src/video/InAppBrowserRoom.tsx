@@ -1,6 +1,8 @@
-import { openBrowserAsync, WebBrowserPresentationStyle } from 'expo-web-browser';
+import { noop } from '@tanstack/react-query';
+import { dismissBrowser, openBrowserAsync, WebBrowserPresentationStyle } from 'expo-web-browser';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import { useLanguage } from '@/i18n/format';
 import type { VideoRoomProps } from '@/platform/video-room';
 import { LoadingState, showToast } from '@/ui';
@@ -13,17 +15,27 @@ export function InAppBrowserRoom({ ticket, onExit }: VideoRoomProps) {
   const { t } = useTranslation();
   const language = useLanguage();
 
-  const handOn = useEffectEvent(() =>
+  const openRoom = useEffectEvent(() =>
     openBrowserAsync(invitationUrl(ticket, language), {
       // A sheet could be swiped away in mid-call.
       presentationStyle: WebBrowserPresentationStyle.FULL_SCREEN,
       toolbarColor: palettes.dark.page,
       controlsColor: palettes.dark.accent,
-    })
-      .catch(() => showToast(t('video.noBrowser'), 'failed'))
-      .then(() => onExit?.()),
+    }).catch(() => showToast(t('video.noBrowser'), 'failed')),
   );
-  useEffect(() => void handOn(), []);
+  const handleClose = useEffectEvent(() => onExit?.());
+
+  useEffect(() => {
+    let isMounted = true;
+    void openRoom().then(() => {
+      if (isMounted) handleClose();
+    });
+    return () => {
+      isMounted = false;
+      // The browser would cover the next screen, such as an SOS. This rejects if it has closed.
+      if (Platform.OS === 'ios') dismissBrowser().catch(noop);
+    };
+  }, []);
 
   return (
     <Lobby>

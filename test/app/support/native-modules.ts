@@ -80,5 +80,6 @@ jest.mock('expo-video', () => ({
 
 jest.mock('expo-web-browser', () => ({
   WebBrowserPresentationStyle: {},
+  dismissBrowser: jest.fn(async () => {}),
   openBrowserAsync: jest.fn(async () => ({ type: 'opened' })),
 }));
