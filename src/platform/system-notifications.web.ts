@@ -30,6 +30,11 @@ export const systemNotifications: Notifier = {
 
   async show({ id, title, body, href }) {
     if (!permission().granted) return;
+    // Chrome on Android shows a notification only through a service worker.
+    const registration = await navigator.serviceWorker.getRegistration();
+    if (registration?.active) {
+      return registration.showNotification(title, { body, tag: id, data: { href } });
+    }
     const notification = new Notification(title, { body, tag: id });
     notification.onclick = () => {
       window.focus();
@@ -39,7 +44,13 @@ export const systemNotifications: Notifier = {
   },
 
   onOpen(listener) {
+    const handleMessage = ({ data }: MessageEvent<{ href: string }>) => listener(data.href);
     listeners.add(listener);
-    return () => listeners.delete(listener);
+    // A page that is served over plain HTTP has no `serviceWorker`.
+    navigator.serviceWorker?.addEventListener('message', handleMessage);
+    return () => {
+      listeners.delete(listener);
+      navigator.serviceWorker?.removeEventListener('message', handleMessage);
+    };
   },
 };

@@ -5,6 +5,7 @@ import { ExpirationPlugin } from 'workbox-expiration';
 import { precacheAndRoute, PrecacheFallbackPlugin, type PrecacheEntry } from 'workbox-precaching';
 import { NavigationRoute, registerRoute } from 'workbox-routing';
 import { CacheFirst, NetworkOnly } from 'workbox-strategies';
+import { handleNotificationClicks } from './notification-click';
 
 /** index.html and the files that it references. Defined by tools/build-service-worker.ts. */
 declare const STARTUP_FILES: PrecacheEntry[];
@@ -41,5 +42,6 @@ registerRoute(
   }),
 );
 
+handleNotificationClicks();
 void self.skipWaiting();
 clientsClaim();

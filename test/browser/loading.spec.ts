@@ -1,6 +1,7 @@
 import { cpSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import type { Page } from '@playwright/test';
+import { bloodPressure, saveReadings } from '../support/readings';
 import { startTestServer } from '../support/server';
 import { test as base, expect } from './support';
 
@@ -72,4 +73,29 @@ test('a failed chunk download can be retried', async ({ open, team }) => {
   await page.getByRole('button', { name: 'Retry' }).click();
 
   await expect(page.getByText(team.patient.name)).toBeVisible();
+});
+
+test("a hidden tab's notification goes through the service worker, and a click opens its screen", async ({
+  open,
+  team,
+}) => {
+  const page = await open(team.cardiologist, '/settings', { permissions: ['notifications'] });
+  await waitForServiceWorker(page);
+  const [worker] = page.context().serviceWorkers();
+  await page.evaluate(() =>
+    Object.defineProperty(document, 'visibilityState', { value: 'hidden' }),
+  );
+
+  await saveReadings(team.patient, bloodPressure(170, 95));
+  await expect
+    .poll(() => worker.evaluate(async () => (await self.registration.getNotifications()).length))
+    .toBe(1);
+  await worker.evaluate(async () => {
+    const [notification] = await self.registration.getNotifications();
+    // Only a real click lets the worker focus a window, so that rejection is ignored.
+    const waitUntil = (promise) => promise.catch(() => {});
+    self.dispatchEvent(Object.assign(new Event('notificationclick'), { notification, waitUntil }));
+  });
+
+  await expect(page).toHaveURL(new RegExp(`/patients/${team.patient.id}`));
 });
