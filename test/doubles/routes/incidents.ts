@@ -86,7 +86,11 @@ export const incidentRoutes = [
 
   route(incidentsApi.get, (server, { params }) => find(server, params)),
 
-  route(incidentsApi.markSeen, (server, { params }) => find(server, params)),
+  route(incidentsApi.markSeen, (server, { params, user }) => {
+    const incident = find(server, params);
+    incident.timeline.push({ kind: 'seen', at: now(), by: user });
+    return changeIncident(server, incident, {});
+  }),
 
   route(incidentsApi.change, (server, { params, body, user }) =>
     changeIncident(server, find(server, params), body, user),
