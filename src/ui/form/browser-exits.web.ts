@@ -3,7 +3,7 @@ import type { AskToLeave } from './browser-exits';
 // The Navigation API, which TypeScript does not describe yet and older browsers lack.
 interface NavigateEvent extends Event {
   navigationType: string;
-  destination: { key: string };
+  destination: { key: string; url: string };
 }
 declare const window: Window & {
   navigation?: {
@@ -23,8 +23,10 @@ declare const window: Window & {
 export function guardBrowserExits(ask: AskToLeave) {
   const guard = new AbortController();
   const { signal } = guard;
+  let isDialling = false;
 
   function onNavigate(event: NavigateEvent) {
+    isDialling = event.destination.url.startsWith('tel:');
     if (event.navigationType !== 'traverse' || !event.cancelable) return;
     event.preventDefault();
     ask({
@@ -35,7 +37,13 @@ export function guardBrowserExits(ask: AskToLeave) {
     });
   }
 
+  // A `tel:` link fires this too, though the page stays.
+  function onBeforeUnload(event: BeforeUnloadEvent) {
+    if (!isDialling) event.preventDefault();
+    isDialling = false;
+  }
+
   window.navigation?.addEventListener('navigate', onNavigate, { signal });
-  window.addEventListener('beforeunload', (event) => event.preventDefault(), { signal });
+  window.addEventListener('beforeunload', onBeforeUnload, { signal });
   return () => guard.abort();
 }
