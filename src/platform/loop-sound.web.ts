@@ -37,6 +37,9 @@ export function loopSound(asset: number) {
   let startedAt: number | undefined;
   unblock();
   unblockOnTouch(signal);
+  // A phone call suspends the context.
+  const resumeTimer = setInterval(unblock, SECOND);
+  signal.addEventListener('abort', () => clearInterval(resumeTimer));
 
   function play(buffer: AudioBuffer) {
     if (signal.aborted) return;
