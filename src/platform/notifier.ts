@@ -10,6 +10,7 @@ export interface SystemNotification {
 
 /** Notifications that the operating system shows while the app is in the background. */
 export interface Notifier {
+  isSupported: boolean;
   getPermission(): Promise<PermissionResponse>;
   requestPermission(): Promise<PermissionResponse>;
   /** Shows nothing without permission. */

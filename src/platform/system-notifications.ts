@@ -25,6 +25,8 @@ async function openChannel() {
 }
 
 export const systemNotifications: Notifier = {
+  isSupported: true,
+
   getPermission: () => Notifications.getPermissionsAsync(),
 
   async requestPermission() {

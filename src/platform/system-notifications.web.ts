@@ -7,11 +7,13 @@ const STATUSES = {
   default: PermissionStatus.UNDETERMINED,
 };
 
+// Safari on an iPhone has no notifications for a page in a tab.
+const isSupported = 'Notification' in window;
+
 const listeners = new Set<(href: string) => void>();
 
 function permission(): PermissionResponse {
-  // Safari on an iPhone has no notifications for a page in a tab.
-  const state = 'Notification' in window ? Notification.permission : 'denied';
+  const state = isSupported ? Notification.permission : 'denied';
   return {
     status: STATUSES[state],
     granted: state === 'granted',
@@ -21,6 +23,8 @@ function permission(): PermissionResponse {
 }
 
 export const systemNotifications: Notifier = {
+  isSupported,
+
   getPermission: async () => permission(),
 
   async requestPermission() {

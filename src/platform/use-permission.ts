@@ -7,6 +7,7 @@ import { systemNotifications } from './system-notifications';
 const PERMISSIONS = {
   notifications: systemNotifications,
   location: {
+    isSupported: true,
     getPermission: () => Location.getForegroundPermissionsAsync(),
     requestPermission: () => Location.requestForegroundPermissionsAsync(),
   },
@@ -19,6 +20,7 @@ export interface Permission {
   status: 'granted' | 'denied' | 'undetermined' | undefined;
   /** False once a browser has blocked it, since a page cannot open the browser's settings. */
   canAsk: boolean;
+  isSupported: boolean;
   /** Asks, or opens the phone's settings when the phone will not ask again. */
   ask(): Promise<void>;
 }
@@ -34,6 +36,7 @@ export function usePermission(name: PermissionName): Permission {
   return {
     status: data?.status,
     canAsk: Platform.OS !== 'web' || data?.status !== 'denied',
+    isSupported: PERMISSIONS[name].isSupported,
     async ask() {
       if (Platform.OS !== 'web' && (data?.granted || data?.canAskAgain === false)) {
         return openSettings();

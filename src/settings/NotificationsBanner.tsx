@@ -7,7 +7,7 @@ import { Banner, Card, Row } from '@/ui';
 /** On Home: invites the user to allow notifications, and warns for as long as they are denied. */
 export function NotificationsBanner() {
   const { t } = useTranslation();
-  const { status, canAsk, ask } = usePermission('notifications');
+  const { status, canAsk, isSupported, ask } = usePermission('notifications');
 
   if (status === 'undetermined') {
     return (
@@ -21,7 +21,7 @@ export function NotificationsBanner() {
       </Card>
     );
   }
-  if (status !== 'denied') return null;
+  if (status !== 'denied' || !isSupported) return null;
   return (
     <Banner
       tone="warning"

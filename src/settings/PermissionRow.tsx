@@ -18,7 +18,7 @@ const pills = {
 
 export function PermissionRow({ name }: { name: PermissionName }) {
   const { t } = useTranslation();
-  const { status = 'undetermined', canAsk, ask } = usePermission(name);
+  const { status = 'undetermined', canAsk, isSupported, ask } = usePermission(name);
   const title = t(`settings.permissions.${name}.name`);
   const granted = status === 'granted';
   // A phone can open its settings to take a permission back; a web page cannot.
@@ -38,7 +38,11 @@ export function PermissionRow({ name }: { name: PermissionName }) {
           />
         )}
       </View>
-      {!canAsk && <Text variant="detail">{t('settings.permissions.blockedInBrowser')}</Text>}
+      {!canAsk && (
+        <Text variant="detail">
+          {t(`settings.permissions.${isSupported ? 'blockedInBrowser' : 'unsupported'}`)}
+        </Text>
+      )}
     </Row>
   );
 }

@@ -18,6 +18,7 @@ export const settings = {
     location: { name: 'Location', why: 'Shared only with an SOS, so that help can find you.' },
     status: { granted: 'Allowed', denied: 'Blocked', undetermined: 'Not allowed yet' },
     allow: 'Allow',
+    unsupported: 'This browser does not offer it.',
     blockedInBrowser: 'Allow it in your browser, from the icon beside the address.',
   },
   banner: {

@@ -17,6 +17,7 @@ export const settings: typeof english = {
     location: { name: 'लोकेशन', why: 'सिर्फ़ SOS के साथ जाती है, ताकि मदद आप तक पहुँच सके।' },
     status: { granted: 'चालू है', denied: 'बंद है', undetermined: 'अभी चालू नहीं' },
     allow: 'चालू करें',
+    unsupported: 'इस ब्राउज़र में यह सुविधा नहीं है।',
     blockedInBrowser: 'ब्राउज़र में पते के पास वाले आइकन से इसे चालू करें।',
   },
   banner: {
