@@ -1,5 +1,6 @@
 // The project's TypeScript has the DOM's types, which exclude a worker's.
 interface WindowClient {
+  url: string;
   focus(): Promise<unknown>;
   postMessage(message: unknown): void;
 }
@@ -17,9 +18,13 @@ declare const self: {
   };
 };
 
+// Navigating one of these tabs would end its video call.
+const CALL_PATH = /^\/(call|room)\b/;
+
 /** Uses the most recently focused tab, where `system-notifications.web.ts` gets the message. */
 async function openScreen(href: string) {
-  const [client] = await self.clients.matchAll({ includeUncontrolled: true });
+  const clients = await self.clients.matchAll({ includeUncontrolled: true });
+  const client = clients.find(({ url }) => !CALL_PATH.test(new URL(url).pathname));
   if (!client) return self.clients.openWindow(href);
   client.postMessage({ href });
   return client.focus();
