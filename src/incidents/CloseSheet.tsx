@@ -23,7 +23,16 @@ export function CloseSheet({ incident, onClose }: { incident: Incident; onClose:
       holdOpen={form.formState.isDirty}
       onClose={onClose}
       footer={
-        <Button label={t('incidents.close.confirm')} busy={change.isPending} onPress={close} />
+        incident.awaitsResponse ? (
+          <Button
+            variant="danger"
+            label={t('incidents.confirm')}
+            busy={change.isPending}
+            onPress={() => change.mutate({ status: 'responding' })}
+          />
+        ) : (
+          <Button label={t('incidents.close.confirm')} busy={change.isPending} onPress={close} />
+        )
       }
     >
       {incident.awaitsResponse && (
