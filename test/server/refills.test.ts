@@ -114,6 +114,19 @@ test('a stopped strength does not refill as another strength', async ({ server, 
   expect(await refillsOf(team)).toEqual([]);
 });
 
+test('a stopped duplicate does not refill beside the current prescription', async ({
+  server,
+  team,
+}) => {
+  const [current, duplicate] = [await prescribe(team), await prescribe(team)];
+  await monthly(team, { items: [itemFrom(current, 30), itemFrom(duplicate, 30)] });
+
+  await stop(team, duplicate);
+  await refillAfter(server, 30);
+
+  expect(await refillsOf(team)).toMatchObject([{ items: [{ prescriptionId: current.id }] }]);
+});
+
 test('with every drug stopped, nothing is ordered and the schedule ends', async ({
   server,
   team,

@@ -71,24 +71,31 @@ export const isSameDrug = (item: Pick<OrderItem, 'name' | 'rxcui'>, drug: Drug) 
 const getMedicineKey = (prescription: Prescription) =>
   toAsciiDigits(medicineName(prescription)).toLowerCase().replaceAll(' ', '');
 
-/** An item's own prescription with its renewals or, if it has none, all those of its drug. */
-function findPrescriptions(item: OrderItem, prescriptions: readonly Prescription[]) {
-  const linked = prescriptions.find(({ id }) => id === item.prescriptionId);
-  if (!linked) return prescriptions.filter(({ drug }) => isSameDrug(item, drug));
-  return prescriptions.filter((other) => getMedicineKey(other) === getMedicineKey(linked));
-}
-
 /** `prescriptions` are all of the patient's, ended ones included. */
-export function checkItem(
-  item: OrderItem,
+export function checkItems(
+  items: readonly OrderItem[],
   prescriptions: readonly Prescription[],
   today: Day,
-): CheckedItem {
-  const candidates = findPrescriptions(item, prescriptions);
-  const current = candidates.find((prescription) => !hasEnded(prescription, today));
-  return {
-    ...item,
-    prescribedAs: current ? medicineName(current) : null,
-    discontinued: !current && candidates.length > 0,
-  };
+): CheckedItem[] {
+  const linkedIds = items.map(({ prescriptionId }) => prescriptionId);
+
+  /** An item's own prescription with its renewals or, if it has none, all those of its drug. */
+  function findPrescriptions(item: OrderItem) {
+    const linked = prescriptions.find(({ id }) => id === item.prescriptionId);
+    if (!linked) return prescriptions.filter(({ drug }) => isSameDrug(item, drug));
+    const renewals = prescriptions.filter(
+      (other) => !linkedIds.includes(other.id) && getMedicineKey(other) === getMedicineKey(linked),
+    );
+    return [linked, ...renewals];
+  }
+
+  return items.map((item) => {
+    const candidates = findPrescriptions(item);
+    const current = candidates.find((prescription) => !hasEnded(prescription, today));
+    return {
+      ...item,
+      prescribedAs: current ? medicineName(current) : null,
+      discontinued: !current && candidates.length > 0,
+    };
+  });
 }

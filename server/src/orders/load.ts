@@ -1,4 +1,4 @@
-import { checkItem, isOpen, orderStatuses, type Order, type OrderView } from '@dilasa/core/orders';
+import { checkItems, isOpen, orderStatuses, type Order, type OrderView } from '@dilasa/core/orders';
 import { dayOf } from '@dilasa/core/time';
 import { and, count, eq, getTableColumns, inArray, isNotNull, not, or } from 'drizzle-orm';
 import type { AcrossCircles } from '../access/policy';
@@ -44,7 +44,7 @@ async function withCheckedItems(
   );
   return rows.map((row) => ({
     ...row,
-    items: row.items.map((item) => checkItem(item, prescribed.get(row.patientId) ?? [], today)),
+    items: checkItems(row.items, prescribed.get(row.patientId) ?? [], today),
   }));
 }
 
