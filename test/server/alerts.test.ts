@@ -147,3 +147,10 @@ test('patients sort by worst open severity, then by count, then oldest first', a
   });
   expect({ total, withAlerts }).toEqual({ total: 6, withAlerts: 5 });
 });
+
+test("a blood pressure group's worst alert is decided by its worse half", async ({ team }) => {
+  await saveReadings(team.patient, bloodPressure(138, 118));
+  await saveReadings(team.patient, bloodPressure(142, 85));
+
+  expect(await groupsOf(team.cardiologist)).toMatchObject([{ worst: { diastolic: 118 } }]);
+});

@@ -39,8 +39,21 @@ export async function listAlerts(
 
 const worst = alias(alerts, 'worst');
 
+const getBound = (half: 'systolic' | 'diastolic', bound: 'min' | 'max') =>
+  sql`(${alerts.target} -> ${half} -> ${bound})::float`;
+
+/** How far a blood pressure's worse half is beyond its bound, as a ratio. Null for other vitals. */
+const worseHalfRatio = sql`case when ${alerts.direction} = 'low'
+  then greatest(
+    ${getBound('systolic', 'min')} / ${alerts.value},
+    ${getBound('diastolic', 'min')} / ${alerts.diastolic})
+  else greatest(
+    ${alerts.value} / ${getBound('systolic', 'max')},
+    ${alerts.diastolic} / ${getBound('diastolic', 'max')})
+  end`;
+
 // An off-scale alert has no value, and so sorts before any that has.
-const worstFirst = sql`${urgency} desc,
+const worstFirst = sql`${urgency} desc, ${worseHalfRatio} desc,
   case when ${alerts.direction} = 'low' then -${alerts.value} else ${alerts.value} end desc,
   ${alerts.takenAt} desc`;
 
