@@ -1,3 +1,4 @@
+import { alertsApi } from '@dilasa/core/alerts';
 import { patientsApi } from '@dilasa/core/patients';
 import { rangesApi } from '@dilasa/core/ranges';
 import { DEFAULT_RANGES } from '@dilasa/core/readings';
@@ -78,4 +79,17 @@ test('steps that arrive late make no second alert, and can resolve the first', a
   expect(await lateTotal(800, 10)).toMatchObject([{ status: 'open' }]);
   expect(await lateTotal(1900, 15)).toMatchObject([{ status: 'open' }]);
   expect(await lateTotal(3000, 21)).toMatchObject([{ resolution: 'late_steps' }]);
+});
+
+test('late steps make no second alert after staff resolve the first', async ({ server, team }) => {
+  await setRanges(team, AT_LEAST_3000);
+  await saveReadings(team.patient, reading('steps', 800, daysAgo(1, 10)));
+  await judgeStepDays(server.services);
+  const [{ id, patientId }] = await alertsOf(team.cardiologist);
+  await team.cardiologist.call(alertsApi.resolve, { body: { patientId, ids: [id] } });
+
+  await saveReadings(team.patient, reading('steps', 1900, daysAgo(1, 15)));
+  await judgeStepDays(server.services);
+
+  expect(await alertsOf(team.cardiologist)).toHaveLength(1);
 });

@@ -1,7 +1,7 @@
 // Steps are a day's running total, so too few can be judged only once that day has ended.
 import { TOO_FEW_STEPS, type Range } from '@dilasa/core/readings';
 import { dayOf, eachDay, momentOn, shiftDay, type Day } from '@dilasa/core/time';
-import { and, desc, eq, gt, gte, inArray, lt, sql } from 'drizzle-orm';
+import { and, desc, eq, gt, gte, inArray, lt, or, sql } from 'drizzle-orm';
 import { announceChange, type Circle } from '../access/circle';
 import { alertOnReadings } from '../alerts/off-range';
 import { resolveAlerts } from '../alerts/settle';
@@ -58,12 +58,12 @@ async function judgeTotal(work: Work, circle: Circle, total: ReadingRow, { min }
     eq(alerts.patientId, circle.patientId),
     eq(alerts.vital, 'steps'),
     eq(alerts.direction, 'low'),
-    isUnresolved,
+    or(isUnresolved, eq(alerts.resolution, 'by_staff')),
     gte(alerts.takenAt, momentOn(day).toISOString()),
     lt(alerts.takenAt, momentOn(shiftDay(day, 1)).toISOString()),
   );
   if (total.value >= min) {
-    await resolveAlerts(work, circle, isOfThatDay, 'late_steps');
+    await resolveAlerts(work, circle, and(isOfThatDay, isUnresolved), 'late_steps');
     return [];
   }
   if (total.finding) return [];
