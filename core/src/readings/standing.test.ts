@@ -36,6 +36,11 @@ describe('standingOf', () => {
       direction: 'low',
     });
   });
+
+  it('does not judge an earlier day by a steps target that was raised since', () => {
+    const ranges = { steps: { min: 5000, max: 9000 } };
+    expect(standingOf(measured('steps', 4000, 30 * HOUR), ranges, now)).toBe('before_target');
+  });
 });
 
 describe('withNewer', () => {

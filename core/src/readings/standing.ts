@@ -1,4 +1,4 @@
-import { dayOf, type Moment } from '../time';
+import { dayOf, daysBetween, type Moment } from '../time';
 import { judgeMeasurement, TOO_FEW_STEPS, type Finding } from './judge';
 import { halvesOf, hasTarget, type LatestVitals, type Measurement } from './measurement';
 import { sideOf, type Ranges } from './range';
@@ -16,7 +16,10 @@ export function verdictOf(measurement: Measurement, ranges: Ranges, now: Moment)
   // Weight has no default range, so this one may never have been judged.
   if (vital === 'weight' && ranges.weight && sideOf(ranges.weight, value)) return 'before_target';
   if (vital !== 'steps' || value >= (ranges.steps?.min ?? 0)) return 'in_range';
-  return dayOf(takenAt) < dayOf(now) ? TOO_FEW_STEPS : 'day_unfinished';
+  const ageInDays = daysBetween(dayOf(takenAt), dayOf(now));
+  if (ageInDays < 1) return 'day_unfinished';
+  // The server may not have judged yesterday yet. An older day met the target of its time.
+  return ageInDays === 1 ? TOO_FEW_STEPS : 'before_target';
 }
 
 /** The standing of a vital's latest measurement, which says nothing of today once it is old. */
@@ -25,8 +28,9 @@ export const standingOf = (measurement: Measurement, ranges: Ranges, now: Moment
 
 /** Whether a measurement was judged by other ranges than these, and to another result. */
 export function wouldNowDiffer(measurement: Measurement, ranges: Ranges): boolean {
-  const { vital, finding } = measurement;
-  if (vital === 'steps' || finding?.gain) return false;
+  const { vital, value, finding } = measurement;
+  if (finding?.gain) return false;
+  if (vital === 'steps') return finding?.direction === 'low' && value >= (ranges.steps?.min ?? 0);
   return finding?.direction !== judgeMeasurement(halvesOf(measurement), ranges)?.direction;
 }
 
