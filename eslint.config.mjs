@@ -78,7 +78,7 @@ export default defineConfig(
   },
   {
     // Metro, Babel, Tailwind and Jest load their configs as CommonJS.
-    files: ['**/*.config.js', '**/*.cjs'],
+    files: ['**/*.config{,.base}.js', '**/*.cjs'],
     languageOptions: { globals: { __dirname: 'readonly' } },
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },

@@ -1,13 +1,8 @@
 const { getConfig } = require('expo/config');
-const { getDefaultConfig } = require('expo/metro-config');
 const { withNativeWind } = require('nativewind/metro');
+const { createBaseConfig } = require('./metro.config.base');
 
-const config = getDefaultConfig(__dirname);
-config.resolver.assetExts.push('woff2');
-// Inline requires evaluate a module at its first use, which shortens the web app's startup.
-config.transformer.getTransformOptions = async (_entryPoints, { platform }) => ({
-  transform: { experimentalImportSupport: true, inlineRequires: platform === 'web' },
-});
+const config = createBaseConfig(__dirname);
 // The app's config is written into a cached module, which would otherwise outlive a change.
 config.cacheVersion += JSON.stringify(getConfig(__dirname, { isPublicConfig: true }).exp);
 

@@ -1,14 +1,9 @@
-const { getDefaultConfig } = require('expo/metro-config');
 const { withNativeWind } = require('nativewind/metro');
 const path = require('node:path');
+const { createBaseConfig } = require('../metro.config.base');
 
-const config = getDefaultConfig(__dirname);
+const config = createBaseConfig(__dirname);
 config.watchFolders = [path.dirname(__dirname)];
-config.resolver.assetExts.push('woff2');
-// As in production, so that browser tests evaluate modules in the same order.
-config.transformer.getTransformOptions = async (_entryPoints, { platform }) => ({
-  transform: { experimentalImportSupport: true, inlineRequires: platform === 'web' },
-});
 
 module.exports = withNativeWind(config, {
   input: '../global.css',
