@@ -14,16 +14,15 @@ export function TabScene({ isDeferred, children }: TabSceneProps) {
   const isMounted = useDeferredValue(true, !isDeferred);
   // Waiting for the device's cache saves rendering the screen twice at startup.
   const isRestoring = useIsRestoring();
-  const isFocused = useIsFocused();
-  const [wasFocused, setWasFocused] = useState(isFocused);
-  if (isFocused && !wasFocused) setWasFocused(true);
-  // Deferred, because removing `inert` restyles the whole tab, which would delay its first frame.
-  const isPreloaded = !useDeferredValue(wasFocused);
+  // Deferred, because changing `inert` restyles the whole tab, which would delay its first frame.
+  const isActive = useDeferredValue(useIsFocused());
+  const [wasActive, setWasActive] = useState(isActive);
+  if (isActive && !wasActive) setWasActive(true);
 
   return (
-    // On the web the navigator only covers a preloaded tab, which would leave it focusable.
-    <View className="flex-1" inert={isPreloaded}>
-      <PreloadedContext value={isPreloaded}>
+    // On the web the navigator only covers an inactive tab, which would leave it focusable.
+    <View className="flex-1" inert={!isActive}>
+      <PreloadedContext value={!wasActive}>
         {isMounted && !isRestoring && children}
       </PreloadedContext>
     </View>
