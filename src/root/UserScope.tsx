@@ -8,6 +8,7 @@ import { OutboxContext } from '@/outbox/hooks';
 import { createOutbox } from '@/outbox/outbox';
 import { getAdapters } from '@/platform/adapters';
 import { UserContext } from '@/session/store';
+import { prefetchToday } from '@/today/prefetch-today';
 import { outboxKinds } from './outbox-kinds';
 
 function createScope({ id: userId, role }: User) {
@@ -22,6 +23,10 @@ function createScope({ id: userId, role }: User) {
 export function UserScope({ user, children }: { user: User; children: ReactNode }) {
   const [{ queryClient, persistOptions, outbox }] = useState(() => createScope(user));
 
+  function prefetchFirstScreen() {
+    if (user.role === 'patient') prefetchToday(queryClient, user.id);
+  }
+
   const content = (
     <UserContext value={user}>
       <OutboxContext value={outbox}>{children}</OutboxContext>
@@ -29,7 +34,11 @@ export function UserScope({ user, children }: { user: User; children: ReactNode 
   );
 
   return persistOptions ? (
-    <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
+    <PersistQueryClientProvider
+      client={queryClient}
+      persistOptions={persistOptions}
+      onSuccess={prefetchFirstScreen}
+    >
       {content}
     </PersistQueryClientProvider>
   ) : (
