@@ -17,6 +17,7 @@ export function CaregiverHomeScreen() {
 
   return (
     <Screen
+      urgent
       footer={
         <Button
           variant="danger"

@@ -16,7 +16,8 @@ export function TodayScreen() {
   const { data: patient } = usePatient(id);
 
   return (
-    <Screen>
+    // The first screen has no entry animation, which the rest of startup would stall.
+    <Screen urgent>
       <Greeting enrolledAt={patient?.enrolledAt} />
       <OpenCallBanner />
       <UnsentReadings />
