@@ -46,6 +46,7 @@ export function DrugSearch({ onPick, autoFocus, children }: DrugSearchProps) {
             tone="muted"
             title={t('drugs.asTyped', { name: asTyped.name })}
             detail={t(reference && matches.length === 0 ? 'drugs.noMatch' : 'drugs.notListed')}
+            trailing={null}
             onPress={() => onPick(asTyped)}
           />
         </RowGroup>

@@ -19,6 +19,8 @@ export const MatchRow = memo(function MatchRow({ otherNames, onPick, ...drug }: 
     <Row
       title={drugName(drug)}
       detail={formatOtherNames(drug, otherNames)}
+      // No chevron, since mounting an SVG in each row slows the first keystroke.
+      trailing={null}
       onPress={() => onPick(drug)}
     />
   );
