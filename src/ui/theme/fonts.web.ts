@@ -1,28 +1,26 @@
 /// <reference lib="dom.iterable" />
+import ManropeVariable from '@fontsource-variable/manrope/files/manrope-latin-wght-normal.woff2';
 import IBMPlexMono_500Medium from '@fontsource/ibm-plex-mono/files/ibm-plex-mono-latin-500-normal.woff2';
-import Manrope_500Medium from '@fontsource/manrope/files/manrope-latin-500-normal.woff2';
-import Manrope_700Bold from '@fontsource/manrope/files/manrope-latin-700-normal.woff2';
-import Manrope_800ExtraBold from '@fontsource/manrope/files/manrope-latin-800-normal.woff2';
 import NotoSansDevanagari_400Regular from '@fontsource/noto-sans-devanagari/files/noto-sans-devanagari-devanagari-400-normal.woff2';
 import NotoSansDevanagari_700Bold from '@fontsource/noto-sans-devanagari/files/noto-sans-devanagari-devanagari-700-normal.woff2';
 import { Asset } from 'expo-asset';
 import { faces, type Face, type FontName, type Script } from './faces';
 
-/** The phone's fonts, each cut down to one script, for a smaller download. */
-const files: Record<FontName, string> = {
-  IBMPlexMono_500Medium,
-  Manrope_500Medium,
-  Manrope_700Bold,
-  Manrope_800ExtraBold,
-  NotoSansDevanagari_400Regular,
-  NotoSansDevanagari_700Bold,
+/** The phone's fonts, each cut down to one script. `weight` selects a variable font's instance. */
+const fonts: Record<FontName, { file: string; weight?: string }> = {
+  IBMPlexMono_500Medium: { file: IBMPlexMono_500Medium },
+  Manrope_500Medium: { file: ManropeVariable, weight: '500' },
+  Manrope_700Bold: { file: ManropeVariable, weight: '700' },
+  Manrope_800ExtraBold: { file: ManropeVariable, weight: '800' },
+  NotoSansDevanagari_400Regular: { file: NotoSansDevanagari_400Regular },
+  NotoSansDevanagari_700Bold: { file: NotoSansDevanagari_700Bold },
 };
 
 // Declared but not loaded: the browser fetches a font when text first needs it, so an English
 // visit never waits for Devanagari.
-for (const [name, file] of Object.entries(files)) {
+for (const [name, { file, weight }] of Object.entries(fonts)) {
   const source = `url("${Asset.fromModule(file).uri}")`;
-  document.fonts.add(new FontFace(name, source, { display: 'swap' }));
+  document.fonts.add(new FontFace(name, source, { display: 'swap', weight }));
 }
 
 export function fontFamily(face: Face, script: Script) {
