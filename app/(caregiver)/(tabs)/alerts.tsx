@@ -1,4 +1,1 @@
-import { memo } from 'react';
-import { CaregiverAlertsScreen } from '@/caregiver/CaregiverAlertsScreen';
-
-export default memo(CaregiverAlertsScreen);
+export { CaregiverAlertsScreen as default } from '@/caregiver/CaregiverAlertsScreen';

@@ -1,4 +1,1 @@
-import { memo } from 'react';
-import { CaregiverHomeScreen } from '@/caregiver/CaregiverHomeScreen';
-
-export default memo(CaregiverHomeScreen);
+export { CaregiverHomeScreen as default } from '@/caregiver/CaregiverHomeScreen';

@@ -1,4 +1,1 @@
-import { memo } from 'react';
-import { LearnScreen } from '@/training/LearnScreen';
-
-export default memo(LearnScreen);
+export { LearnScreen as default } from '@/training/LearnScreen';

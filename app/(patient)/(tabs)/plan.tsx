@@ -1,4 +1,1 @@
-import { memo } from 'react';
-import { PlanScreen } from '@/plan/PlanScreen';
-
-export default memo(PlanScreen);
+export { PlanScreen as default } from '@/plan/PlanScreen';

@@ -1,4 +1,1 @@
-import { memo } from 'react';
-import { VitalsScreen } from '@/history/VitalsScreen';
-
-export default memo(VitalsScreen);
+export { VitalsScreen as default } from '@/history/VitalsScreen';

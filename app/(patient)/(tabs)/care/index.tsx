@@ -1,4 +1,1 @@
-import { memo } from 'react';
-import { CareScreen } from '@/care/CareScreen';
-
-export default memo(CareScreen);
+export { CareScreen as default } from '@/care/CareScreen';
