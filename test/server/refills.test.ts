@@ -52,6 +52,23 @@ test('70 days late, two servers that each sweep twice make one order', async ({ 
   expect(await reload(team, order)).toMatchObject({ nextRefillAt: dayAfter(order, 120) });
 });
 
+test('the database allows one refill for a day, even if that day falls due again', async ({
+  server,
+  team,
+}) => {
+  const order = await monthly(team);
+  await refillAfter(server, 30);
+
+  await server.query('update orders set next_refill_at = $1 where id = $2', [
+    dayAfter(order, 30),
+    order.id,
+  ]);
+  await orderRefills(server.services);
+
+  expect(await refillsOf(team)).toHaveLength(1);
+  expect(await reload(team, order)).toMatchObject({ nextRefillAt: dayAfter(order, 60) });
+});
+
 test('the next refill cannot be set to a day that already has one', async ({ server, team }) => {
   const order = await monthly(team);
   await refillAfter(server, 30);
