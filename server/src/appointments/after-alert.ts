@@ -54,7 +54,7 @@ async function processRequest(work: Work, id: string) {
   await bookBy(work, circle, alertConsultDeadline(request.alertedAt));
 }
 
-/** Processes the oldest consult requests, each in a transaction of its own. */
+/** Processes the oldest requests, one transaction each. `sweepOf` would lock the patient. */
 export async function bookRequestedConsults(services: Services): Promise<void> {
   const requests = await services.database.db
     .select({ id: consultRequests.id })

@@ -35,7 +35,7 @@ export async function placeOrder(work: Work, access: InCircle, request: NewOrder
   const items = await namedByPrescription(work, patientId, request.items);
   const values = { id, patientId, kind, items, address, refillEveryDays };
   if (await isReplay(work.db, orders, values)) return loadOrder(work, id);
-  if (kind !== 'medicine' && request.refillEveryDays) throw invalid('refillEveryDays', 'invalid');
+  if (kind !== 'medicine' && refillEveryDays) throw invalid('refillEveryDays', 'invalid');
 
   await work.db.insert(orders).values({
     ...values,

@@ -63,7 +63,7 @@ async function judgeTotal(work: Work, circle: Circle, total: ReadingRow, { min }
     lt(alerts.takenAt, momentOn(shiftDay(day, 1)).toISOString()),
   );
   if (total.value >= min) {
-    await resolveAlerts(work, circle, and(isOfThatDay, isUnresolved), 'late_steps');
+    await resolveAlerts(work, circle, isOfThatDay, 'late_steps');
     return [];
   }
   if (total.finding) return [];
