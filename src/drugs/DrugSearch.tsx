@@ -1,6 +1,6 @@
 import { drugSchema, type Drug } from '@dilasa/core/prescriptions';
 import PenLine from 'lucide-react-native/icons/pen-line';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ErrorBanner, LoadingState, Row, RowGroup, Text } from '@/ui';
 import { SearchField } from '@/ui/form';
@@ -19,7 +19,9 @@ export function DrugSearch({ onPick, autoFocus, children }: DrugSearchProps) {
   const { t } = useTranslation();
   const { data: reference, error, isFetching, refetch } = useDrugReference();
   const [text, setText] = useState('');
-  const typed = text.trim();
+  // Mounting the list costs more than updating it, so the first letter is painted without it.
+  const isListMounted = useDeferredValue(text.trim() !== '');
+  const typed = isListMounted ? text.trim() : '';
   const matches = useMemo(() => reference?.searchDrugs(typed) ?? [], [reference, typed]);
   const asTyped = drugSchema.safeParse({ name: typed }).data;
 

@@ -1,66 +1,72 @@
-import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
+import { withLayoutContext } from 'expo-router';
+import {
+  TabRouter,
+  useNavigationBuilder,
+  type ParamListBase,
+  type TabActionHelpers,
+  type TabNavigationState,
+  type TabRouterOptions,
+} from 'expo-router/react-navigation';
 import type { ReactNode } from 'react';
-import { useWide } from '@/ui';
-import { TabBarClearance } from '@/ui/page-frame';
-import { Sidebar } from './Sidebar';
-import type { Tab, TabListProps } from './tab';
-import { TAB_BAR_HEIGHT, TabBar } from './TabBar';
 import { TabScene } from './TabScene';
+import { TabView, type TabViewProps } from './TabView';
 import { usePreloadedTabCount } from './use-preloaded-tab-count';
 
-interface RoleTabsProps {
-  tabs: readonly Tab[];
-  /** The round action beside the pill. */
-  action?: ReactNode;
-  /** Staff give their name, and get a sidebar in place of the pill on a wide window. */
-  sidebarUser?: string;
+interface RoleTabsProps extends TabViewProps {
   /** Mounts every tab in the background after startup, so that each opens at once. */
   preload?: boolean;
 }
 
-function listOf(tabs: readonly Tab[], { state, navigation }: BottomTabBarProps): TabListProps {
-  const current = state.routes[state.index]?.name;
-  return {
-    tabs,
-    current,
-    onOpen(name) {
-      const target = state.routes.find((route) => route.name === name)?.key;
-      // A stack inside the open tab hears this, and returns to its first screen.
-      navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
-      if (name !== current) navigation.navigate(name);
-    },
-  };
+const useTabNavigator = useNavigationBuilder<
+  TabNavigationState<ParamListBase>,
+  TabRouterOptions,
+  TabActionHelpers<ParamListBase>,
+  object,
+  { tabPress: { data: undefined; canPreventDefault: true } }
+>;
+
+function TabNavigator({ children, preload, ...view }: RoleTabsProps & { children: ReactNode }) {
+  const { state, descriptors, navigation, NavigationContent } = useTabNavigator(TabRouter, {
+    children,
+    backBehavior: 'history',
+  });
+  const preloadedCount = usePreloadedTabCount(preload ? state.routes.length : 0);
+  const scenes = state.routes.map(({ key, name }, index) => [
+    name,
+    <TabScene key={key} isFocused={index === state.index} isPreloaded={index < preloadedCount}>
+      {descriptors[key]?.render()}
+    </TabScene>,
+  ]);
+
+  function navigateToTab(name: string) {
+    const { routes, index } = navigation.getState();
+    const target = routes.find((route) => route.name === name)?.key;
+    // A stack inside the focused tab handles this event by returning to its first screen.
+    navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
+    if (name !== routes[index]?.name) navigation.navigate(name);
+  }
+
+  return (
+    <NavigationContent>
+      <TabView
+        {...view}
+        scenes={Object.fromEntries(scenes)}
+        focusedName={state.routes[state.index]?.name}
+        onNavigate={navigateToTab}
+      />
+    </NavigationContent>
+  );
 }
 
+const Tabs = withLayoutContext(TabNavigator);
+
 /** One role's tabs. */
-export function RoleTabs({ tabs, action, sidebarUser, preload = false }: RoleTabsProps) {
-  const sidebar = useWide() && sidebarUser !== undefined;
-  const preloadedCount = usePreloadedTabCount(preload ? tabs.length : 0);
+export function RoleTabs(props: RoleTabsProps) {
   return (
-    <TabBarClearance value={sidebar ? 0 : TAB_BAR_HEIGHT}>
-      <Tabs
-        backBehavior="history"
-        screenOptions={{ headerShown: false, tabBarPosition: sidebar ? 'left' : 'bottom' }}
-        // The tab that opens at startup is not deferred, which would only make it appear later.
-        screenLayout={({ children, navigation }) => (
-          <TabScene isDeferred={navigation.getState().history.length > 1}>{children}</TabScene>
-        )}
-        tabBar={(bar) =>
-          sidebar ? (
-            <Sidebar {...listOf(tabs, bar)} userName={sidebarUser} />
-          ) : (
-            <TabBar {...listOf(tabs, bar)} action={action} />
-          )
-        }
-      >
-        {tabs.map(({ name, label }, index) => (
-          <Tabs.Screen
-            key={name}
-            name={name}
-            options={{ title: label, lazy: index >= preloadedCount }}
-          />
-        ))}
-      </Tabs>
-    </TabBarClearance>
+    <Tabs {...props}>
+      {props.tabs.map(({ name }) => (
+        <Tabs.Screen key={name} name={name} />
+      ))}
+    </Tabs>
   );
 }

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Glyph } from '@/ui';
 
@@ -15,6 +16,12 @@ export interface TabListProps {
   tabs: readonly Tab[];
   current: string | undefined;
   onOpen: (name: string) => void;
+}
+
+export interface TabPanelsProps {
+  /** The content of each tab, by name. */
+  scenes: Record<string, ReactNode>;
+  current: string | undefined;
 }
 
 /** What makes a control one of the tabs, in the pill and in the sidebar alike. */

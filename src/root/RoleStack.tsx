@@ -3,22 +3,15 @@ import { Stack } from 'expo-router';
 import type { PropsWithChildren } from 'react';
 import { useUser } from '@/session/store';
 import { RedirectToGroup } from './RedirectToGroup';
-
-const GROUPS = {
-  patient: 'patient',
-  caregiver: 'caregiver',
-  cardiologist: 'clinician',
-  coach: 'clinician',
-  care_manager: 'manager',
-} as const satisfies Record<Role, string>;
+import { ROUTE_GROUPS } from './route-groups';
 
 interface RoleStackProps extends PropsWithChildren {
-  group: (typeof GROUPS)[Role];
+  group: (typeof ROUTE_GROUPS)[Role];
 }
 
 /** The guarded routes of one group in app/. Children are what runs beside its screens. */
 export function RoleStack({ group, children }: RoleStackProps) {
-  const ownGroup = GROUPS[useUser().role];
+  const ownGroup = ROUTE_GROUPS[useUser().role];
   if (group !== ownGroup) return <RedirectToGroup group={ownGroup} />;
   return (
     <>

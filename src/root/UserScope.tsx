@@ -1,7 +1,7 @@
 import { isStaff, type User } from '@dilasa/core/people';
-import { QueryClientProvider } from '@tanstack/react-query';
+import { QueryClientProvider, useIsRestoring } from '@tanstack/react-query';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
-import { useState, type ReactNode } from 'react';
+import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { deviceCache } from '@/api/device-cache';
 import { createQueryClient } from '@/api/query-client';
 import { OutboxContext } from '@/outbox/hooks';
@@ -17,6 +17,11 @@ function createScope({ id: userId, role }: User) {
   const queryClient = createQueryClient({ keepsUnusedData: persistOptions !== undefined });
   const outbox = createOutbox(getAdapters().storage, outboxKinds, { userId, queryClient });
   return { queryClient, persistOptions, outbox };
+}
+
+/** Waiting for the device's cache lets the first screen appear in a single render. */
+function AfterRestore({ children }: PropsWithChildren) {
+  return useIsRestoring() ? null : children;
 }
 
 /** The cache and the outbox of one user. Key it by their id, so that the next user starts afresh. */
@@ -39,7 +44,7 @@ export function UserScope({ user, children }: { user: User; children: ReactNode 
       persistOptions={persistOptions}
       onSuccess={prefetchFirstScreen}
     >
-      {content}
+      <AfterRestore>{content}</AfterRestore>
     </PersistQueryClientProvider>
   ) : (
     <QueryClientProvider client={queryClient}>{content}</QueryClientProvider>

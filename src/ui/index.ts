@@ -49,5 +49,6 @@ export type { Tone } from './theme/tones';
 export { Tick } from './Tick';
 export { showToast } from './toast';
 export { useLargeText } from './use-large-text';
+export { useOptimisticValue } from './use-optimistic-value';
 export { useReducedMotion } from './use-reduced-motion';
 export { useWide } from './use-wide';

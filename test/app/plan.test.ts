@@ -5,6 +5,8 @@ import { beforeEach, expect, jest, test } from '@jest/globals';
 import { screen, userEvent } from '@testing-library/react-native';
 import { openApp, pass, restartApp, server, setNetwork } from './support';
 
+const FRAME_MS = 17;
+
 const task = () => screen.findByRole('checkbox', { name: /Evening walk/ });
 
 beforeEach(() => {
@@ -27,6 +29,7 @@ test('a tick made offline outlasts a restart, and keeps its day when sent after 
   await setNetwork('offline');
 
   await userEvent.press(await task());
+  await pass(FRAME_MS);
   await restartApp();
   expect(await task()).toBeChecked();
 

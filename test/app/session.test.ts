@@ -22,7 +22,7 @@ test('a keychain that throws at launch gives the sign-in screen', async () => {
 
 test('a call that gets no answer offers Retry at 15 seconds', async () => {
   server.on(patientsApi.get, () => new Promise(() => {}));
-  await openApp(server.team.patient);
+  await openApp(server.team.cardiologist, `/patients/${server.team.patient.id}`);
 
   await pass(14 * SECOND);
   expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();

@@ -4,7 +4,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { shallow } from 'zustand/shallow';
 import { useOutbox } from '@/outbox/hooks';
-import { Checkbox, showToast } from '@/ui';
+import { Checkbox, showToast, useOptimisticValue } from '@/ui';
 import { ITEM_ICONS } from '../icons';
 import { detailOf, titleOf } from '../wording';
 import { tickKind } from './tick-kind';
@@ -23,10 +23,11 @@ const arePropsEqual = (previous: TaskRowProps, next: TaskRowProps) =>
 export const TaskRow = memo(function TaskRow({ task, day }: TaskRowProps) {
   const { t } = useTranslation();
   const outbox = useOutbox();
+  const [isChecked, updateChecked] = useOptimisticValue(isDone(task));
 
   function toggleTask() {
     const saving = toggleTicks(task, day).map((tick) => outbox.add(tickKind, tick));
-    Promise.all(saving).catch(() => showToast(t('plan.ticks.notStored'), 'failed'));
+    return Promise.all(saving).catch(() => showToast(t('plan.ticks.notStored'), 'failed'));
   }
 
   return (
@@ -34,8 +35,8 @@ export const TaskRow = memo(function TaskRow({ task, day }: TaskRowProps) {
       icon={ITEM_ICONS[task.item.kind]}
       label={titleOf(t, task.item)}
       detail={detailOf(t, task.item)}
-      value={isDone(task)}
-      onChange={toggleTask}
+      value={isChecked}
+      onChange={() => void updateChecked(!isDone(task), toggleTask)}
     />
   );
 }, arePropsEqual);

@@ -3,6 +3,7 @@ import ManropeVariable from '@fontsource-variable/manrope/files/manrope-latin-wg
 import IBMPlexMono_500Medium from '@fontsource/ibm-plex-mono/files/ibm-plex-mono-latin-500-normal.woff2';
 import NotoSansDevanagari_400Regular from '@fontsource/noto-sans-devanagari/files/noto-sans-devanagari-devanagari-400-normal.woff2';
 import NotoSansDevanagari_700Bold from '@fontsource/noto-sans-devanagari/files/noto-sans-devanagari-devanagari-700-normal.woff2';
+import { noop } from '@tanstack/react-query';
 import { Asset } from 'expo-asset';
 import { faces, type Face, type FontName, type Script } from './faces';
 
@@ -16,11 +17,12 @@ const fonts: Record<FontName, { file: string; weight?: string }> = {
   NotoSansDevanagari_700Bold: { file: NotoSansDevanagari_700Bold },
 };
 
-// Declared but not loaded: the browser fetches a font when text first needs it, so an English
-// visit never waits for Devanagari.
 for (const [name, { file, weight }] of Object.entries(fonts)) {
   const source = `url("${Asset.fromModule(file).uri}")`;
-  document.fonts.add(new FontFace(name, source, { display: 'swap', weight }));
+  const font = new FontFace(name, source, { display: 'swap', weight });
+  document.fonts.add(font);
+  // The browser loads any other font when text first needs it, so English never downloads Devanagari.
+  if (Object.values(faces).some(({ latin }) => latin === name)) font.load().catch(noop);
 }
 
 export function fontFamily(face: Face, script: Script) {
