@@ -21,10 +21,15 @@ function createProject(preset, testPattern) {
   const babel = [babelJest, { ...options, plugins: ['./test/app/support/metro-syntax.cjs'] }];
   return {
     ...preset,
-    roots: ['<rootDir>/test/app', '<rootDir>/src'],
+    roots: ['<rootDir>/test/app'],
     testMatch: [testPattern],
     transform: { ...preset.transform, [SOURCE]: babel, '\\.mjs$': babel },
     transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED.join('|')})`],
+    // expo-router imports these native views, which the app never renders and jest-expo mocks slowly.
+    moduleNameMapper: {
+      '^@expo/ui/jetpack-compose$': '<rootDir>/test/app/support/empty-module.ts',
+      ...preset.moduleNameMapper,
+    },
     resolver: 'react-native-worklets/jest/resolver',
     setupFilesAfterEnv: ['<rootDir>/test/app/support/setup.ts'],
     // Time passes only when a test waits or says so, however busy the machine is.

@@ -1,8 +1,10 @@
 import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
+  resolve: { alias: { '@/': `${import.meta.dirname}/src/` } },
   test: {
     include: [
+      'src/**/*.test.ts',
       'core/src/**/*.test.ts',
       'server/src/**/*.test.ts',
       'tools/**/*.test.ts',

@@ -1,5 +1,5 @@
 import { before, DAY, HOUR } from '@dilasa/core/time';
-import { expect, it } from '@jest/globals';
+import { expect, it } from 'vitest';
 import { i18n } from '@/i18n/i18n';
 import { headlineOf } from './headline';
 

@@ -1,4 +1,4 @@
-import { expect, test } from '@jest/globals';
+import { expect, test } from 'vitest';
 import { hasPositionGap, insertMessage } from './message-pages';
 
 const createMessage = (position) => ({ id: `id-${position}`, position });

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { check } from '@dilasa/core/api';
-import { expect, it } from '@jest/globals';
+import { expect, it } from 'vitest';
 import { changeOf, changesAccess, profileForm, typedProfileOf } from './patient-form';
 
 const patient = {

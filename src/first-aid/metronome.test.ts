@@ -1,5 +1,5 @@
 import { BEAT_INTERVAL } from '@dilasa/core/training';
-import { afterEach, beforeEach, expect, jest, test } from '@jest/globals';
+import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import { startMetronome } from './metronome';
 
 const TEN_MINUTES = 600_000;
@@ -9,24 +9,26 @@ let beats;
 const noteBeat = () => beats.push(performance.now());
 
 beforeEach(() => {
+  vi.useFakeTimers();
   beats = [];
 });
 afterEach(() => {
-  jest.restoreAllMocks();
+  vi.restoreAllMocks();
+  vi.useRealTimers();
 });
 
 test('keeps 110 a minute for ten minutes, though every timer fires 40 ms late', () => {
   const onTime = setTimeout;
-  jest.spyOn(globalThis, 'setTimeout').mockImplementation((run, wait) => onTime(run, wait + 40));
+  vi.spyOn(globalThis, 'setTimeout').mockImplementation((run, wait) => onTime(run, wait + 40));
   startMetronome(noteBeat, silence);
-  jest.advanceTimersByTime(TEN_MINUTES);
+  vi.advanceTimersByTime(TEN_MINUTES);
   expect(beats).toHaveLength(1100);
 });
 
 test('falls into step with a sound that starts late and loops', () => {
   const soundStart = performance.now() + 200;
   startMetronome(noteBeat, () => Math.max(0, performance.now() - soundStart) % 6000);
-  jest.advanceTimersByTime(20_000);
+  vi.advanceTimersByTime(20_000);
 
   const beatsOfSound = beats.slice(2).map((time) => (time - soundStart) / BEAT_INTERVAL);
   expect(beatsOfSound).toHaveLength(35);
@@ -35,6 +37,6 @@ test('falls into step with a sound that starts late and loops', () => {
 
 test('stops when told to', () => {
   startMetronome(noteBeat, silence)();
-  jest.advanceTimersByTime(5000);
+  vi.advanceTimersByTime(5000);
   expect(beats).toHaveLength(1);
 });

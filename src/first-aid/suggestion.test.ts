@@ -1,4 +1,4 @@
-import { expect, test } from '@jest/globals';
+import { expect, test } from 'vitest';
 import { getSuggestedCardName } from './suggestion';
 
 test('stroke signs outrank chest pain, whose card advises aspirin', () => {

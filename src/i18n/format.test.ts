@@ -1,4 +1,4 @@
-import { expect, test } from '@jest/globals';
+import { expect, test } from 'vitest';
 import * as english from './en';
 import { createFormat } from './format';
 import * as hindi from './hi';

@@ -14,13 +14,11 @@ import { enIN } from 'date-fns/locale/en-IN';
 import { hi } from 'date-fns/locale/hi';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { formatNumber } from './format-number';
 import { i18n } from './i18n';
 import { shortName } from './names';
 
 const LOCALES = { en: enIN, hi };
-
-// Devices and prescriptions show Latin digits, so Hindi keeps them too.
-const indianNumber = new Intl.NumberFormat('en-IN', { maximumFractionDigits: 2 });
 
 // date-fns formats a Date in the device's time zone, so the programme's date and time are copied
 // into local Dates. They are separate because a daylight saving transition can skip a local hour.
@@ -70,7 +68,7 @@ export function createFormat(language: Language) {
 
   return {
     /** `1,00,000` */
-    number: (value: number) => indianNumber.format(value),
+    number: formatNumber,
     /** `8:42 am` */
     time,
     /** `7 Jan` */

@@ -1,8 +1,8 @@
 import { languages, type Language } from '@dilasa/core/people';
-import { getLocales } from 'expo-localization';
 import { z } from 'zod';
 import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
+import { getDeviceLanguages } from '@/platform/device-languages';
 import { onDevice } from '@/platform/on-device';
 
 export const themes = ['system', 'light', 'dark'] as const;
@@ -17,7 +17,7 @@ const preferencesSchema = z.object({
 type Preferences = z.infer<typeof preferencesSchema>;
 
 function defaults(): Preferences {
-  const spoken = getLocales().map(({ languageCode }) =>
+  const spoken = getDeviceLanguages().map((languageCode) =>
     languages.find((language) => language === languageCode),
   );
   const language = spoken.find(Boolean) ?? 'en';

@@ -1,5 +1,5 @@
 import { momentOn, shiftDay } from '@dilasa/core/time';
-import { expect, test } from '@jest/globals';
+import { expect, test } from 'vitest';
 import { layOut, nearestPoint } from './layout';
 import { line } from './shapes';
 

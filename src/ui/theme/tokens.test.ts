@@ -1,4 +1,4 @@
-import { expect, test } from '@jest/globals';
+import { expect, test } from 'vitest';
 import { palettes } from './tokens';
 
 function luminance(hex: string) {

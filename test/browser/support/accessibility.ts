@@ -4,7 +4,7 @@ import { expect, type Page } from '@playwright/test';
 const OPEN_SHEET = '[role="dialog"]';
 
 async function seriousViolations(page: Page) {
-  const axe = new AxeBuilder({ page }).setLegacyMode();
+  const axe = new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ['violations'] });
   // The page under an open sheet is dimmed on purpose, and cannot be reached.
   if (await page.locator(OPEN_SHEET).count()) axe.include(OPEN_SHEET);
   const { violations } = await axe.analyze();

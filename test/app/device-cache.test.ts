@@ -1,7 +1,7 @@
 import { DAY } from '@dilasa/core/time';
 import { expect, test } from '@jest/globals';
 import { dehydrate, QueryClient, QueryObserver } from '@tanstack/react-query';
-import { shouldDehydrateQuery } from './device-cache';
+import { shouldDehydrateQuery } from '@/api/device-cache';
 
 function createClientWithQuery(ageInDays) {
   const client = new QueryClient();

@@ -1,7 +1,7 @@
 import { expect, test } from '@jest/globals';
 import { parsePhone, toAsciiDigits } from '@dilasa/core/input';
 import fc from 'fast-check';
-import { maskPhone, namesCountry } from './phone-mask';
+import { maskPhone, namesCountry } from '@/ui/form/phone-mask';
 
 const keyByKey = (text: string) => [...text].reduce((shown, key) => maskPhone(shown + key), '');
 
