@@ -148,6 +148,20 @@ test('patients sort by worst open severity, then by count, then oldest first', a
   expect({ total, withAlerts }).toEqual({ total: 6, withAlerts: 5 });
 });
 
+test("a patient's top alert is the newest of the most severe open ones", async ({ team }) => {
+  await saveReadings(team.patient, reading('spo2', 85));
+  await acknowledge(team.cardiologist, (await groupsOf(team.cardiologist))[0]);
+  await saveReadings(
+    team.patient,
+    reading('glucose', 320, { takenAt: before(Date.now(), 2 * HOUR) }),
+    reading('glucose', 310, { takenAt: before(Date.now(), HOUR) }),
+    reading('glucose', 200),
+  );
+
+  const { items } = await team.cardiologist.call(patientsApi.list);
+  expect(items).toMatchObject([{ openAlerts: 3, topAlert: { value: 310 } }]);
+});
+
 test("a blood pressure group's worst alert is decided by its worse half", async ({ team }) => {
   await saveReadings(team.patient, bloodPressure(138, 118));
   await saveReadings(team.patient, bloodPressure(142, 85));

@@ -1,8 +1,9 @@
 import type { Alert, OffScaleReport } from '@dilasa/core/alerts';
 import { isInFuture, targetOf } from '@dilasa/core/readings';
-import { and, desc, eq, inArray, isNull } from 'drizzle-orm';
+import { and, desc, eq, isNull } from 'drizzle-orm';
 import type { Circle } from '../access/circle';
-import type { Db } from '../db/database';
+import { isInIds } from '../db/columns';
+import { prepared, type Db } from '../db/database';
 import { groupBy, only } from '../db/rows';
 import { invalid, Refused } from '../http/refusal';
 import type { Work } from '../work';
@@ -26,19 +27,23 @@ export async function reportOffScale(
   ]).then(only);
 }
 
-/** Unresolved reports by patient id, newest first. */
-export async function loadOffScaleReports(db: Db, patientIds: string[]) {
-  const reports = await db
+const unresolvedReports = prepared('unresolved_off_scale_reports', (db) =>
+  db
     .select()
     .from(alerts)
     .where(
       and(
-        inArray(alerts.patientId, patientIds),
+        isInIds(alerts.patientId),
         isUnresolved,
         eq(alerts.kind, 'off_range'),
         isNull(alerts.value),
       ),
     )
-    .orderBy(desc(alerts.takenAt));
+    .orderBy(desc(alerts.takenAt)),
+);
+
+/** Unresolved reports by patient id, newest first. */
+export async function loadOffScaleReports(db: Db, patientIds: string[]) {
+  const reports = await unresolvedReports(db).execute({ ids: patientIds });
   return groupBy(reports, ({ patientId }) => patientId);
 }

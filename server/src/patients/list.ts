@@ -1,9 +1,11 @@
 import { toAsciiDigits } from '@dilasa/core/input';
-import { and, count, eq, ilike, like, or, sql } from 'drizzle-orm';
+import type { User } from '@dilasa/core/people';
+import { and, count, desc, eq, ilike, like, or, sql } from 'drizzle-orm';
 import type { AcrossCircles } from '../access/policy';
 import { loadOffScaleReports } from '../alerts/off-scale';
 import { alerts, isUnresolved } from '../alerts/tables';
 import { urgency, waitsFor } from '../alerts/urgency';
+import { isInIds } from '../db/columns';
 import type { Db } from '../db/database';
 import { pageByRank } from '../db/paging';
 import { users } from '../people/tables';
@@ -22,6 +24,20 @@ function matching(search: string) {
   return and(...search.split(' ').map((word) => ilike(users.name, containing(word))));
 }
 
+const isOpenFor = (viewer: User) => and(isUnresolved, or(waitsFor(viewer), eq(alerts.kind, 'sos')));
+
+/** The newest of each patient's most urgent open alerts, by patient id. */
+async function loadTopAlerts(db: Db, viewer: User, patientIds: string[]) {
+  const topAlerts = await db
+    .selectDistinctOn([alerts.patientId])
+    .from(alerts)
+    .where(and(isInIds(alerts.patientId), isOpenFor(viewer)))
+    .orderBy(alerts.patientId, desc(urgency), desc(alerts.takenAt))
+    .execute({ ids: patientIds });
+  return new Map(topAlerts.map((alert) => [alert.patientId, alert]));
+}
+
+/** Ranks all the caller's patients, and loads vitals and alerts only for one page of them. */
 export async function listPatients(
   db: Db,
   { actor, scope }: AcrossCircles,
@@ -33,47 +49,39 @@ export async function listPatients(
       count: count().as('open_count'),
       urgency: sql`coalesce(max(${urgency}), 0)`.as('urgency'),
       since: sql`min(${alerts.createdAt})`.as('since'),
-      topId: sql`(array_agg(${alerts.id} order by ${urgency} desc, ${alerts.takenAt} desc))[1]`.as(
-        'top_id',
-      ),
     })
     .from(alerts)
-    .where(
-      and(
-        eq(alerts.patientId, patients.id),
-        isUnresolved,
-        or(waitsFor(actor), eq(alerts.kind, 'sos')),
-      ),
-    )
+    .where(and(eq(alerts.patientId, patients.id), isOpenFor(actor)))
     .as('open');
 
-  const rows = await db
+  const { items: rows, nextCursor } = await db
     .select({
       ...profileColumns,
       openAlerts: open.count,
-      topAlert: alerts,
       total: sql`count(*) over ()`.mapWith(Number),
-      withAlerts: sql`count(${open.topId}) over ()`.mapWith(Number),
+      withAlerts: sql`count(${open.since}) over ()`.mapWith(Number),
     })
     .from(patients)
     .innerJoin(users, eq(users.id, patients.id))
     .crossJoinLateral(open)
-    .leftJoin(alerts, eq(alerts.id, open.topId))
     .where(and(scope, search ? matching(search) : undefined))
     .orderBy(sql`${open.urgency} desc, ${open.count} desc, ${open.since}`, users.name, patients.id)
     .offset(page.offset)
-    .limit(page.limit);
+    .limit(page.limit)
+    .then(page.of);
 
   const ids = rows.map(({ id }) => id);
-  const [latestOf, offScale] = await Promise.all([
+  const [latestOf, topAlerts, offScale] = await Promise.all([
     latestVitals(db, ids),
+    loadTopAlerts(db, actor, ids),
     loadOffScaleReports(db, ids),
   ]);
-  const summaries = rows.map((row) => ({
+  const items = rows.map((row) => ({
     ...row,
     latest: latestOf(row.id),
+    topAlert: topAlerts.get(row.id) ?? null,
     offScaleAlerts: offScale.get(row.id) ?? [],
   }));
   const { total = 0, withAlerts = 0 } = rows[0] ?? {};
-  return { ...page.of(summaries), total, withAlerts };
+  return { items, nextCursor, total, withAlerts };
 }

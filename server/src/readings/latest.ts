@@ -4,7 +4,7 @@ import {
   toMeasurement,
   type LatestVitals,
 } from '@dilasa/core/readings';
-import { and, desc, eq, sql } from 'drizzle-orm';
+import { and, desc, eq, getTableName, sql } from 'drizzle-orm';
 import { isInIds } from '../db/columns';
 import { prepared, type Db } from '../db/database';
 import { groupBy } from '../db/rows';
@@ -12,19 +12,19 @@ import { patients } from '../patients/tables';
 import { isKeptReading, readings, readingTypeEnum } from './tables';
 
 const latestReadings = prepared('latest_readings', (db) => {
+  const { id, patientId, type, value, source, takenAt, finding } = readings;
+  const columns = { id, patientId, type, value, source, takenAt, finding };
   const newest = db
-    .select()
+    .select(columns)
     .from(readings)
-    .where(
-      and(eq(readings.patientId, patients.id), eq(readings.type, sql`each_type`), isKeptReading),
-    )
+    .where(and(eq(patientId, patients.id), eq(type, sql`each_type`), isKeptReading))
     // The tie-breaks keep the halves of a blood pressure together.
-    .orderBy(desc(readings.takenAt), desc(readings.receivedAt), readings.measurementId)
+    .orderBy(desc(takenAt), desc(readings.receivedAt), readings.measurementId)
     .limit(1)
-    .as('newest');
-  const { id, patientId, type, value, source, takenAt, finding } = newest;
+    // This alias keeps `columns` valid below. A subquery's own fields are proxies, and map slowly.
+    .as(getTableName(readings));
   return db
-    .select({ id, patientId, type, value, source, takenAt, finding })
+    .select(columns)
     .from(patients)
     .crossJoin(sql`unnest(${sql.param(readingTypes)}::${readingTypeEnum}[]) as each_type`)
     .crossJoinLateral(newest)
