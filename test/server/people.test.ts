@@ -130,6 +130,25 @@ test('deactivating a coach hands their patients over, closes their socket and en
   ]);
 });
 
+test("the staff list counts each member's patients across care teams", async ({ server, team }) => {
+  const otherCoach = await createStaff(server, 'coach');
+  const unassignedCoach = await createStaff(server, 'coach');
+  await enrol(server, team);
+  await enrol(server, { ...team, coach: otherCoach });
+
+  const { items } = await team.careManager.call(staffApi.list);
+
+  expect(Object.fromEntries(items.map(({ id, patientCount }) => [id, patientCount]))).toMatchObject(
+    {
+      [team.cardiologist.id]: 3,
+      [team.careManager.id]: 3,
+      [team.coach.id]: 2,
+      [otherCoach.id]: 1,
+      [unassignedCoach.id]: 0,
+    },
+  );
+});
+
 test('a patient and their caregiver can swap numbers', async ({ team }) => {
   const { careManager, patient, caregiver } = team;
   const swapped = { phone: caregiver.phone, caregiver: { name: 'Priya', phone: patient.phone } };

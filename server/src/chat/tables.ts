@@ -1,4 +1,4 @@
-import { integer, pgTable, primaryKey, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { index, integer, pgTable, primaryKey, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { instant } from '../db/columns';
 import { patientId } from '../patients/tables';
 import { userId } from '../people/tables';
@@ -13,7 +13,11 @@ export const messages = pgTable(
     text: text().notNull(),
     sentAt: instant().notNull(),
   },
-  (message) => [uniqueIndex('messages_in_order').on(message.patientId, message.position)],
+  (message) => [
+    uniqueIndex('messages_in_order').on(message.patientId, message.position),
+    // Lets an inbox count unread messages without visiting the table.
+    index('messages_with_sender').on(message.patientId, message.position, message.senderId),
+  ],
 );
 
 /** How far each person has read in each thread. */

@@ -21,7 +21,7 @@ const readUpTo = sql`coalesce(${readMarks.position}, 0)`.mapWith(Number);
 /** A subquery of `patients` joined with the reader's marks. */
 const unreadBy = (db: Db, reader: User) =>
   db
-    .select({ id: messages.id })
+    .select({ position: messages.position })
     .from(messages)
     .where(
       and(
@@ -71,7 +71,7 @@ export async function loadThread(db: Db, { actor, circle }: InCircle): Promise<T
   return only(await withLastMessages(db, rows));
 }
 
-export async function listThreads(db: Db, { actor, scope }: AcrossCircles, cursor?: string) {
+async function loadThreadPage(db: Db, { actor, scope }: AcrossCircles, cursor?: string) {
   const page = pageByRank(PAGE_SIZE, cursor);
   const { threads, last } = threadQuery(db, actor);
   const { items, nextCursor } = await threads
@@ -80,13 +80,24 @@ export async function listThreads(db: Db, { actor, scope }: AcrossCircles, curso
     .offset(page.offset)
     .limit(page.limit)
     .then(page.of);
-  const { unreadThreads } = await db
-    .select({ unreadThreads: count() })
+  return { items: await withLastMessages(db, items), nextCursor };
+}
+
+async function countUnreadThreads(db: Db, { actor, scope }: AcrossCircles): Promise<number> {
+  const rows = await db
+    .select({ threadCount: count() })
     .from(patients)
     .leftJoin(readMarks, markOf(actor))
-    .where(and(scope, exists(unreadBy(db, actor))))
-    .then(only);
-  return { items: await withLastMessages(db, items), nextCursor, unreadThreads };
+    .where(and(scope, exists(unreadBy(db, actor))));
+  return only(rows).threadCount;
+}
+
+export async function listThreads(db: Db, access: AcrossCircles, cursor?: string) {
+  const [page, unreadThreads] = await Promise.all([
+    loadThreadPage(db, access, cursor),
+    countUnreadThreads(db, access),
+  ]);
+  return { ...page, unreadThreads };
 }
 
 export async function markRead({ db, live }: Work, access: InCircle, seen: number) {

@@ -22,7 +22,12 @@ export const patients = pgTable(
   },
   (patient) => [
     index('patients_by_caregiver').on(patient.caregiverId),
-    index('patients_by_cardiologist').on(patient.cardiologistId),
+    // Serves a cardiologist's lists, and the staff list's count of each team's patients.
+    index('patients_by_care_team').on(
+      patient.cardiologistId,
+      patient.coachId,
+      patient.careManagerId,
+    ),
     index('patients_by_coach').on(patient.coachId),
     index('patients_by_care_manager').on(patient.careManagerId),
   ],

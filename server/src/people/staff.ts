@@ -1,5 +1,5 @@
 import { staffRoles, type NewStaff, type StaffRole, type User } from '@dilasa/core/people';
-import { and, eq, getTableColumns, inArray, sql } from 'drizzle-orm';
+import { and, count, eq, getTableColumns, inArray, sql, sum } from 'drizzle-orm';
 import { SEATS } from '../access/circle';
 import { audit } from '../audit/audit';
 import type { Db } from '../db/database';
@@ -22,14 +22,35 @@ export async function addStaff(
   return user;
 }
 
+/** Counts by care team first, which reads each patient once and not once for each role. */
+function selectCaseloads(db: Db) {
+  const seats = staffRoles.map((role) => SEATS[role]);
+  const teamSeats = db
+    .select({
+      staffId: sql`unnest(array[${sql.join(seats, sql`, `)}])`.as('staff_id'),
+      teamPatientCount: count().as('team_patient_count'),
+    })
+    .from(patients)
+    .groupBy(...seats)
+    .as('team_seats');
+  return db
+    .select({
+      staffId: teamSeats.staffId,
+      patientCount: sum(teamSeats.teamPatientCount).as('patient_count'),
+    })
+    .from(teamSeats)
+    .groupBy(({ staffId }) => staffId)
+    .as('caseloads');
+}
+
 export async function listStaff(db: Db, cursor: string | undefined) {
   const page = pageByRank(200, cursor);
-  // One count a role reads only that role's index, where an OR would read the table.
-  const countsByRole = staffRoles.map((role) => db.$count(patients, eq(SEATS[role], users.id)));
-  const patientCount = sql.join(countsByRole, sql` + `).mapWith(Number);
+  const caseloads = selectCaseloads(db);
+  const patientCount = sql`coalesce(${caseloads.patientCount}, 0)`.mapWith(Number);
   const rows = await db
     .select({ ...getTableColumns(users), patientCount })
     .from(users)
+    .leftJoin(caseloads, eq(caseloads.staffId, users.id))
     .where(and(inArray(users.role, staffRoles), isActiveUser))
     .orderBy(users.name, users.id)
     .offset(page.offset)
