@@ -77,10 +77,10 @@ export async function listPatients(
     loadOffScaleReports(db, ids),
   ]);
   const items = rows.map((row) => ({
-    ...row,
     latest: latestOf(row.id),
     topAlert: topAlerts.get(row.id) ?? null,
     offScaleAlerts: offScale.get(row.id) ?? [],
+    ...row,
   }));
   const { total = 0, withAlerts = 0 } = rows[0] ?? {};
   return { items, nextCursor, total, withAlerts };

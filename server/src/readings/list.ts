@@ -5,7 +5,8 @@ import { pageByTime } from '../db/paging';
 import type { Work } from '../work';
 import { isKeptReading, readings, type ReadingRow } from './tables';
 
-export const toReading = (row: ReadingRow): Reading => ({ ...row, unit: UNITS[vitalOf(row.type)] });
+// The spread comes last because Node 20 is slow to add a property after one.
+export const toReading = (row: ReadingRow): Reading => ({ unit: UNITS[vitalOf(row.type)], ...row });
 
 export async function listReadings(
   { db, now }: Work,
