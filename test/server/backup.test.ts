@@ -3,12 +3,13 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
+import { historyApi } from '@dilasa/core/history';
 import { incidentsApi, SOS_TIMING } from '@dilasa/core/incidents';
 import { readingsApi } from '@dilasa/core/readings';
 import { expect, onTestFinished } from 'vitest';
 import { clientOf } from '../support/client';
 import { createScratchDatabase } from '../support/database';
-import { bloodPressure, reading, saveReadings } from '../support/readings';
+import { bloodPressure, daysAgo, reading, saveReadings } from '../support/readings';
 import { startTestServer } from '../support/server';
 import { sendSos } from '../support/sos';
 import { test } from './fixtures';
@@ -47,4 +48,18 @@ test('a dump restores into a working server', async ({ server, team }) => {
   await restored.delivered();
   const templates = restored.sms.to(team.caregiver.phone).map(({ template }) => template);
   expect(templates.sort()).toEqual(['critical_alert', 'sos']);
+});
+
+test('a restored database keeps its hourly heart-rate summary up to date', async ({
+  server,
+  team,
+}) => {
+  await saveReadings(team.patient, reading('heart_rate', 70, daysAgo(1)));
+
+  const restored = await startRestoredServer(server.databaseUrl);
+  const patient = clientOf(restored.url, team.patient.token);
+  await saveReadings(patient, reading('heart_rate', 80));
+
+  const history = await patient.call(historyApi.get, { query: { vital: 'heart_rate', days: 7 } });
+  expect(history).toMatchObject({ count: 2, average: { value: 75 } });
 });

@@ -1,4 +1,5 @@
 import { historyApi } from '@dilasa/core/history';
+import { readingsApi } from '@dilasa/core/readings';
 import { before, elapsed, HOUR, MINUTE } from '@dilasa/core/time';
 import { expect } from 'vitest';
 import { bloodPressure, daysAgo, reading, saveReadings, setRanges } from '../support/readings';
@@ -104,4 +105,25 @@ test('a weight from before any target is not counted as in range', async ({ team
   await saveReadings(team.patient, reading('weight', 82, daysAgo(30)), reading('weight', 74.5));
   await setRanges(team, { weight: { min: 65, max: 75 } });
   expect(await historyOf(team, 'weight')).toMatchObject({ count: 2, inRange: 1 });
+});
+
+test("deleting an hour's only heart rate empties the history", async ({ team }) => {
+  const heartRate = reading('heart_rate', 70);
+  await saveReadings(team.patient, heartRate);
+
+  await team.patient.call(readingsApi.remove, { params: { id: heartRate.id } });
+
+  expect(await historyOf(team, 'heart_rate')).toMatchObject({ count: 0, average: null });
+});
+
+test('a heart rate that an operator deletes in SQL leaves the figures', async ({
+  server,
+  team,
+}) => {
+  const deleted = reading('heart_rate', 100);
+  await saveReadings(team.patient, deleted, reading('heart_rate', 70));
+
+  await server.query('delete from readings where id = $1', [deleted.id]);
+
+  expect(await historyOf(team, 'heart_rate')).toMatchObject({ count: 1, average: { value: 70 } });
 });

@@ -3,14 +3,27 @@ import { toMeasurement, typesOf, type Vital } from '@dilasa/core/readings';
 import { before, DAY, elapsed } from '@dilasa/core/time';
 import { and, desc, eq, gte, lt, sql, type SQL } from 'drizzle-orm';
 import type { Db } from '../db/database';
-import { keptReadingsOf, readings } from '../readings/tables';
-import { getPointColumns, type PointRow } from './point-columns';
-import { SLICES, type Slice, type Span } from './slices';
+import { keptReadingsOf, readings, type ReadingRow } from '../readings/tables';
+import type { Series, Span } from './series';
+import { MAX_SLICES, selectExtremeIds } from './slices';
 
 /** With more measurements than this, a chart shows each slice's trough and peak. */
-const MOST_SHOWN_WHOLE = 2 * SLICES;
+export const MAX_UNTHINNED_POINTS = 2 * MAX_SLICES;
 
 const RECENT = 3 * DAY;
+
+const pointColumns = {
+  id: readings.id,
+  measurementId: readings.measurementId,
+  type: readings.type,
+  value: readings.value,
+  source: readings.source,
+  takenAt: readings.takenAt,
+  receivedAt: readings.receivedAt,
+  outOfRange: readings.outOfRange,
+  finding: readings.finding,
+};
+type PointRow = Pick<ReadingRow, keyof typeof pointColumns>;
 
 /** Oldest first. A row may be given twice. */
 export function toPoints(rows: PointRow[]): Point[] {
@@ -25,9 +38,9 @@ export function toPoints(rows: PointRow[]): Point[] {
         ? [first, second].filter(({ outOfRange }) => outOfRange)
         : [first].filter(({ finding }) => finding);
       return {
-        ...toMeasurement(second ? [first, second] : [first], first.finding),
         receivedAt: first.receivedAt,
         flagged: flagged.map(({ type }) => type),
+        ...toMeasurement(second ? [first, second] : [first], first.finding),
       };
     });
 }
@@ -39,19 +52,9 @@ const isInSpan = ({ patientId, from, to }: Span, vital: Vital) =>
     lt(readings.takenAt, to),
   );
 
-export async function needsThinning(db: Db, span: Span, vital: Vital): Promise<boolean> {
-  const excessRows = await db
-    .select({ takenAt: readings.takenAt })
-    .from(readings)
-    .where(isInSpan(span, vital))
-    .offset(MOST_SHOWN_WHOLE * typesOf(vital).length)
-    .limit(1);
-  return excessRows.length > 0;
-}
-
 const newestFirst = (db: Db, span: Span, vital: Vital, which?: SQL) =>
   db
-    .select(getPointColumns(readings))
+    .select(pointColumns)
     .from(readings)
     .where(and(isInSpan(span, vital), which))
     .orderBy(desc(readings.takenAt), desc(readings.receivedAt), readings.measurementId);
@@ -64,7 +67,7 @@ function selectBothHalves(db: Db, patientId: string, halves: PointRow[]) {
   const matchesAnyHalf = (key: 'takenAt' | 'measurementId') =>
     sql`${readings[key]} = any(${sql.param(halves.map((half) => half[key]))})`;
   return db
-    .select(getPointColumns(readings))
+    .select(pointColumns)
     .from(readings)
     .where(
       and(
@@ -75,16 +78,24 @@ function selectBothHalves(db: Db, patientId: string, halves: PointRow[]) {
     );
 }
 
+async function loadExtremes(db: Db, span: Span, vital: Vital, series: Series) {
+  const extremes = await db
+    .select(pointColumns)
+    .from(readings)
+    .where(sql`${readings.id} = any(array${selectExtremeIds(db, series, span)})`)
+    .orderBy(readings.takenAt);
+  return vital === 'blood_pressure' ? selectBothHalves(db, span.patientId, extremes) : extremes;
+}
+
 /** The extremes, with the latest measurement and those lately typed, which may need correcting. */
-export async function thinnedPoints(db: Db, span: Span, vital: Vital, slices: Slice[]) {
+export async function thinnedPoints(db: Db, span: Span, vital: Vital, seriesList: Series[]) {
   const typeCount = typesOf(vital).length;
-  const extremes = slices.flatMap(({ trough, peak }) => [trough, peak]);
   const lately = { ...span, from: before(span.to, RECENT) };
 
   const rows = await Promise.all([
-    vital === 'blood_pressure' ? selectBothHalves(db, span.patientId, extremes) : extremes,
+    ...seriesList.map((series) => loadExtremes(db, span, vital, series)),
     newestFirst(db, span, vital).limit(typeCount),
-    newestFirst(db, lately, vital, eq(readings.source, 'manual')).limit(SLICES * typeCount),
+    newestFirst(db, lately, vital, eq(readings.source, 'manual')).limit(MAX_SLICES * typeCount),
   ]);
   return toPoints(rows.flat());
 }

@@ -1,98 +1,46 @@
-import type { Range, ReadingType } from '@dilasa/core/readings';
-import { after, elapsed } from '@dilasa/core/time';
-import { and, count, desc, eq, gte, lt, sql, type SQLWrapper } from 'drizzle-orm';
+import { elapsed, HOUR } from '@dilasa/core/time';
+import { and, desc, eq, max, min, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import type { PgColumn } from 'drizzle-orm/pg-core';
 import type { Db } from '../db/database';
-import { keptReadingsOf, readings } from '../readings/tables';
-import { getPointColumns } from './point-columns';
+import { isInInterval, type Series, type Span } from './series';
 
 /** About one for every two points of a phone's chart. */
-export const SLICES = 150;
+export const MAX_SLICES = 150;
 
-// PostgreSQL runs this query on one core, so concurrent queries divide the scan of a dense span.
-const SLICES_PER_QUERY = SLICES / 2;
-
-export interface Span {
-  patientId: string;
-  from: string;
-  to: string;
-}
-
-const { takenAt, value, finding } = readings;
-
-/** Reads the slices between `edges`. All but each trough and peak come from the index alone. */
-function selectSlices(
-  db: Db,
-  patientId: string,
-  edges: string[],
-  type: ReadingType,
-  mustLieIn?: Range,
-) {
-  const slices = sql`unnest(
-    ${sql.param(edges.slice(0, -1))}::timestamptz[], ${sql.param(edges.slice(1))}::timestamptz[]
-  ) as slice (starts, ends)`;
-  const inSlice = and(
-    keptReadingsOf(patientId, [type]),
-    gte(takenAt, sql`slice.starts`),
-    lt(takenAt, sql`slice.ends`),
+/** Divides `span` into slices of whole hours, and selects the ids of each one's trough and peak. */
+export function selectExtremeIds(db: Db, series: Series, { from, to }: Span) {
+  const hourCount = elapsed(from, to) / HOUR;
+  const hoursPerSlice = Math.ceil(hourCount / MAX_SLICES);
+  // The planner counts a series of integers, but assumes 1,000 rows for one of timestamps.
+  const slices = sql`generate_series(0, ${hourCount - 1}, ${hoursPerSlice}) as first_hour`;
+  const toInstant = (hour: SQL) => sql`${from}::timestamptz + ${hour} * interval '1 hour'`;
+  const isInSlice = isInInterval(
+    series,
+    toInstant(sql`first_hour`),
+    toInstant(sql`least(first_hour + ${hoursPerSlice}, ${hourCount})`),
   );
 
-  const outside = mustLieIn
-    ? sql`count(*) filter (where ${finding} is not null or ${value} not between ${mustLieIn.min} and ${mustLieIn.max})`
-    : count(finding);
-  const totals = db
+  const extremes = db
     .select({
-      count: count().as('count'),
-      outside: outside.mapWith(Number).as('outside'),
-      sum: sql<number>`sum(${value})`.as('sum'),
-      lowest: sql`min(${value})`.as('lowest'),
-      highest: sql`max(${value})`.as('highest'),
+      lowest: min(series.minValue).as('lowest'),
+      highest: max(series.maxValue).as('highest'),
     })
-    .from(readings)
-    .where(inSlice)
-    .as('totals');
+    .from(series.table)
+    .where(isInSlice)
+    .as('extremes');
 
-  const readingOf = (extreme: SQLWrapper) =>
+  const selectLastId = (idColumn: PgColumn, valueColumn: PgColumn, value: SQLWrapper) =>
     db
-      .select(getPointColumns(readings))
-      .from(readings)
-      .where(and(inSlice, eq(value, extreme)))
-      .orderBy(desc(takenAt))
+      .select({ id: idColumn })
+      .from(series.table)
+      .where(and(isInSlice, eq(valueColumn, value)))
+      .orderBy(desc(series.startAt))
       .limit(1);
-  const trough = readingOf(totals.lowest).as('trough');
-  const peak = readingOf(totals.highest).as('peak');
+  const troughId = selectLastId(series.minReadingId, series.minValue, extremes.lowest);
+  const peakId = selectLastId(series.maxReadingId, series.maxValue, extremes.highest);
 
   return db
-    .select({
-      count: totals.count,
-      outside: totals.outside,
-      sum: totals.sum,
-      trough: getPointColumns(trough),
-      peak: getPointColumns(peak),
-    })
+    .select({ id: sql`unnest(array[${troughId}, ${peakId}])` })
     .from(slices)
-    .crossJoinLateral(totals)
-    .crossJoinLateral(trough)
-    .crossJoinLateral(peak);
+    .crossJoinLateral(extremes);
 }
-
-/** Cuts a span into equal slices, with the totals, trough and peak of each that holds a reading. */
-export async function loadSlices(
-  db: Db,
-  span: Span,
-  sliceCount: number,
-  type: ReadingType,
-  mustLieIn?: Range,
-) {
-  const length = elapsed(span.from, span.to) / sliceCount;
-  const edges = Array.from({ length: sliceCount + 1 }, (_, index) =>
-    after(span.from, index * length),
-  );
-  const queries = [];
-  for (let index = 0; index < sliceCount; index += SLICES_PER_QUERY) {
-    const queryEdges = edges.slice(index, index + SLICES_PER_QUERY + 1);
-    queries.push(selectSlices(db, span.patientId, queryEdges, type, mustLieIn));
-  }
-  return (await Promise.all(queries)).flat();
-}
-
-export type Slice = Awaited<ReturnType<typeof loadSlices>>[number];
