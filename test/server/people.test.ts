@@ -67,6 +67,16 @@ test('patients are found by words of a name or part of a phone, as people type t
   expect(await namesSeenBy(team.coach, { search: '%' })).toEqual([]);
 });
 
+test('the patient list pages through every patient once', async ({ server, team }) => {
+  await Promise.all(Array.from({ length: 25 }, () => enrol(server, team, { caregiver: null })));
+
+  const first = await team.coach.call(patientsApi.list);
+  const second = await team.coach.call(patientsApi.list, { query: { cursor: first.nextCursor } });
+
+  expect(second).toMatchObject({ items: [{}], total: 26, nextCursor: null });
+  expect(new Set([...first.items, ...second.items].map(({ id }) => id)).size).toBe(26);
+});
+
 test('a cardiologist taken off a team hears nothing more on a socket that is already open', async ({
   server,
   team,

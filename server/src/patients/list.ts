@@ -13,7 +13,8 @@ import { latestVitals } from '../readings/latest';
 import { profileColumns } from './load';
 import { patients } from './tables';
 
-const PAGE_SIZE = 50;
+/** Half the usual page, because a row with its six vitals and top alert is about 2 KB. */
+const PAGE_SIZE = 25;
 
 const containing = (text: string) => `%${text.replace(/[\\%_]/g, '\\$&')}%`;
 
