@@ -131,17 +131,35 @@ test('a full diary puts the consult outside usual hours, and the care manager is
   expect(await eventsTold(server, team.careManager)).toEqual(['out_of_hours']);
 });
 
-test('alerts share one consult when no slot is free within 48 hours', async ({ server, team }) => {
-  await server.query(
+/** Fills the cardiologist's calendar for the next three days. */
+const fillCalendar = (server, { patient, cardiologist }) =>
+  server.query(
     `insert into appointments (patient_id, kind, host_id, start_at, end_at, origin)
     values ($1, 'clinic', $2, $3, $3::timestamptz + interval '3 days', 'by_hand')`,
-    [team.patient.id, team.cardiologist.id, server.clock.now()],
+    [patient.id, cardiologist.id, server.clock.now()],
   );
+
+test('alerts share one consult when no slot is free within 48 hours', async ({ server, team }) => {
+  await fillCalendar(server, team);
 
   await saveReadings(team.patient, bloodPressure(190, 110));
   await saveReadings(team.patient, bloodPressure(195, 110));
 
   expect(await alertConsults(server, team.patient)).toHaveLength(1);
+});
+
+test('an overflow consult still covers new alerts once it is marked as followed up', async ({
+  server,
+  team,
+}) => {
+  await fillCalendar(server, team);
+  await saveReadings(team.patient, bloodPressure(190, 110));
+  const [{ id }] = await alertConsults(server, team.patient);
+  await team.careManager.call(appointmentsApi.followUp, { params: { id } });
+
+  await saveReadings(team.patient, bloodPressure(195, 110));
+
+  expect(await alertConsults(server, team.patient)).toMatchObject([{ id, needsFollowUp: false }]);
 });
 
 test('a consult that was postponed past 48 hours does not cover a new alert', async ({

@@ -47,3 +47,18 @@ test('heart rates stored before the hourly summary count in the history', async 
 
   expect(history).toMatchObject({ count: 3, inRange: 2, average: { value: 90 } });
 });
+
+test('a stored consult that awaits follow-up after an alert is marked as overflow', async () => {
+  const { server } = await upgradeFrom(
+    '0012_reading_type_enum',
+    `insert into appointments (patient_id, kind, host_id, start_at, end_at, origin, needs_follow_up)
+    select '${PATIENT.id}', 'teleconsult', '${STAFF_ID}', now() + delay,
+      now() + delay + interval '15 minutes', 'alert', needs_follow_up
+    from (values (interval '3 days', true), (interval '9 days', false)) consults (delay, needs_follow_up)`,
+  );
+
+  expect(await server.query('select is_overflow from appointments order by start_at')).toEqual([
+    { is_overflow: true },
+    { is_overflow: false },
+  ]);
+});

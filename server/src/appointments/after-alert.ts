@@ -37,6 +37,7 @@ async function bookBy(work: Work, circle: Circle, deadline: string) {
     kind: 'teleconsult',
     origin: 'alert',
     needsFollowUp,
+    isOverflow: !inTime,
   });
   if (needsFollowUp) await tell(work, circle, [circle.seats.care_manager], 'out_of_hours', consult);
 }

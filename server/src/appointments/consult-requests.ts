@@ -24,12 +24,7 @@ const selectCoveringConsults = (db: Db, window: Record<keyof ConsultWindow, SQLW
         eq(appointments.kind, 'teleconsult'),
         notInArray(appointments.status, ['cancelled', 'missed']),
         gte(appointments.startAt, window.alertedAt),
-        // A full calendar can push an earlier alert's consult past this deadline. One that the
-        // care manager has moved there has no `needsFollowUp`, and does not cover a new alert.
-        or(
-          lte(appointments.startAt, window.deadline),
-          and(eq(appointments.origin, 'alert'), appointments.needsFollowUp),
-        ),
+        or(lte(appointments.startAt, window.deadline), appointments.isOverflow),
       ),
     );
 

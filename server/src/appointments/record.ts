@@ -40,6 +40,7 @@ export const rescheduledTo = (slot: Slot): Partial<AppointmentRow> => ({
   patientJoinedAt: null,
   hostJoinedAt: null,
   needsFollowUp: false,
+  isOverflow: false,
 });
 
 /** Closes the sockets in a call's room. Whoever still belongs there is let in again. */

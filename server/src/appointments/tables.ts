@@ -31,6 +31,8 @@ export const appointments = pgTable(
     patientJoinedAt: instant(),
     hostJoinedAt: instant(),
     needsFollowUp: boolean().notNull().default(false),
+    /** An alert's consult that a full calendar put past its deadline. Rescheduling clears this. */
+    isOverflow: boolean().notNull().default(false),
   },
   (appointment) => [
     index('appointments_by_patient').on(appointment.patientId, appointment.startAt),
