@@ -6810,6 +6810,14 @@ components:
                 anyOf:
                   - $ref: "#/components/schemas/Person"
                   - type: "null"
+              trigger:
+                anyOf:
+                  - type: string
+                    enum:
+                      - manual
+                      - fall
+                      - erratic_hr
+                  - type: "null"
             required:
               - kind
               - at

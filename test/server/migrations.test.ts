@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { historyApi } from '@dilasa/core/history';
+import { incidentsApi } from '@dilasa/core/incidents';
 import { expect, onTestFinished, test } from 'vitest';
 import { createScratchDatabase } from '../support/database';
 import { migrateTo } from '../support/migrations';
@@ -61,4 +62,19 @@ test('a stored consult that awaits follow-up after an alert is marked as overflo
     { is_overflow: true },
     { is_overflow: false },
   ]);
+});
+
+test("a stored incident's opening entry gets the incident's trigger", async () => {
+  const id = randomUUID();
+  const { patient } = await upgradeFrom(
+    '0012_reading_type_enum',
+    `insert into incidents (id, patient_id, trigger, status, created_at, deadline)
+    values ('${id}', '${PATIENT.id}', 'manual', 'raised', now(), now());
+    insert into timeline_entries (incident_id, kind, at)
+    values ('${id}', 'opened', now()), ('${id}', 'repeated', now())`,
+  );
+
+  const { timeline } = await patient.call(incidentsApi.get, { params: { id } });
+
+  expect(timeline).toMatchObject([{ trigger: 'manual' }, { trigger: null }]);
 });

@@ -105,6 +105,38 @@ test('another SOS joins the live incident, raises it, and is not raised anew by 
   expect(await sendSos(team.patient, { id })).toMatchObject({ id: fall.id, status: 'closed' });
 });
 
+test('a fall that raises a manual countdown is notified as a fall', async ({ server, team }) => {
+  await sendSos(team.patient, { status: 'countdown' });
+
+  await sendSos(team.patient, { trigger: 'fall' });
+
+  expect(await server.notified(team.careManager)).toMatchObject([{ trigger: 'fall' }]);
+});
+
+test.for([
+  ['manual', 'fall', 'fall'],
+  ['fall', 'manual', 'fall'],
+  ['erratic_hr', 'fall', 'erratic_hr'],
+])(
+  'after %s and then %s, the trigger is %s and the timeline has both',
+  async ([firstTrigger, secondTrigger, expectedTrigger], { team }) => {
+    await sendSos(team.patient, { trigger: firstTrigger, status: 'raised' });
+
+    await sendSos(team.patient, { trigger: secondTrigger });
+
+    expect(await incidentsOf(team.careManager)).toMatchObject([
+      {
+        trigger: expectedTrigger,
+        timeline: [
+          { kind: 'opened', trigger: firstTrigger },
+          { kind: 'raised', trigger: null },
+          { kind: 'repeated', trigger: secondTrigger },
+        ],
+      },
+    ]);
+  },
+);
+
 test('a fresh location replaces the last known one, and never the reverse', async ({ team }) => {
   const lastKnown = { lat: 1, lng: 1, locatedAt: before(Date.now(), HOUR) };
   const incident = await sendSos(team.patient, lastKnown);

@@ -62,6 +62,7 @@ export const incidentSchema = z.object({
   id: idSchema,
   patientId: idSchema,
   patientName: z.string(),
+  /** Of the first SOS, except that a fall replaces `manual`. */
   trigger: z.enum(incidentTriggers),
   status: z.enum(incidentStatuses),
   symptoms: z.array(z.string()),
@@ -80,7 +81,13 @@ export const incidentSchema = z.object({
   outcome: z.string().nullable(),
   /** Oldest first. A ticked protocol step is an entry of its own kind. */
   timeline: z.array(
-    z.object({ kind: z.enum(timelineKinds), at: instantSchema, by: personSchema.nullable() }),
+    z.object({
+      kind: z.enum(timelineKinds),
+      at: instantSchema,
+      by: personSchema.nullable(),
+      /** Of the SOS behind an `opened` or `repeated` entry, if it was recorded. */
+      trigger: z.enum(incidentTriggers).nullish(),
+    }),
   ),
   /** Grows with each change, so that a late answer never replaces a newer event. */
   revision: z.number(),

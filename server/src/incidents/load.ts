@@ -26,9 +26,9 @@ const incidentById = prepared('incident_by_id', (db) =>
 );
 
 const entriesByIncidentIds = prepared('timeline_entries_by_incident_ids', (db) => {
-  const { incidentId, kind, at, byId, position } = timelineEntries;
+  const { incidentId, kind, at, byId, trigger, position } = timelineEntries;
   return db
-    .select({ incidentId, kind, at, by: users })
+    .select({ incidentId, kind, at, trigger, by: users })
     .from(timelineEntries)
     .leftJoin(users, eq(users.id, byId))
     .where(isInIds(incidentId))

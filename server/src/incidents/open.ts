@@ -8,7 +8,7 @@ import type { Work } from '../work';
 import { loadIncident } from './load';
 import { restartPaging } from './paging';
 import { raise } from './raise';
-import { addDetails, addToTimeline, publishIncident } from './record';
+import { addDetails, addToTimeline, publishIncident, updateIncident } from './record';
 import { incidents, isLiveIncident, timelineEntries, type IncidentRow } from './tables';
 
 export async function findLiveIncident({ db }: Work, { patientId }: Circle) {
@@ -32,7 +32,7 @@ export async function startCountdown(
       .values({ ...cause, patientId, status: 'countdown', createdAt: work.now, deadline })
       .returning()
       .execute(),
-    addToTimeline(work, cause.id, { kind: 'opened', sosId: cause.id }),
+    addToTimeline(work, cause.id, { kind: 'opened', sosId: cause.id, trigger: cause.trigger }),
   ]);
   return only(rows);
 }
@@ -56,7 +56,11 @@ async function startOrJoin(work: Work, circle: Circle, { id, trigger }: Sos): Pr
   if (replayed) return replayed;
   if (!live) return startCountdown(work, circle, { id, trigger, spell: null });
 
-  await addToTimeline(work, live.id, { kind: 'repeated', sosId: id });
+  await addToTimeline(work, live.id, { kind: 'repeated', sosId: id, trigger });
+  // Alarms and first aid follow the incident's trigger. `erratic_hr` stays, as its rule reads it.
+  if (trigger === 'fall' && live.trigger === 'manual') {
+    await updateIncident(work, live.id, { trigger });
+  }
   // Phone and server can each notice the same heart rates, which is no second call for help.
   const isSameSpell = trigger === 'erratic_hr' && live.trigger === trigger;
   if (live.status !== 'countdown') await restartPaging(work, circle, live);

@@ -28,7 +28,7 @@ export const updateIncident = (
 export async function addToTimeline(
   { db, now }: Work,
   incidentId: string,
-  entry: Pick<typeof timelineEntries.$inferInsert, 'kind' | 'byId' | 'sosId'>,
+  entry: Pick<typeof timelineEntries.$inferInsert, 'kind' | 'byId' | 'sosId' | 'trigger'>,
 ): Promise<void> {
   await db.insert(timelineEntries).values({ ...entry, incidentId, at: now });
 }

@@ -70,6 +70,7 @@ export const timelineEntries = pgTable(
     byId: userId(),
     /** The id of the SOS behind an `opened` or `repeated` entry, by which a replay is known. */
     sosId: uuid().unique('timeline_entries_one_an_sos'),
+    trigger: text({ enum: incidentTriggers }),
   },
   (entry) => [index('timeline_entries_by_incident').on(entry.incidentId)],
 );
