@@ -1,10 +1,10 @@
 import { appointmentsApi } from '@dilasa/core/appointments';
 import { patientsApi } from '@dilasa/core/patients';
-import { DAY, elapsed } from '@dilasa/core/time';
+import { DAY, elapsed, MINUTE, SECOND } from '@dilasa/core/time';
 import { bookRequestedConsults } from '@dilasa/server/appointments/after-alert';
 import { lockDiaries } from '@dilasa/server/appointments/diary';
 import { transact } from '@dilasa/server/work';
-import { expect } from 'vitest';
+import { expect, onTestFinished } from 'vitest';
 import {
   appointmentsOf,
   book,
@@ -176,19 +176,53 @@ test('a consult that was postponed past 48 hours does not cover a new alert', as
   expect(await alertConsults(server, patient)).toHaveLength(2);
 });
 
+/** Makes every booking for `patient` fail, until `stop` is called or the test ends. */
+async function failBookings(server, patient) {
+  // A sequence counts the attempts, because a rollback does not undo `nextval`.
+  await server.query(
+    `create sequence booking_attempts;
+    alter table appointments add constraint simulated_failure
+    check (patient_id <> '${patient.id}' or nextval('booking_attempts') < 0) not valid`,
+  );
+  const stop = () => server.query('drop sequence if exists booking_attempts cascade');
+  onTestFinished(stop);
+  return {
+    stop,
+    async countAttempts() {
+      const [{ count }] = await server.query(
+        'select last_value::int as count from booking_attempts',
+      );
+      return count;
+    },
+  };
+}
+
 test('a consult request that fails is retried, and delays no other', async ({ server, team }) => {
   const other = await createCareTeam(server);
-  await server.query(
-    `alter table appointments add constraint simulated_failure
-    check (patient_id <> '${team.patient.id}') not valid`,
-  );
+  const failure = await failBookings(server, team.patient);
   await saveReadings(team.patient, bloodPressure(190, 110));
   await saveReadings(other.patient, bloodPressure(190, 110));
   expect(await alertConsults(server, team.patient)).toEqual([]);
   expect(await alertConsults(server, other.patient)).toHaveLength(1);
 
-  await server.query('alter table appointments drop constraint simulated_failure');
+  await failure.stop();
+  await server.pass(MINUTE);
   expect(await alertConsults(server, team.patient)).toHaveLength(1);
+});
+
+test('a consult request that keeps failing is retried with backoff', async ({ server, team }) => {
+  const failure = await failBookings(server, team.patient);
+  await saveReadings(team.patient, bloodPressure(190, 110));
+
+  for (let second = 0; second < 60; second++) {
+    await bookRequestedConsults(server.services);
+    server.clock.advance(SECOND);
+  }
+
+  // Due at 0, 2, 6, 14 and 30 seconds. The server's own worker can duplicate an attempt.
+  const attemptCount = await failure.countAttempts();
+  expect(attemptCount).toBeGreaterThanOrEqual(5);
+  expect(attemptCount).toBeLessThanOrEqual(12);
 });
 
 test('readings and an SOS go through while the diaries are held', async ({

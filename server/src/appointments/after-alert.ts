@@ -7,7 +7,8 @@ import {
   WAKING_HOURS,
   WORKING_HOURS,
 } from '@dilasa/core/appointments';
-import { eq } from 'drizzle-orm';
+import { after, MINUTE, SECOND } from '@dilasa/core/time';
+import { eq, isNull, lte, or } from 'drizzle-orm';
 import { circleOf, type Circle } from '../access/circle';
 import { startPolling } from '../jobs/polling';
 import type { Services } from '../services';
@@ -15,12 +16,14 @@ import { transact, type Work } from '../work';
 import { needsConsult } from './consult-requests';
 import { bookedDuring, firstFreeSlot, lockDiaries, partyFor } from './diary';
 import { insertAppointment, tell } from './record';
-import { consultRequests } from './tables';
+import { consultRequests, type ConsultRequest } from './tables';
 
 const POLL_INTERVAL_MS = 1000;
 
 /** Bounds a poll, which a shutdown waits for. */
 const BATCH_SIZE = 100;
+
+const MAX_RETRY_DELAY = 5 * MINUTE;
 
 async function bookBy(work: Work, circle: Circle, deadline: string) {
   const party = partyFor(circle, 'teleconsult');
@@ -55,17 +58,31 @@ async function processRequest(work: Work, id: string) {
   await bookBy(work, circle, alertConsultDeadline(request.alertedAt));
 }
 
-/** Processes the oldest requests, one transaction each. `sweepOf` would lock the patient. */
+async function scheduleRetry({ database, clock }: Services, request: ConsultRequest) {
+  const failureCount = request.failureCount + 1;
+  const delay = Math.min(2 ** failureCount * SECOND, MAX_RETRY_DELAY);
+  await database.db
+    .update(consultRequests)
+    .set({ failureCount, retryAt: after(clock.now(), delay) })
+    .where(eq(consultRequests.id, request.id));
+}
+
+/** Processes the oldest due requests, one transaction each. `sweepOf` would lock the patient. */
 export async function bookRequestedConsults(services: Services): Promise<void> {
+  const { retryAt, alertedAt } = consultRequests;
   const requests = await services.database.db
-    .select({ id: consultRequests.id })
+    .select()
     .from(consultRequests)
-    .orderBy(consultRequests.alertedAt)
+    .where(or(isNull(retryAt), lte(retryAt, services.clock.now())))
+    .orderBy(alertedAt)
     .limit(BATCH_SIZE);
-  for (const { id } of requests) {
-    await transact(services, (work) => processRequest(work, id)).catch((err: unknown) =>
-      services.log.error({ err }, 'A consult request failed, and stays queued'),
-    );
+  for (const request of requests) {
+    try {
+      await transact(services, (work) => processRequest(work, request.id));
+    } catch (err) {
+      services.log.error({ err }, 'A consult request failed, and stays queued');
+      await scheduleRetry(services, request);
+    }
   }
 }
 

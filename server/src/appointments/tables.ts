@@ -4,7 +4,16 @@ import {
   appointmentStatuses,
 } from '@dilasa/core/appointments';
 import { sql } from 'drizzle-orm';
-import { boolean, check, date, index, pgTable, text, uniqueIndex } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  check,
+  date,
+  index,
+  integer,
+  pgTable,
+  text,
+  uniqueIndex,
+} from 'drizzle-orm/pg-core';
 import { instant, randomId } from '../db/columns';
 import { patientId } from '../patients/tables';
 import { userId } from '../people/tables';
@@ -60,5 +69,8 @@ export const consultRequests = pgTable('consult_requests', {
   id: randomId(),
   patientId: patientId(),
   alertedAt: instant().notNull(),
+  failureCount: integer().notNull().default(0),
+  /** Null until an attempt has failed. */
+  retryAt: instant(),
 });
 export type ConsultRequest = typeof consultRequests.$inferSelect;
