@@ -3,7 +3,7 @@ import { escalationsApi } from '@dilasa/core/escalations';
 import { patientsApi } from '@dilasa/core/patients';
 import { meApi } from '@dilasa/core/people';
 import { lengthOf, planApi } from '@dilasa/core/plan';
-import { DAY, dayOf, momentOn } from '@dilasa/core/time';
+import { DAY, dayOf, HOUR, momentOn } from '@dilasa/core/time';
 import { checkAdherence } from '@dilasa/server/adherence/check';
 import { beforeEach, expect } from 'vitest';
 import { createCareTeam } from '../support/people';
@@ -50,6 +50,43 @@ test('the third missed day makes an alert and an escalation that names medicines
   expect(server.sms.to(cardiologist.phone)).toMatchObject([
     { template: 'plan_missed', text: expect.not.stringContaining('Aspirin') },
   ]);
+});
+
+/** Misses a new daily item for three days, and runs the rule as the third day ends. */
+async function escalateAtMidnight(server, team) {
+  const item = await addHabit(team);
+  server.clock.set(momentOn(item.startsOn));
+  await passDays(server, 3);
+  await server.delivered();
+  return item;
+}
+
+test('a midnight escalation is notified at once, and its SMS waits until 08:00', async ({
+  server,
+  team,
+}) => {
+  await escalateAtMidnight(server, team);
+  expect(await server.notified(team.caregiver)).toHaveLength(1);
+
+  await server.pass(7.5 * HOUR);
+  await server.delivered();
+  expect(server.sms.to(team.caregiver.phone)).toEqual([]);
+
+  await server.pass(0.5 * HOUR);
+  await server.delivered();
+  expect(server.sms.to(team.caregiver.phone)).toMatchObject([{ template: 'plan_missed' }]);
+});
+
+test('an escalation that late ticks close before 08:00 sends no SMS', async ({ server, team }) => {
+  const item = await escalateAtMidnight(server, team);
+  await tickDays(team, item, [2]);
+  await checkAdherence(server.services);
+
+  await server.pass(8 * HOUR);
+  await server.delivered();
+
+  expect(await statesOf(team)).toEqual(['missed_plan closed']);
+  expect(server.sms.to(team.caregiver.phone)).toEqual([]);
 });
 
 test('after three days of downtime, two servers that each sweep twice escalate once', async ({

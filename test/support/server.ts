@@ -39,11 +39,12 @@ export async function startTestServer(options: Options = {}) {
   const query = async (text: string, values?: unknown[]) =>
     (await server.services.database.pool.query(text, values)).rows;
 
-  /** Waits until every notification so far has been pushed and every SMS sent. */
+  /** Waits until every notification so far has been pushed, and every SMS sent or deferred. */
   async function delivered() {
-    const undelivered =
-      'select from notifications where pushed_at is null or sms_due_at is not null';
-    while ((await query(undelivered)).length > 0) await sleep(10);
+    const undelivered = `select from notifications
+      where pushed_at is null or sms_due_at <= greatest(created_at, $1)
+        or (sms_due_at is not null and sms_tries > 0)`;
+    while ((await query(undelivered, [clock.now()])).length > 0) await sleep(10);
   }
 
   return {

@@ -10,6 +10,9 @@ export const escalationStatuses = ['open', 'closed'] as const;
 /** Whom an escalation notifies. The care manager has it in their queue. */
 export const escalatedRoles = ['caregiver', 'coach', 'cardiologist'] as const satisfies Role[];
 
+/** The three-day rule runs at midnight and is not urgent, so its SMS waits for this hour. */
+export const MISSED_PLAN_SMS_HOUR = 8;
+
 const noteSchema = z.object({
   id: idSchema,
   text: z.string(),

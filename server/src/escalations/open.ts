@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { escalatedRoles, type NewEscalation } from '@dilasa/core/escalations';
+import { escalatedRoles, MISSED_PLAN_SMS_HOUR, type NewEscalation } from '@dilasa/core/escalations';
+import { dayOf, momentOn } from '@dilasa/core/time';
 import { announceChange, membersOf, type Circle } from '../access/circle';
 import type { InCircle } from '../access/policy';
 import { audit } from '../audit/audit';
@@ -23,7 +24,11 @@ export async function openEscalation(work: Work, circle: Circle, facts: Facts): 
 
   if (notifiedIds.length > 0) {
     const notice = { kind: 'escalation', escalationId: id, cause, patientId, patientName } as const;
-    await notify(work, notifiedIds, notice, { bySms: true });
+    const smsNotBefore =
+      cause === 'by_hand'
+        ? work.now
+        : momentOn(dayOf(work.now), MISSED_PLAN_SMS_HOUR).toISOString();
+    await notify(work, notifiedIds, notice, { bySms: true, smsNotBefore });
   }
   announceChange(work, circle, 'escalations');
   return id;

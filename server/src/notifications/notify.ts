@@ -15,7 +15,7 @@ export async function notify(
   { now, write, runAfterCommit }: Work,
   userIds: readonly string[],
   payload: NotificationPayload,
-  { bySms }: { bySms: boolean },
+  { bySms, smsNotBefore = now }: { bySms: boolean; smsNotBefore?: string },
 ): Promise<void> {
   const rows = userIds.map((userId) => ({
     id: randomUUID(),
@@ -25,7 +25,7 @@ export async function notify(
     payload,
     createdAt: now,
     pushedAt: null,
-    smsDueAt: bySms ? now : null,
+    smsDueAt: bySms ? smsNotBefore : null,
     smsTries: 0,
     smsSentAt: null,
   }));

@@ -1,5 +1,6 @@
 import { after, DAY, elapsed, SECOND } from '@dilasa/core/time';
 import { and, eq, isNull } from 'drizzle-orm';
+import { escalations } from '../escalations/tables';
 import { incidents } from '../incidents/tables';
 import type { Services } from '../services';
 import { notificationSms } from '../sms/messages';
@@ -13,6 +14,13 @@ const getRetryDelay = ({ incidentId, smsTries }: ClaimedSms) =>
 
 async function isOutdated({ db, now }: Work, { payload, createdAt }: ClaimedSms) {
   if (elapsed(createdAt, now) > MAX_AGE) return true;
+  if (payload.kind === 'escalation' && payload.cause !== 'by_hand') {
+    const isClosed = and(
+      eq(escalations.id, payload.escalationId),
+      eq(escalations.status, 'closed'),
+    );
+    return (await db.$count(escalations, isClosed)) > 0;
+  }
   if (payload.kind !== 'sos' || !payload.reminder) return false;
   const isAnswered = and(eq(incidents.id, payload.incidentId), isNull(incidents.nextPageAt));
   return (await db.$count(incidents, isAnswered)) > 0;
