@@ -188,3 +188,33 @@ test("a caregiver who is added later gets the patient's language", async ({ serv
     { language: 'hi' },
   ]);
 });
+
+test.for(['patient', 'caregiver', 'cardiologist'])(
+  "a %s's new name is announced to the patient's circle",
+  async (member, { team }) => {
+    const { heard } = await team.coach.connect();
+
+    await team[member].call(meApi.change, { body: { name: 'New Name' } });
+
+    await expect
+      .poll(() => heard('record:change'))
+      .toEqual([{ patientId: team.patient.id, topic: 'patient' }]);
+  },
+);
+
+test("a cardiologist's new name tells a caregiver of no other patient", async ({
+  server,
+  team,
+}) => {
+  await enrol(server, team);
+  const { heard } = await team.caregiver.connect();
+
+  await team.cardiologist.call(meApi.change, { body: { name: 'New Name' } });
+  // Events arrive in order, so this one follows all those of the rename.
+  await sendSos(team.patient);
+
+  await expect.poll(() => heard('incident:update')).not.toEqual([]);
+  expect(heard('record:change').filter(({ topic }) => topic === 'patient')).toEqual([
+    { patientId: team.patient.id, topic: 'patient' },
+  ]);
+});

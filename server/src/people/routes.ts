@@ -2,13 +2,15 @@ import { meApi, roles, staffApi } from '@dilasa/core/people';
 import { hasRole } from '../access/policy';
 import { route } from '../http/route';
 import { deactivateStaff } from './deactivate';
+import { changeOwnProfile } from './profile';
 import { addStaff, listStaff } from './staff';
-import { changeUser } from './users';
 
 export const peopleRoutes = [
   route(meApi.get, hasRole(roles), (_work, { actor }) => actor),
 
-  route(meApi.change, hasRole(roles), ({ db }, { actor, body }) => changeUser(db, actor.id, body)),
+  route(meApi.change, hasRole(roles), (work, { actor, body }) =>
+    changeOwnProfile(work, actor, body),
+  ),
 
   route(staffApi.list, hasRole(['care_manager']), ({ db }, { query }) =>
     listStaff(db, query.cursor),
