@@ -10,6 +10,7 @@ test.for([
   ['aspirin', 'aspirin', null],
   ['Ecosprin', 'aspirin', 'Ecosprin'],
   ['Tab. Ecosprin-AV 75 mg', 'aspirin / atorvastatin', 'Ecosprin AV'],
+  ['Cap. Ecosprin AV', 'aspirin / atorvastatin', 'Ecosprin AV'],
   ['TELMA40', 'telmisartan', 'Telma'],
   ['dolo ६५०', 'acetaminophen', 'Dolo'],
   ['paracetmol', 'acetaminophen', 'paracetamol'],
@@ -20,6 +21,10 @@ test.for([
   ['vitamin b12', 'vitamin B12', null],
 ])('%s finds %s first', ([typed, name, knownAs]) => {
   expect(searchDrugs(typed)[0].drug).toMatchObject({ name, knownAs });
+});
+
+test('`cap` alone is a prefix, not a dosage form', () => {
+  expect(namesFor('cap')).toContain('captopril');
 });
 
 test('every brand, and a spread of ingredients, finds its own drug', () => {

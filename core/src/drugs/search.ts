@@ -1,6 +1,5 @@
 import uFuzzy from '@leeoniya/ufuzzy';
-import { toAsciiDigits } from '../input';
-import type { Drug } from '../prescriptions';
+import { normalizeDrugName, type Drug } from '../prescriptions';
 import reference from './reference.json';
 
 export interface DrugMatch {
@@ -13,12 +12,10 @@ const MAX_MATCHES = 8;
 const MAX_TYPED = 70;
 
 /** `Tab. Ecosprin-AV 75 mg` gives `ecosprin av`: the reference has no forms or strengths. */
-const plain = (text: string) =>
-  toAsciiDigits(text)
-    .toLowerCase()
-    .replace(/([a-z]{3})(\d)/g, '$1 $2')
+const toSearchText = (text: string) =>
+  normalizeDrugName(text)
     .split(/[^a-z\d]+/)
-    .filter((word) => !/^(\d*(mg|mcg|ml|iu)?|tab|tablets?|capsules?|inj)$/.test(word))
+    .filter((word) => !/^\d*(mg|mcg|ml|iu)?$/.test(word))
     .join(' ');
 
 /** One for each name of each drug. */
@@ -26,7 +23,7 @@ const entries = reference.flatMap(([name = '', code, ...otherNames]) =>
   [null, ...otherNames].map((knownAs) => ({
     drug: { name, rxcui: code || null, knownAs },
     otherNames,
-    text: plain(knownAs ?? name),
+    text: toSearchText(knownAs ?? name),
   })),
 );
 type Entry = (typeof entries)[number];
@@ -63,13 +60,13 @@ function sortBestFirst(candidates: Entry[], needle: string) {
 
 /** The best matches among ingredients and brands, each drug once. */
 export function searchDrugs(typed: string): DrugMatch[] {
-  const needle = plain(typed.slice(0, MAX_TYPED));
+  const needle = toSearchText(typed.slice(0, MAX_TYPED));
   const matches = new Map<string, DrugMatch>();
   for (const { drug, otherNames } of sortBestFirst(entriesWith(needle.split(' ')), needle)) {
     if (matches.size === MAX_MATCHES) break;
     if (matches.has(drug.name)) continue;
     // Halfway through "atorvastatin", nobody has asked for the brand Atorva.
-    const knownAs = plain(drug.name).startsWith(needle) ? null : drug.knownAs;
+    const knownAs = toSearchText(drug.name).startsWith(needle) ? null : drug.knownAs;
     matches.set(drug.name, { drug: { ...drug, knownAs }, otherNames });
   }
   return [...matches.values()];

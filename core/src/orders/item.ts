@@ -6,6 +6,7 @@ import {
   drugSchema,
   hasEnded,
   medicineName,
+  normalizeDrugName,
   type Drug,
   type Prescription,
 } from '../prescriptions';
@@ -50,15 +51,8 @@ export function supplyOf({ doses, startsOn, endsOn }: Prescription, today: Day):
   return Math.ceil(daily * Math.min(SUPPLY_DAYS, daysLeft));
 }
 
-const DOSAGE_FORM_PREFIX = /^(tab|tablet|cap|capsule|inj)[. ]+/;
-const BRAND_OR_STRENGTH_SUFFIX = /([ -]+|(?<=[a-z]{3}))[\d(].*/;
-
-/** `Aspirin (Ecosprin) 75 mg` and `Tab. Aspirin-75` give `aspirin`. */
-const getBaseName = (name: string) =>
-  toAsciiDigits(name)
-    .toLowerCase()
-    .replace(DOSAGE_FORM_PREFIX, '')
-    .replace(BRAND_OR_STRENGTH_SUFFIX, '');
+/** Up to the first number or bracket: `Aspirin (Ecosprin) 75 mg` and `Aspirin 75 EC` give `aspirin`. */
+const getBaseName = (name: string) => normalizeDrugName(name).replace(/ [\d(].*/, '');
 
 /** By code, ingredient or brand: `Ecosprin 75` is aspirin known as Ecosprin, `Ecosprin AV` is not. */
 export const isSameDrug = (item: Pick<OrderItem, 'name' | 'rxcui'>, drug: Drug) =>

@@ -34,6 +34,9 @@ test.each([
   ['ASPIRIN', true],
   ['Ecosprin 75', true],
   ['Tab. Ecosprin 75', true],
+  ['Cap. Ecosprin 75', true],
+  ['Ecosprin tablets 75', true],
+  ['Ecosprin 75 gastro-resistant', true],
   ['Ecosprin-75', true],
   ['Ecosprin75', true],
   ['Ecosprin ७५', true],
@@ -44,4 +47,14 @@ test.each([
 ])('whether %s is the prescribed aspirin', (name, same) => {
   const aspirin = { name: 'aspirin', rxcui: null, knownAs: 'Ecosprin' };
   expect(isSameDrug({ name, rxcui: null }, aspirin)).toBe(same);
+});
+
+test.each([
+  ['Ecosprin-AV 75', 'Ecosprin AV', true],
+  ['अर्जुन ५००', 'अर्जुन', true],
+  ['अश्वगंधा', 'अर्जुन', false],
+  ['Vitamin B6', 'Vitamin B12', false],
+])('whether %s is the drug typed as %s', (itemName, drugName, expected) => {
+  const drug = { name: drugName, rxcui: null, knownAs: null };
+  expect(isSameDrug({ name: itemName, rxcui: null }, drug)).toBe(expected);
 });
