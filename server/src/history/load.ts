@@ -5,7 +5,7 @@ import type { Circle } from '../access/circle';
 import { only } from '../db/rows';
 import { dayTotals } from '../readings/step-days';
 import type { Work } from '../work';
-import { everyPoint, MAX_UNTHINNED_POINTS, thinnedPoints, toPoints } from './points';
+import { everyPoint, needsThinning, thinnedPoints, toPoints } from './points';
 import { getSeries } from './series';
 import { loadTotals } from './totals';
 
@@ -32,13 +32,14 @@ async function measurements({ db }: Work, patientId: string, frame: Frame): Prom
   const span = { patientId, from, to: momentOn(shiftDay(lastDay, 1)).toISOString() };
 
   const seriesList = typesOf(vital).map((type) => getSeries(patientId, type, target));
-  const halves = await Promise.all(seriesList.map((series) => loadTotals(db, series, span)));
+  const thinned = await needsThinning(db, span, vital);
+  const [points, halves] = await Promise.all([
+    thinned ? thinnedPoints(db, span, vital, seriesList) : everyPoint(db, span, vital),
+    Promise.all(seriesList.map((series) => loadTotals(db, series, span))),
+  ]);
   const { count, inRange, mean } = only(halves);
-  const thinned = count > MAX_UNTHINNED_POINTS;
   return {
-    points: await (thinned
-      ? thinnedPoints(db, span, vital, seriesList)
-      : everyPoint(db, span, vital)),
+    points,
     thinned,
     count,
     inRange,

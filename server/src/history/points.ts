@@ -8,7 +8,7 @@ import type { Series, Span } from './series';
 import { MAX_SLICES, selectExtremeIds } from './slices';
 
 /** With more measurements than this, a chart shows each slice's trough and peak. */
-export const MAX_UNTHINNED_POINTS = 2 * MAX_SLICES;
+const MAX_UNTHINNED_POINTS = 2 * MAX_SLICES;
 
 const RECENT = 3 * DAY;
 
@@ -51,6 +51,16 @@ const isInSpan = ({ patientId, from, to }: Span, vital: Vital) =>
     gte(readings.takenAt, from),
     lt(readings.takenAt, to),
   );
+
+export async function needsThinning(db: Db, span: Span, vital: Vital): Promise<boolean> {
+  const excessRows = await db
+    .select({ takenAt: readings.takenAt })
+    .from(readings)
+    .where(isInSpan(span, vital))
+    .offset(MAX_UNTHINNED_POINTS * typesOf(vital).length)
+    .limit(1);
+  return excessRows.length > 0;
+}
 
 const newestFirst = (db: Db, span: Span, vital: Vital, which?: SQL) =>
   db
