@@ -4,13 +4,12 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { refreshLiveIncidents } from '@/incidents/queries';
-import { systemNotifications } from '@/platform/system-notifications';
 import { useUser } from '@/session/store';
 import { ringAlarm } from './alarms';
 import { isInBackground, showIfInBackground } from './background';
 import { onNotification } from './inbox';
-import { openLink } from './links';
 import { NoticeBanner } from './NoticeBanner';
+import { useNotificationLinks } from './use-notification-links';
 import { useNoticeWording, type Notice } from './wording';
 
 const MOST_BANNERS = 3;
@@ -33,7 +32,7 @@ export function NotificationHost() {
     else setNotices((shown) => [notice, ...shown].slice(0, MOST_BANNERS));
   });
   useEffect(() => onNotification((notification) => present(notification)), []);
-  useEffect(() => systemNotifications.onOpen(openLink), []);
+  useNotificationLinks();
 
   return (
     <View

@@ -1,4 +1,5 @@
 import { Redirect, useGlobalSearchParams, usePathname, useSegments } from 'expo-router';
+import { useState } from 'react';
 
 /**
  * Opens the present address within another group. Roles share addresses such as `/alerts`, and the
@@ -10,7 +11,10 @@ export function RedirectToGroup({ group }: { group: string }) {
   const query = Object.entries(useGlobalSearchParams()).filter(
     ([name]) => !segments.includes(`[${name}]`),
   );
-  return (
-    <Redirect href={{ pathname: `/(${group})${pathname}`, params: Object.fromEntries(query) }} />
-  );
+  // Read once: the router resets `pathname` to `/` when it finds no navigator mounted for it.
+  const [href] = useState({
+    pathname: `/(${group})${pathname}`,
+    params: Object.fromEntries(query),
+  });
+  return <Redirect href={href} />;
 }

@@ -162,3 +162,18 @@ test('storage that throws at launch gives the sign-in screen, not an endless spl
 
   await expect(phoneField(page)).toBeVisible();
 });
+
+test('a link to an address that roles share opens after sign-in', async ({
+  open,
+  server,
+  team,
+}) => {
+  const { phone } = team.careManager;
+  const page = await open(null, `/patients/${team.patient.id}`);
+
+  await askForCode(page, phone);
+  await expect(codeField(page)).toBeFocused();
+  await codeField(page).fill(server.sms.lastCode(phone));
+
+  await expect(heading(page, team.patient.name)).toBeVisible();
+});

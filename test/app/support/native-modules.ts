@@ -33,7 +33,8 @@ jest.mock('expo-audio', () => ({
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 
 jest.mock('expo-font', () => ({
-  useFonts: () => [true, null],
+  // As on a phone, the routes mount one render after the router.
+  useFonts: () => [jest.requireActual('react').useDeferredValue(true, false), null],
   isLoaded: () => true,
   loadAsync: async () => {},
 }));
