@@ -17,7 +17,8 @@ export function TabPanels({ scenes, current }: TabPanelsProps) {
           activityState={name === current ? ON_TOP : DETACHED}
           style={StyleSheet.absoluteFill}
         >
-          <View aria-hidden={name !== current} className="flex-1 bg-page">
+          {/* Without `collapsable`, a change of `aria-hidden` would reparent the native views. */}
+          <View collapsable={false} aria-hidden={name !== current} className="flex-1 bg-page">
             {scene}
           </View>
         </Screen>

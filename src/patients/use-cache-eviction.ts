@@ -1,10 +1,5 @@
 import { patientsApi } from '@dilasa/core/patients';
-import {
-  useIsRestoring,
-  useQueryClient,
-  type Query,
-  type QueryClient,
-} from '@tanstack/react-query';
+import { useQueryClient, type Query, type QueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 import { toApiError } from '@/api/api-error';
 import { call } from '@/api/call';
@@ -50,7 +45,6 @@ async function evictIfAccessEnded(client: QueryClient, patientId: string) {
 /** Drops a patient's data from the query cache, and so from the device, when access to it ends. */
 export function useCacheEviction() {
   const client = useQueryClient();
-  const isRestoring = useIsRestoring();
   const { role } = useUser();
 
   useServerEvent('record:change', ({ patientId, topic }) => {
@@ -71,7 +65,5 @@ export function useCacheEviction() {
   });
   useEffect(() => onLive(() => checkCachedPatients()), []);
   useEffect(() => onWake(() => checkCachedPatients()), []);
-  useEffect(() => {
-    if (!isRestoring) checkCachedPatients();
-  }, [isRestoring]);
+  useEffect(() => checkCachedPatients(), []);
 }

@@ -1,5 +1,6 @@
-import { expect, test } from '@jest/globals';
+import { expect, jest, test } from '@jest/globals';
 import { screen, userEvent } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 import {
   deviceSimulator,
   meanwhile,
@@ -42,4 +43,16 @@ test('the ambulance can be called without signing in', async () => {
   await userEvent.press(await screen.findByRole('button', { name: /Call ambulance/ }));
 
   expect(phone.dialled).toEqual(['108']);
+});
+
+test('a link that launches the app opens its screen', async () => {
+  const url = `dilasa://patients/${server.team.patient.id}`;
+  const linking = jest.requireMock('expo-linking');
+  const getLinkingUrl = jest.spyOn(linking, 'getLinkingURL').mockReturnValue(url);
+  jest.mocked(Linking.getInitialURL).mockResolvedValueOnce(url);
+
+  await openApp(server.team.careManager);
+  getLinkingUrl.mockRestore();
+
+  expect(await screen.findByRole('heading', { name: 'Ramesh Sharma' })).toBeOnTheScreen();
 });

@@ -2,8 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { planApi } from '@dilasa/core/plan';
 import { MINUTE, momentOn } from '@dilasa/core/time';
 import { beforeEach, expect, jest, test } from '@jest/globals';
-import { screen, userEvent } from '@testing-library/react-native';
-import { openApp, pass, restartApp, server, setNetwork } from './support';
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { i18n } from '@/i18n/i18n';
+import { openApp, pass, phone, restartApp, server, setNetwork } from './support';
 
 const FRAME_MS = 17;
 
@@ -43,6 +44,32 @@ test('a tick made offline outlasts a restart, and keeps its day when sent after 
     { date: '2027-01-06', done: true },
     { date: '2027-01-07', done: true },
   ]);
+});
+
+test('a second press undoes a tick that is not stored yet', async () => {
+  await openApp(server.team.patient);
+  const checkbox = await task();
+
+  fireEvent.press(checkbox);
+  fireEvent.press(checkbox);
+  await pass(1000);
+
+  expect(server.received(planApi.tick).map(({ body }) => body.done)).toEqual([true, false]);
+});
+
+test('a tick that the device cannot store is withdrawn', async () => {
+  await openApp(server.team.patient);
+  await task();
+  await pass(2000);
+  jest.spyOn(phone.stored, 'set').mockImplementation((key) => {
+    if (key.startsWith('outbox/')) throw new Error('Storage is full');
+  });
+
+  await userEvent.press(await task());
+  await pass(FRAME_MS);
+
+  expect(screen.getByText(i18n.t('plan.ticks.notStored'))).toBeOnTheScreen();
+  expect(await task()).not.toBeChecked();
 });
 
 test("yesterday's list ticks yesterday", async () => {

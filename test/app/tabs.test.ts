@@ -4,7 +4,7 @@ import { planApi } from '@dilasa/core/plan';
 import { prescriptionsApi } from '@dilasa/core/prescriptions';
 import { SECOND } from '@dilasa/core/time';
 import { expect, test } from '@jest/globals';
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { AccessibilityInfo } from 'react-native';
 import { Refused } from '../doubles/route';
@@ -17,6 +17,13 @@ const INCLUDE_HIDDEN = { includeHiddenElements: true };
 /** React renders once per `pass`, and each render schedules the next tab. */
 async function waitForPreload() {
   for (let index = 0; index <= PATIENT_TAB_COUNT; index++) await pass(SECOND);
+}
+
+const getTab = (name: string) => screen.getByRole('tab', { name });
+
+async function openTab(name: string) {
+  fireEvent.press(getTab(name));
+  await pass(SECOND);
 }
 
 test.each([
@@ -69,4 +76,32 @@ test('a link opens a nested route of a preloaded tab', async () => {
   await meanwhile(() => router.navigate('/care/chat'));
 
   expect(await screen.findByText(/not for emergencies/i)).toBeOnTheScreen();
+});
+
+test('a preloaded tab is shown in the frame of its press', async () => {
+  await openApp(server.team.patient);
+  await waitForPreload();
+
+  fireEvent.press(getTab('Care'));
+
+  expect(screen.getByText('Message your team')).toBeOnTheScreen();
+});
+
+test('Back returns to the previous tab', async () => {
+  await openApp(server.team.patient);
+  await openTab('Plan');
+  await openTab('Care');
+
+  await meanwhile(() => router.back());
+
+  expect(getTab('Plan')).toBeSelected();
+});
+
+test('a press on the open tab returns to its first screen', async () => {
+  await openApp(server.team.patient, '/care/chat');
+  await screen.findByText(/not for emergencies/i);
+
+  await openTab('Care');
+
+  expect(screen.queryByText(/not for emergencies/i, INCLUDE_HIDDEN)).toBeNull();
 });

@@ -23,11 +23,15 @@ const arePropsEqual = (previous: TaskRowProps, next: TaskRowProps) =>
 export const TaskRow = memo(function TaskRow({ task, day }: TaskRowProps) {
   const { t } = useTranslation();
   const outbox = useOutbox();
-  const [isChecked, updateChecked] = useOptimisticValue(isDone(task));
+  const [shownTask, updateTask] = useOptimisticValue(task);
+
+  function saveTicks() {
+    const writes = toggleTicks(shownTask, day).map((tick) => outbox.add(tickKind, tick));
+    return Promise.all(writes).catch(() => showToast(t('plan.ticks.notStored'), 'failed'));
+  }
 
   function toggleTask() {
-    const saving = toggleTicks(task, day).map((tick) => outbox.add(tickKind, tick));
-    return Promise.all(saving).catch(() => showToast(t('plan.ticks.notStored'), 'failed'));
+    void updateTask({ ...task, doneOn: isDone(shownTask) ? [] : [day] }, saveTicks);
   }
 
   return (
@@ -35,8 +39,8 @@ export const TaskRow = memo(function TaskRow({ task, day }: TaskRowProps) {
       icon={ITEM_ICONS[task.item.kind]}
       label={titleOf(t, task.item)}
       detail={detailOf(t, task.item)}
-      value={isChecked}
-      onChange={() => void updateChecked(!isDone(task), toggleTask)}
+      value={isDone(shownTask)}
+      onChange={toggleTask}
     />
   );
 }, arePropsEqual);
