@@ -73,7 +73,11 @@ export function beginSos(trigger: IncidentTrigger) {
   if (request?.phase === 'sending') return;
   if (request?.phase === 'counting') {
     // A second `manual` can only be a double tap, since the countdown covers every button.
-    if (trigger !== 'manual') sendSos();
+    if (trigger === 'manual') return;
+    // The server ignores the trigger of an id that it already has.
+    if (trigger === 'fall' && request.trigger !== 'fall')
+      changeRequest({ id: randomUUID(), trigger });
+    sendSos();
     return;
   }
 

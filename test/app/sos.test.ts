@@ -7,6 +7,7 @@ import { Linking } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import {
   changeIncident,
+  deviceSimulator,
   meanwhile,
   openApp,
   openIncident,
@@ -29,6 +30,18 @@ describe('with a server', () => {
     await meanwhile(() => fireGestureHandler(getByGestureTestId('sos-hold')));
 
     expect(statuses()).toEqual(['countdown']);
+  });
+
+  test('a fall during a manual countdown is sent as an SOS of its own', async () => {
+    await openApp(server.team.patient);
+    await activateSos();
+
+    await meanwhile(deviceSimulator.fall);
+
+    const [manualSos, fallSos] = server.received(incidentsApi.open).map(({ body }) => body);
+    expect(fallSos).toMatchObject({ trigger: 'fall', status: 'raised' });
+    expect(fallSos.id).not.toBe(manualSos.id);
+    expect(screen.getByText('Your SOS is sent.')).toBeOnTheScreen();
   });
 
   test('silence raises the SOS with the symptoms chosen so far, then urges the ambulance', async () => {
