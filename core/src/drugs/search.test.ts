@@ -44,11 +44,11 @@ test.for(['', '  ', '75 mg', '(((', '"', 'एस्पिरिन', 'zzzzzz'])(
   expect(searchDrugs(typed)).toEqual([]);
 });
 
-test('any text gives at most eight valid drugs, each once', () => {
+test('any text gives at most five valid drugs, each once', () => {
   fc.assert(
     fc.property(fc.string(), (typed) => {
       const drugs = searchDrugs(typed).map(({ drug }) => drugSchema.parse(drug));
-      expect(drugs.length).toBeLessThanOrEqual(8);
+      expect(drugs.length).toBeLessThanOrEqual(5);
       expect(new Set(drugs.map(({ name }) => name)).size).toBe(drugs.length);
     }),
   );

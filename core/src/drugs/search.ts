@@ -8,7 +8,8 @@ export interface DrugMatch {
   otherNames: string[];
 }
 
-const MAX_MATCHES = 8;
+/** As many as a phone shows above its keyboard. */
+const MAX_MATCHES = 5;
 const MAX_TYPED = 70;
 
 /** `Tab. Ecosprin-AV 75 mg` gives `ecosprin av`: the reference has no forms or strengths. */

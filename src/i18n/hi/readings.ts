@@ -16,7 +16,7 @@ export const readings: typeof english = {
     in_range: 'ठीक',
     stale: 'पुरानी',
     no_target: 'लक्ष्य तय नहीं',
-    before_target: 'इस लक्ष्य से पहले',
+    before_target: 'तब लक्ष्य लागू नहीं था',
     gain: '{{gain}} kg बढ़ा',
     day_unfinished: 'आज अब तक',
     warning: { high: 'ज़्यादा', low: 'कम' },
