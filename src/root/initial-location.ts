@@ -2,13 +2,20 @@ import { createURL, getLinkingURL } from 'expo-linking';
 import { useSession } from '@/session/store';
 import { ROUTE_GROUPS } from './route-groups';
 
+/** The path, query and fragment of the link that opened the app, or `/` if none did. */
+function getLaunchPath() {
+  const appOrigin = createURL('/').replace(/\/+$/, '');
+  const launchUrl = getLinkingURL();
+  if (!launchUrl?.startsWith(appOrigin)) return '/';
+  return launchUrl.slice(appOrigin.length).replace(/^\/*/, '/');
+}
+
 /**
- * The signed-in user's home, or undefined if a link to another route opened the app. Naming the
- * group saves the render in which `RoleStack` would redirect `/` to it.
+ * The router's first route. On Android the router would resolve it too late for `RedirectToGroup`.
+ * For `/`, naming the user's group saves that redirect.
  */
 export function getInitialLocation() {
   const { user } = useSession.getState();
-  const launchUrl = getLinkingURL();
-  const opensHome = !launchUrl || launchUrl === new URL(createURL('/')).href;
-  return user && opensHome ? `/(${ROUTE_GROUPS[user.role]})` : undefined;
+  const path = getLaunchPath();
+  return user && path === '/' ? `/(${ROUTE_GROUPS[user.role]})` : path;
 }

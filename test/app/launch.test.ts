@@ -1,6 +1,5 @@
 import { expect, jest, test } from '@jest/globals';
 import { screen, userEvent } from '@testing-library/react-native';
-import { Linking } from 'react-native';
 import {
   deviceSimulator,
   meanwhile,
@@ -46,10 +45,9 @@ test('the ambulance can be called without signing in', async () => {
 });
 
 test('a link that launches the app opens its screen', async () => {
-  const url = `dilasa://patients/${server.team.patient.id}`;
   const linking = jest.requireMock('expo-linking');
+  const url = linking.createURL(`/patients/${server.team.patient.id}`);
   const getLinkingUrl = jest.spyOn(linking, 'getLinkingURL').mockReturnValue(url);
-  jest.mocked(Linking.getInitialURL).mockResolvedValueOnce(url);
 
   await openApp(server.team.careManager);
   getLinkingUrl.mockRestore();
