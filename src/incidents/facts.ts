@@ -4,6 +4,10 @@ import type { Contact } from '@dilasa/core/people';
 /** Help has been called for, and the incident is not closed. */
 export const isRaised = ({ status }: Incident) => status === 'raised' || status === 'responding';
 
+/** A fall opened the incident or joined it. */
+export const involvesFall = ({ trigger, timeline }: Pick<Incident, 'trigger' | 'timeline'>) =>
+  trigger === 'fall' || timeline.some((entry) => entry.trigger === 'fall');
+
 export const lastEntry = ({ timeline }: Incident, ...kinds: TimelineKind[]) =>
   timeline.filter(({ kind }) => kinds.includes(kind)).at(-1);
 

@@ -1,6 +1,7 @@
 import type { Incident } from '@dilasa/core/incidents';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useTranslation } from 'react-i18next';
+import { involvesFall } from '@/incidents/facts';
 import { useIncidentWording } from '@/incidents/wording';
 import { ConnectionLostBanner } from '@/realtime/ConnectionLostBanner';
 import {
@@ -21,7 +22,7 @@ export function StatusScreen({ incident }: { incident: Incident }) {
   const { t } = useTranslation();
   const wording = useIncidentWording();
   const headline = useHeadline(incident);
-  const advice = [incident.trigger === 'fall' ? 'stayDown' : 'sit', 'door', 'phone'] as const;
+  const advice = [involvesFall(incident) ? 'stayDown' : 'sit', 'door', 'phone'] as const;
 
   return (
     <Screen>

@@ -67,17 +67,19 @@ export function sendSos() {
   });
 }
 
+/** Joins a fall to the SOS that is being sent. One attempt is enough, as that SOS is retried. */
+function reportFall() {
+  const body = { id: randomUUID(), trigger: 'fall', status: 'raised' } as const;
+  call(incidentsApi.open, { body }).then(receiveIncident, noop);
+}
+
 /** Opens a countdown. On top of another countdown or a raised incident, it calls for help at once. */
 export function beginSos(trigger: IncidentTrigger) {
   const { request, incident } = useSos.getState();
-  if (request?.phase === 'sending') return;
-  if (request?.phase === 'counting') {
+  if (request?.phase === 'counting' || request?.phase === 'sending') {
     // A second `manual` can only be a double tap, since the countdown covers every button.
-    if (trigger === 'manual') return;
-    // The server ignores the trigger of an id that it already has.
-    if (trigger === 'fall' && request.trigger !== 'fall')
-      changeRequest({ id: randomUUID(), trigger });
-    sendSos();
+    if (request.phase === 'counting' && trigger !== 'manual') sendSos();
+    if (trigger === 'fall' && request.trigger !== 'fall') reportFall();
     return;
   }
 
