@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { alertsApi } from '@dilasa/core/alerts';
 import { escalationsApi } from '@dilasa/core/escalations';
 import { patientsApi } from '@dilasa/core/patients';
@@ -87,6 +88,21 @@ test('an escalation that late ticks close before 08:00 sends no SMS', async ({ s
 
   expect(await statesOf(team)).toEqual(['missed_plan closed']);
   expect(server.sms.to(team.caregiver.phone)).toEqual([]);
+});
+
+test('an escalation that is closed by hand before 08:00 still sends its SMS', async ({
+  server,
+  team,
+}) => {
+  await escalateAtMidnight(server, team);
+  const [{ escalationId: id }] = await server.notified(team.caregiver);
+  const body = { id: randomUUID(), text: 'Phoned the patient' };
+  await team.careManager.call(escalationsApi.close, { params: { id }, body });
+
+  await server.pass(8 * HOUR);
+  await server.delivered();
+
+  expect(server.sms.to(team.caregiver.phone)).toMatchObject([{ template: 'plan_missed' }]);
 });
 
 test('after three days of downtime, two servers that each sweep twice escalate once', async ({

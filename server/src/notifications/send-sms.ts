@@ -1,5 +1,7 @@
 import { after, DAY, elapsed, SECOND } from '@dilasa/core/time';
 import { and, eq, isNull } from 'drizzle-orm';
+import { alerts } from '../alerts/tables';
+import type { Db } from '../db/database';
 import { escalations } from '../escalations/tables';
 import { incidents } from '../incidents/tables';
 import type { Services } from '../services';
@@ -12,15 +14,19 @@ const MAX_AGE = DAY;
 const getRetryDelay = ({ incidentId, smsTries }: ClaimedSms) =>
   (incidentId ? Math.min(smsTries, 30) : Math.min(2 ** smsTries, 60)) * SECOND;
 
+/** Late ticks showed that the plan was not missed. */
+async function isWithdrawn(db: Db, escalationId: string) {
+  const rows = await db
+    .select({ id: escalations.id })
+    .from(escalations)
+    .innerJoin(alerts, eq(alerts.id, escalations.alertId))
+    .where(and(eq(escalations.id, escalationId), eq(alerts.resolution, 'late_ticks')));
+  return rows.length > 0;
+}
+
 async function isOutdated({ db, now }: Work, { payload, createdAt }: ClaimedSms) {
   if (elapsed(createdAt, now) > MAX_AGE) return true;
-  if (payload.kind === 'escalation' && payload.cause !== 'by_hand') {
-    const isClosed = and(
-      eq(escalations.id, payload.escalationId),
-      eq(escalations.status, 'closed'),
-    );
-    return (await db.$count(escalations, isClosed)) > 0;
-  }
+  if (payload.kind === 'escalation') return isWithdrawn(db, payload.escalationId);
   if (payload.kind !== 'sos' || !payload.reminder) return false;
   const isAnswered = and(eq(incidents.id, payload.incidentId), isNull(incidents.nextPageAt));
   return (await db.$count(incidents, isAnswered)) > 0;
