@@ -53,6 +53,7 @@ test.each([
   ['Ecosprin-AV 75', 'Ecosprin AV', true],
   ['अर्जुन ५००', 'अर्जुन', true],
   ['अश्वगंधा', 'अर्जुन', false],
+  ['2.5 mg ramipril', '2.5 mg bisoprolol', false],
   ['Vitamin B6', 'Vitamin B12', false],
 ])('whether %s is the drug typed as %s', (itemName, drugName, expected) => {
   const drug = { name: drugName, rxcui: null, knownAs: null };

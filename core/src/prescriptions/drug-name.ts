@@ -10,5 +10,5 @@ export const normalizeDrugName = (name: string) =>
     // Three letters, so that `telma40` is split and `b12` is not.
     .replace(/([a-z]{3})([\d(])/g, '$1 $2')
     .replace(DOSAGE_FORM, ' ')
-    .replace(/[\s.-]+/g, ' ')
+    .replace(/(\s|-|\.(?!\d))+/g, ' ')
     .trim();
