@@ -23,6 +23,10 @@ test.for([
   expect(searchDrugs(typed)[0].drug).toMatchObject({ name, knownAs });
 });
 
+test('an ingredient whose salts have brands ranks with the branded drugs', () => {
+  expect(namesFor('met')).toContain('metoprolol');
+});
+
 test('`cap` alone is a prefix, not a dosage form', () => {
   expect(namesFor('cap')).toContain('captopril');
 });

@@ -8,7 +8,7 @@ export interface DrugMatch {
   otherNames: string[];
 }
 
-/** As many as a phone shows above its keyboard. */
+/** With the free-text row, these fit a small phone's screen. */
 const MAX_MATCHES = 5;
 const MAX_TYPED = 70;
 
@@ -41,12 +41,17 @@ function entriesWith(words: string[]): Entry[] {
   return places?.flatMap((place) => entries[place] ?? []) ?? [];
 }
 
+/** Includes metoprolol, whose brands are listed under its salts. */
+const brandedIngredients = new Set(
+  entries.filter(({ drug }) => drug.knownAs).map(({ drug }) => drug.name.split(' ')[0]),
+);
+
 /** The first of these on which two names differ decides between them; then the shorter wins. */
 const MERITS: ((entry: Entry, needle: string) => boolean)[] = [
   ({ text }, needle) => text === needle,
   ({ text }, needle) => text.startsWith(needle),
   ({ text }, needle) => text.includes(needle),
-  ({ otherNames }) => otherNames.length > 0,
+  ({ drug, otherNames }) => otherNames.length > 0 || brandedIngredients.has(drug.name),
   ({ drug }) => drug.knownAs === null,
 ];
 

@@ -15,7 +15,7 @@ export const readings = {
     in_range: 'In range',
     stale: 'Old',
     no_target: 'No target set',
-    before_target: 'Target did not apply',
+    before_target: 'Not compared',
     gain: 'Up {{gain}} kg',
     day_unfinished: 'So far today',
     warning: { high: 'High', low: 'Low' },

@@ -16,7 +16,7 @@ export const readings: typeof english = {
     in_range: 'ठीक',
     stale: 'पुरानी',
     no_target: 'लक्ष्य तय नहीं',
-    before_target: 'तब लक्ष्य लागू नहीं था',
+    before_target: 'तुलना नहीं हुई',
     gain: '{{gain}} kg बढ़ा',
     day_unfinished: 'आज अब तक',
     warning: { high: 'ज़्यादा', low: 'कम' },
