@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { NextAppointments } from '@/appointments/NextAppointments';
 import { OpenCallBanner } from '@/appointments/OpenCallBanner';
 import { usePatient } from '@/patients/patient-query';
@@ -14,6 +15,8 @@ import { Greeting } from './Greeting';
 export function TodayScreen() {
   const { id } = useUser();
   const { data: patient } = usePatient(id);
+  // Content that starts off screen is added in a background render after the first frame.
+  const isFirstRender = useDeferredValue(false, true);
 
   return (
     // The first screen has no entry animation, which the rest of startup would stall.
@@ -24,9 +27,13 @@ export function TodayScreen() {
       <NotificationsBanner />
       <LatestReadings />
       <TodayTasks />
-      <NextAppointments patientId={id} count={1} />
-      <LocationInvitation />
-      <FallDetectionNote patientId={id} />
+      {!isFirstRender && (
+        <>
+          <NextAppointments patientId={id} count={1} />
+          <LocationInvitation />
+          <FallDetectionNote patientId={id} />
+        </>
+      )}
     </Screen>
   );
 }
