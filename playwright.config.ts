@@ -7,6 +7,8 @@ const DISABLED_FEATURES = [
   // The address bar's popups cost a second of CPU time for each browser context.
   'WebUIOmniboxPopup',
   'WebUIOmniboxAimPopup',
+  // A spare renderer is discarded when the next page opens in another browser context.
+  'SpareRendererForSitePerProcess',
   // This flag replaces Playwright's own list, whose paint and network entries are repeated here.
   'PaintHolding',
   'AimEnabled',
@@ -41,7 +43,7 @@ export default defineConfig({
       executablePath,
       args: [
         // A synthetic camera, and calls between two pages of one machine.
-        '--use-fake-device-for-media-stream',
+        '--use-fake-device-for-media-stream=fps=5',
         '--allow-loopback-in-peer-connection',
         `--disable-features=${DISABLED_FEATURES.join()}`,
       ],
