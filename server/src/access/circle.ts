@@ -74,12 +74,16 @@ export async function circleOf(work: Work, patientId: string): Promise<Circle> {
 }
 
 /** The ids of those who hold these roles, or of the whole circle. */
-export function membersOf({ seats }: Circle, roles?: readonly Role[]): string[] {
+export function membersOf({ seats }: Pick<Circle, 'seats'>, roles?: readonly Role[]): string[] {
   const ids = roles ? roles.map((role) => seats[role]) : Object.values(seats);
   return ids.filter((id) => id !== null);
 }
 
 /** Makes the circle's open screens refetch a part of the record. */
-export function announceChange({ live }: Work, circle: Circle, topic: Topic): void {
+export function announceChange(
+  { live }: Work,
+  circle: Pick<Circle, 'patientId' | 'seats'>,
+  topic: Topic,
+): void {
   live.emit(membersOf(circle), 'record:change', { patientId: circle.patientId, topic });
 }

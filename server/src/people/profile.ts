@@ -1,15 +1,14 @@
 import type { User } from '@dilasa/core/people';
-import { SEATS } from '../access/circle';
+import { announceChange, SEATS } from '../access/circle';
 import { seatsPerson } from '../access/policy';
 import { patients } from '../patients/tables';
 import type { Work } from '../work';
 import { changeUser } from './users';
 
 /** Makes the open screens of every circle that `user` belongs to refetch its names. */
-async function announceRename({ db, live }: Work, user: User): Promise<void> {
-  for (const seats of await db.select(SEATS).from(patients).where(seatsPerson(user))) {
-    const memberIds = Object.values(seats).filter((id) => id !== null);
-    live.emit(memberIds, 'record:change', { patientId: seats.patient, topic: 'patient' });
+async function announceRename(work: Work, user: User): Promise<void> {
+  for (const seats of await work.db.select(SEATS).from(patients).where(seatsPerson(user))) {
+    announceChange(work, { patientId: seats.patient, seats }, 'patient');
   }
 }
 
